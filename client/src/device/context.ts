@@ -1,0 +1,4 @@
+import { requiredContext } from '../components/requiredContext';
+import type { Device } from './types';
+
+export const [DeviceContext, useDevice] = requiredContext<Device>('Device');

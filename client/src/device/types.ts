@@ -1,0 +1,67 @@
+import type { Locale } from '@unaga/core';
+
+export interface KeyValueStorage {
+  keys(): Promise<string[]>;
+  /** A key that is absent reads as null. */
+  read(keys: string[]): Promise<Record<string, string | null>>;
+  write(entries: Record<string, string>): Promise<void>;
+  remove(keys: string[]): Promise<void>;
+}
+
+export interface SecretStore {
+  read(name: string): Promise<string | null>;
+  write(name: string, secret: string): Promise<void>;
+  remove(name: string): Promise<void>;
+}
+
+export interface Clock {
+  now(): Date;
+  /** Milliseconds that never jump when the device's time is changed. */
+  monotonic(): number;
+}
+
+export interface Network {
+  /** Only a cue to retry: being connected does not mean that the server can be reached. */
+  onChange(listener: (connected: boolean) => void): () => void;
+}
+
+export interface Clipboard {
+  copy(text: string): void;
+}
+
+export interface Voice {
+  /** Settles when the speech ends or is stopped; false at once if the device has no offline voice for the language. */
+  speak(
+    text: string,
+    locale: Locale,
+    pace: 'gentle' | 'normal',
+  ): Promise<boolean>;
+  stop(): void;
+}
+
+export interface Playback {
+  /** Settles when the clip ends, is stopped or cannot be played. */
+  ended: Promise<void>;
+  stop(): void;
+}
+
+export interface ClipPlayer {
+  /** Plays a file of assets/sounds, named without its extension. */
+  play(name: string): Playback;
+}
+
+/** Everything that the app needs from the phone. The entry point hands it in. */
+export interface Device {
+  apiUrl: string;
+  /** How guardians see this device listed, such as "Android phone". */
+  name: string;
+  /** The language to open in until someone chooses. */
+  locale: Locale;
+  clock: Clock;
+  storage: KeyValueStorage;
+  secrets: SecretStore;
+  network: Network;
+  clipboard: Clipboard;
+  voice: Voice;
+  clips: ClipPlayer;
+}

@@ -1,0 +1,85 @@
+import type { BySkill, PictureName } from '@unaga/core';
+import type { TextStyle } from 'react-native';
+
+export const colors = {
+  page: '#F8F9FA',
+  card: '#FFFFFF',
+  line: '#E2E8F0',
+  text: '#2D3748',
+  quiet: '#5A667A',
+  onDark: '#FFFFFF',
+  veil: 'rgba(45, 55, 72, 0.55)',
+  parent: '#C92A64',
+  parentAccent: '#FF6B9A',
+  parentTint: '#FFE4EC',
+  child: '#4ECDC4',
+  childEdge: '#2FA59D',
+  childDeep: '#0B7F78',
+  childTint: '#CCF2EF',
+  amber: '#FFB74D',
+  sun: '#FCD53F',
+  violet: '#7E57C2',
+  violetEdge: '#D6CBF0',
+  violetTint: '#EEE9FB',
+  right: '#2B7A3D',
+  error: '#C53030',
+  tileBlue: '#DBEAFE',
+  tileYellow: '#FEF3C7',
+  tileGreen: '#D1FAE5',
+  sky: '#DFF3FF',
+  mountain: '#BCD9F0',
+  hill: '#B7E4B0',
+  grass: '#8FD694',
+  water: '#8DD3F5',
+} as const;
+
+export const radius = {
+  small: 12,
+  card: 20,
+  header: 30,
+  tray: 40,
+  round: 999,
+} as const;
+export const space = {
+  tiny: 4,
+  small: 8,
+  gap: 12,
+  inset: 16,
+  side: 20,
+  large: 28,
+} as const;
+
+/** The smallest touch area anywhere in the app. */
+export const MIN_TOUCH = 48;
+/** Keeps a column readable on a tablet. */
+export const MAX_CONTENT_WIDTH = 560;
+
+export const shadows = { card: '0 2px 10px rgba(45, 55, 72, 0.10)' } as const;
+
+// Each weight is its own family, so no style sets fontWeight.
+export const fonts = {
+  regular: 'Nunito-SemiBold',
+  bold: 'Nunito-ExtraBold',
+} as const;
+
+export const type = {
+  display: { fontFamily: fonts.bold, fontSize: 40, lineHeight: 50 },
+  title: { fontFamily: fonts.bold, fontSize: 26, lineHeight: 33 },
+  heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },
+  strong: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
+  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+} as const satisfies Record<string, TextStyle>;
+
+export const skillPictures: BySkill<PictureName> = {
+  attention: 'magnifying-glass-tilted-left',
+  working_memory: 'paw-prints',
+  logic: 'puzzle-piece',
+  spatial: 'compass',
+  processing_speed: 'high-voltage',
+  planning: 'world-map',
+  emotion_recognition: 'smiling-face-with-smiling-eyes',
+  inhibition: 'raised-hand',
+  flexibility: 'butterfly',
+  visual_memory: 'framed-picture',
+};

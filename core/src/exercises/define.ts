@@ -1,0 +1,114 @@
+import { clamp, range } from 'es-toolkit';
+import { z } from 'zod';
+import { createRandom, type Random } from '../random';
+import { LEVEL_MAX, LEVEL_MIN } from '../skills';
+import type { Dealer, Exercise, ExerciseFacts, Play, Purpose } from './types';
+
+/** How often blind tapping may pass a scored item. */
+export const guessLimits = { practice: 1 / 3, placement: 1 / 16 };
+const LONGEST_RUN = 4;
+
+interface Definition<Question, Settings> extends ExerciseFacts, Play<Question> {
+  /** Only for an exercise from age 6 that shows letters or digits. */
+  pictureOnly?: false;
+  settings: z.ZodType<Settings>;
+  /** Levels 1 to 20. */
+  levels: NoInfer<Settings>[];
+}
+
+interface StreamDefinition<Question, Settings> extends Definition<
+  Question,
+  Settings
+> {
+  deal: Dealer<Question, Settings>;
+}
+
+interface SingleDefinition<Question, Settings> extends Definition<
+  Question,
+  Settings
+> {
+  ask(settings: Settings, random: Random): Question;
+  /** An upper bound on how often blind tapping gets one question right. */
+  guessChance(settings: Settings): number;
+  /** A slow puzzle that cannot be guessed is a placement item alone. */
+  slow?: boolean;
+}
+
+/** For questions that depend on one another, so that the exercise deals and groups them itself. */
+export function defineStream<Question, Settings>({
+  settings,
+  levels,
+  deal,
+  ...rest
+}: StreamDefinition<Question, Settings>): Exercise<Question, Settings> {
+  function settingsAt(level: number) {
+    if (!Number.isInteger(level) || level < LEVEL_MIN || level > LEVEL_MAX) {
+      throw new RangeError(
+        `A level is a whole number from ${LEVEL_MIN} to ${LEVEL_MAX}, not ${level}`,
+      );
+    }
+    return levels[level - 1];
+  }
+
+  return {
+    pictureOnly: true,
+    ...rest,
+    levelMin: LEVEL_MIN,
+    levelMax: LEVEL_MAX,
+    get paramsSchema() {
+      return z.toJSONSchema(settings);
+    },
+    settingsAt,
+    generate: (level, seed, purpose = 'practice') => ({
+      exerciseId: rest.id,
+      level,
+      seed,
+      purpose,
+      ...deal(settingsAt(level), createRandom(seed), purpose),
+    }),
+  };
+}
+
+/** For independent questions. An item is as many of them as it takes to make guessing useless. */
+export function defineExercise<Question, Settings>({
+  ask,
+  guessChance,
+  slow = false,
+  ...rest
+}: SingleDefinition<Question, Settings>) {
+  function runLength(settings: Settings, purpose: Purpose) {
+    if (purpose === 'lesson') {
+      return 1;
+    }
+    const needed =
+      Math.log(guessLimits[purpose]) / Math.log(guessChance(settings));
+    const shortest = purpose === 'placement' && !slow ? 2 : 1;
+    return clamp(Math.ceil(needed - 1e-9), shortest, LONGEST_RUN);
+  }
+
+  return defineStream<Question, Settings>({
+    ...rest,
+    deal(settings, random, purpose) {
+      const run = range(runLength(settings, purpose));
+      return { questions: run.map(() => ask(settings, random)), items: [run] };
+    },
+  });
+}
+
+/** Turns a table with a row per level into settings, so that the progression reads down a column. */
+export function levelTable<
+  const Columns extends readonly string[],
+  const Row extends { [Index in keyof Columns]: unknown },
+>(columns: Columns, rows: readonly Row[]) {
+  type Settings = {
+    -readonly [
+      Index in keyof Columns & `${number}` as Columns[Index]
+    ]: Row[Index];
+  };
+  return rows.map(
+    row =>
+      Object.fromEntries(
+        columns.map((name, index) => [name, row[index]]),
+      ) as Settings,
+  );
+}

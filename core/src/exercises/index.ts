@@ -1,0 +1,5 @@
+export { ANSWER } from './answers';
+export * from './catalogue';
+export { guessLimits } from './define';
+export * from './scoring';
+export type * from './types';

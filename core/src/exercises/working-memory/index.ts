@@ -1,0 +1,3 @@
+import type { Exercise } from '../types';
+
+export const workingMemoryExercises: Exercise[] = [];

@@ -1,0 +1,6 @@
+export * from './bands';
+export * from './exercises';
+export * from './locales';
+export * from './pictures';
+export * from './random';
+export * from './skills';
