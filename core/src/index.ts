@@ -4,3 +4,4 @@ export * from './locales';
 export * from './pictures';
 export * from './random';
 export * from './skills';
+export * from './steppe';

@@ -1,0 +1,15 @@
+export const paint = {
+  coat: '#E0934F',
+  shade: '#C4763A',
+  cream: '#FBE0C0',
+  blaze: '#FFF6E8',
+  mane: '#5B3427',
+  maneLight: '#7A4833',
+  ear: '#F7B9A3',
+  cheek: '#F0806C',
+  nostril: '#B9784E',
+  eye: '#33201B',
+  glint: '#FFFFFF',
+  scarf: '#35A2EE',
+  scarfShade: '#1F7CCB',
+} as const;
