@@ -1,7 +1,7 @@
 import { clamp, range } from 'es-toolkit';
-import { memo } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Ellipse, Path } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { Picture } from './Picture';
 import { moods, type SteppeMood } from './scenery/moods';
 import {
@@ -15,7 +15,7 @@ import {
 } from './scenery/parts';
 
 /** Buttons sit this far down, so only sky and cloud are drawn there. */
-const CLEAR_TOP = 70;
+export const CLEAR_TOP = 70;
 
 /** Shares of the width, and of the depth of the grass. */
 const plants = [
@@ -45,6 +45,7 @@ function Backdrop({
   furnished = true,
   mood = 'day',
 }: Props) {
+  const skyId = useId();
   const palette = moods[mood];
   const scale = clamp(Math.min(width / 390, height / 260), 0.6, 1.7);
   const headroom = Math.max(horizon - CLEAR_TOP, 0);
@@ -63,24 +64,21 @@ function Backdrop({
   const toBottom = `V${height}H0z`;
 
   return (
-    <View
-      aria-hidden
-      style={[styles.frame, { width, height, backgroundColor: palette.sky }]}
-    >
+    <View aria-hidden style={[styles.frame, { width, height }]}>
       <Svg width={width} height={height}>
-        <Ellipse
-          cx={width / 2}
-          cy={horizon}
-          rx={width * 0.8}
-          ry={80 * rangeScale}
-          fill={palette.glow}
-        />
+        <Defs>
+          <LinearGradient id={skyId} x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0.35} stopColor={palette.sky} />
+            <Stop offset={0.85} stopColor={palette.glow} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={width} height={meadow} fill={`url(#${skyId})`} />
         {furnished && (
           <Sun x={width * 0.78} y={sunY} scale={scale} palette={palette} />
         )}
         <Cloud
           x={width * 0.17}
-          y={horizon * 0.52}
+          y={horizon * 0.46}
           scale={scale * 0.9}
           palette={palette}
         />

@@ -1,6 +1,7 @@
 /** Our own drawings: one SVG each in client/assets/drawings. */
 export const drawnPictures = [
   // Keep sorted.
+  'camel-calf',
   'cart',
   'crane',
   'fiddle',
@@ -10,6 +11,7 @@ export const drawnPictures = [
   'lamb',
   'marmot',
   'ovoo',
+  'snow-leopard',
   'well',
   'yak',
 ] as const;

@@ -3,8 +3,9 @@ import { paint } from './palette';
 import { type Leg, pinnedAt, type Stance } from './poses';
 
 function Legs({ legs, coat }: { legs: Leg[]; coat: string }) {
-  return legs.map(({ line, ankle }) => (
+  return legs.map(({ line, ankle, thigh }) => (
     <G key={line}>
+      {thigh && <Path d={thigh} fill={coat} />}
       <Path
         d={`${line} ${ankle[0]} ${ankle[1]}`}
         fill="none"
@@ -35,12 +36,13 @@ export function FoalBody({ stance }: { stance: Stance }) {
           d="M10-62L-8-60q-2 6 3 10l-8 2q-1 7 6 10l-7 4q1 7 9 8l-4 5 20 4z"
           fill={paint.mane}
         />
+        <Path d="M8-48l32 4v24H2q6-10 6-28z" fill={paint.shade} />
         <Path
-          d="M-41 0c0-15 11-23 25-22C0-20 6-24 8-48l32 4c-1 14 2 26 2 40 0 18-14 27-38 27S-41 20-41 0z"
+          d="M-41 0c0-14 10-23 24-22q12 1 22-5l34 5q3 9 3 19c0 18-14 27-40 27S-41 19-41 0z"
           fill={paint.coat}
         />
-        <Path d="M-18 22c4-12 26-12 32 .6q-16 1.6-32-.6z" fill={paint.cream} />
-        <Path d="M-41-1q0 16 2 26l11 5C-20 24-13 16-14 4z" fill={paint.coat} />
+        <Path d="M-24 21c6-12 32-13 41 2Q-4 25.7-24 21z" fill={paint.cream} />
+
         <G fill={paint.cream}>
           <Circle cx={-26} cy={-10} r={3} />
           <Circle cx={-17} cy={-13} r={2} />
@@ -48,6 +50,15 @@ export function FoalBody({ stance }: { stance: Stance }) {
         </G>
       </G>
       <Legs legs={stance.nearLegs} coat={paint.coat} />
+      {stance.creases && (
+        <Path
+          d={stance.creases}
+          fill="none"
+          stroke={paint.shade}
+          strokeWidth={2.4}
+          strokeLinecap="round"
+        />
+      )}
       <G transform={trunk}>
         <Path
           d="M28-14C20-10 14-4 12 5l6-2 3 5c6-6 9-13 9-21z"

@@ -36,7 +36,7 @@ function Eye({ eyes }: Pick<Face, 'eyes'>) {
 
 const mouths = {
   smile: <Path d="M22 0q9 9 22 3" {...line} />,
-  wondering: <Path d="M26 3q6 5 13 2" {...line} />,
+  wondering: <Path d="M25 1q7 8 15 2" {...line} />,
   open: (
     <>
       <Path d="M21-2q12 4 25 1c-1 15-22 17-25-1z" fill={paint.mane} />
@@ -48,7 +48,7 @@ const mouths = {
 /** Drawn around the top of the neck. */
 export function FoalHead({ eyes, mouth }: Face) {
   return (
-    <>
+    <G transform="scale(0.96)">
       <Path
         d="M-14-60q-12-5-22-1 0 6 4 10-7 0-12 4 2 7 8 9-6 2-9 7 4 6 11 6-4 4-5 9 8 4 18 0z"
         fill={paint.mane}
@@ -56,7 +56,7 @@ export function FoalHead({ eyes, mouth }: Face) {
       <Path d="M14-60c0-11 6-20 15-24 7 9 8 22 3 34z" fill={paint.shade} />
       <Path d="M21-59q0-11 7-17 4 9 1 20z" fill={paint.ear} />
       <Path
-        d="M-28-27c0-22 15-35 35-35 19 0 31 11 35 26 2 8 6 13 11 18L20 12C-8 13-28-2-28-27z"
+        d="M-28-27c0-22 15-35 35-35 19 0 31 11 35 26 2 8 6 13 11 18L20 7C-8 11-28-2-28-27z"
         fill={paint.coat}
       />
       <Path d="M-22-42c-9-12-9-28-4-39 13 4 22 13 23 25z" fill={paint.coat} />
@@ -87,6 +87,6 @@ export function FoalHead({ eyes, mouth }: Face) {
         strokeWidth={4.4}
       />
       {mouths[mouth]}
-    </>
+    </G>
   );
 }

@@ -13,23 +13,29 @@ const day = {
   grass: colors.grass,
   tuft: '#6FC27C',
   petal: colors.card,
+  water: colors.water,
+  earth: '#C9A26F',
+  hole: '#6F4526',
 };
 
 export type Palette = Record<keyof typeof day, string>;
 
 const dusk: Palette = {
   sky: '#DDD4F5',
-  glow: '#FBE6E2',
+  glow: '#FFE0D6',
   cloud: colors.violetTint,
   sun: '#FFC98B',
   farMountain: '#CFC1EA',
   mountain: '#B3A5DC',
   mountainShade: '#A294D1',
-  farHill: '#ABC2CE',
-  hill: '#98BDBB',
-  grass: '#82B1A7',
+  farHill: '#B9CCD4',
+  hill: '#A3C5C1',
+  grass: '#8BB9AE',
   tuft: '#679B93',
   petal: colors.violetTint,
+  water: '#BDBFEE',
+  earth: '#AE9684',
+  hole: '#5A4340',
 };
 
 export const moods = { day, dusk };

@@ -40,7 +40,7 @@ export function MountainRange({ palette, ...place }: Props) {
   return (
     <G transform={placed(place)}>
       <Path
-        d="M-1-26L14-36q6-4 12 0l54 30 48-38q6-5 12 0l60 40 82-32q6-3 12 0l46 26 40-4 21-12V40H-1z"
+        d="M0-20L18-36q6-5 12 0l50 30 48-38q6-5 12 0l60 40 82-32q6-3 12 0l46 26 38 10 22.5-20.4V40H0z"
         fill={palette.farMountain}
       />
       <Path

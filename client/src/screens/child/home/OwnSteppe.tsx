@@ -1,10 +1,22 @@
 import { type AgeBand, steppeGifts } from '@unaga/core';
 import { sortBy } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
 import { Foal, type FoalPose } from '../../../components/foal/Foal';
 import { Picture } from '../../../components/Picture';
-import { Steppe } from '../../../components/Steppe';
-import { giftPlaces, type Place } from './giftPlaces';
+import { moods } from '../../../components/scenery/moods';
+import { Tuft } from '../../../components/scenery/parts';
+import { CLEAR_TOP, Steppe } from '../../../components/Steppe';
+import { Footing } from './Footing';
+import { foalPlace, giftPlaces, type Place } from './giftPlaces';
+
+/** Keeps the first day's steppe from looking bare. */
+const tufts = [
+  { across: 0.03, down: 0.6 },
+  { across: 0.205, down: 0.97 },
+  { across: 0.64, down: 0.66 },
+  { across: 0.95, down: 0.56 },
+];
 
 interface Props {
   width: number;
@@ -22,19 +34,30 @@ export function OwnSteppe({
   band,
   pose = 'waiting',
 }: Props) {
-  const teen = band === 'teen';
+  const mood = band === 'teen' ? 'dusk' : 'day';
   const scale = Math.min(width / 390, height / 250);
   const ground = Math.min(height * 0.48, 160 * scale);
   const horizon = height - ground;
-  const foal: Place = { across: 0.49, down: 0.88, size: teen ? 104 : 144 };
-  const farToNear = sortBy(steppeGifts(completedDays), [
-    gift => giftPlaces[gift.picture].down,
-  ]);
+  const foal = foalPlace(band);
+  const farToNear = sortBy(
+    steppeGifts(completedDays).map(({ picture }) => ({
+      picture,
+      ...giftPlaces[picture],
+    })),
+    ['down'],
+  );
 
-  const cornerOf = ({ across, down, size }: Place) => ({
-    left: across * width - (size * scale) / 2,
-    top: horizon + down * (down < 0 ? horizon : ground) - size * scale,
+  const footOf = ({ across, down }: Pick<Place, 'across' | 'down'>) => ({
+    x: across * width,
+    y: horizon + down * (down < 0 ? horizon : ground),
   });
+  const cornerOf = (place: Place) => {
+    const { x, y } = footOf(place);
+    return {
+      left: x - (place.size * scale) / 2,
+      top: Math.max(y - place.size * scale, CLEAR_TOP),
+    };
+  };
 
   return (
     <View aria-hidden style={[styles.scene, { width, height }]}>
@@ -43,14 +66,40 @@ export function OwnSteppe({
         height={height}
         horizon={horizon}
         furnished={false}
-        mood={teen ? 'dusk' : 'day'}
+        mood={mood}
       />
-      {farToNear.map(({ picture }) => (
+      <Svg width={width} height={height} style={styles.placed}>
+        {tufts.map(tuft => (
+          <Tuft
+            key={tuft.across}
+            {...footOf(tuft)}
+            scale={scale * 0.7}
+            palette={moods[mood]}
+          />
+        ))}
+        {[foal, ...farToNear].map(
+          (place, index) =>
+            place.footing && (
+              <Footing
+                key={index}
+                kind={place.footing}
+                {...footOf(place)}
+                size={place.size * scale}
+                palette={moods[mood]}
+              />
+            ),
+        )}
+      </Svg>
+      {farToNear.map(gift => (
         <View
-          key={picture}
-          style={[styles.placed, cornerOf(giftPlaces[picture])]}
+          key={gift.picture}
+          style={[
+            styles.placed,
+            cornerOf(gift),
+            gift.mirrored && styles.mirrored,
+          ]}
         >
-          <Picture name={picture} size={giftPlaces[picture].size * scale} />
+          <Picture name={gift.picture} size={gift.size * scale} />
         </View>
       ))}
       <View style={[styles.placed, cornerOf(foal)]}>
@@ -62,5 +111,6 @@ export function OwnSteppe({
 
 const styles = StyleSheet.create({
   scene: { overflow: 'hidden', pointerEvents: 'none' },
+  mirrored: { transform: [{ scaleX: -1 }] },
   placed: { position: 'absolute' },
 });

@@ -1,4 +1,5 @@
-import type { SteppeGift } from '@unaga/core';
+import type { AgeBand, SteppeGift } from '@unaga/core';
+import type { FootingKind } from './Footing';
 
 export interface Place {
   /** The picture's centre, as a share of the width. */
@@ -7,34 +8,55 @@ export interface Place {
   down: number;
   /** Its side, in dp on a phone of ordinary width. */
   size: number;
+  /** What it stands on or in. Whatever flies, or borrows a neighbour's pond, has none. */
+  footing?: FootingKind;
+  mirrored?: boolean;
 }
 
+const grounded = (across: number, down: number, size: number): Place => ({
+  across,
+  down,
+  size,
+  footing: 'shadow',
+});
+
+export const foalPlace = (band: AgeBand) =>
+  grounded(0.49, 0.88, band === 'teen' ? 100 : 146);
+
 export const giftPlaces: Record<SteppeGift['picture'], Place> = {
-  'glowing-star': { across: 0.66, down: -0.42, size: 20 },
-  'crescent-moon': { across: 0.08, down: -0.3, size: 22 },
-  eagle: { across: 0.28, down: -0.27, size: 28 },
-  kite: { across: 0.76, down: -0.26, size: 28 },
+  // The sky.
+  eagle: { across: 0.33, down: -0.34, size: 26, mirrored: true },
+  kite: { across: 0.71, down: -0.28, size: 30 },
 
-  'evergreen-tree': { across: 0.05, down: 0.1, size: 36 },
-  ovoo: { across: 0.17, down: 0.05, size: 30 },
-  horse: { across: 0.31, down: 0.13, size: 30 },
-  'deciduous-tree': { across: 0.955, down: 0.1, size: 32 },
-  cart: { across: 0.69, down: 0.2, size: 28 },
-  ger: { across: 0.83, down: 0.3, size: 64 },
+  // The far hill.
+  'deciduous-tree': grounded(0.1, 0.05, 28),
+  'evergreen-tree': grounded(0.05, 0.11, 42),
+  ovoo: grounded(0.2, 0.08, 34),
+  'snow-leopard': grounded(0.31, 0.12, 28),
+  horse: { ...grounded(0.385, 0.14, 28), mirrored: true },
 
-  'two-hump-camel': { across: 0.21, down: 0.44, size: 46 },
-  yak: { across: 0.075, down: 0.56, size: 46 },
-  well: { across: 0.945, down: 0.54, size: 34 },
-  fiddle: { across: 0.845, down: 0.56, size: 30 },
-  goat: { across: 0.73, down: 0.53, size: 34 },
-  butterfly: { across: 0.32, down: 0.36, size: 16 },
-  crane: { across: 0.63, down: 0.62, size: 36 },
+  // The camp.
+  cart: { ...grounded(0.705, 0.2, 32), mirrored: true },
+  well: grounded(0.95, 0.2, 28),
+  ger: grounded(0.825, 0.31, 76),
+  fiddle: { ...grounded(0.9, 0.36, 27), mirrored: true },
+  'herding-dog': grounded(0.73, 0.52, 38),
 
-  lamb: { across: 0.26, down: 0.9, size: 50 },
-  'herding-dog': { across: 0.7, down: 0.92, size: 44 },
-  marmot: { across: 0.82, down: 0.88, size: 30 },
-  hedgehog: { across: 0.145, down: 0.82, size: 24 },
-  tulip: { across: 0.06, down: 0.88, size: 24 },
-  sunflower: { across: 0.925, down: 0.88, size: 28 },
-  mushroom: { across: 0.6, down: 0.96, size: 16 },
+  // The pasture.
+  yak: grounded(0.08, 0.5, 48),
+  'camel-calf': grounded(0.225, 0.52, 52),
+  goat: { ...grounded(0.16, 0.74, 32), mirrored: true },
+  lamb: grounded(0.26, 0.9, 48),
+
+  // The flowers.
+  sunflower: grounded(0.04, 0.8, 24),
+  tulip: grounded(0.08, 0.87, 20),
+  butterfly: { across: 0.085, down: 0.67, size: 14 },
+  hedgehog: { ...grounded(0.15, 0.94, 19), mirrored: true },
+
+  // The pond.
+  crane: { across: 0.85, down: 0.8, size: 42, footing: 'pond', mirrored: true },
+  duck: { across: 0.91, down: 0.85, size: 19 },
+  mushroom: grounded(0.755, 0.96, 16),
+  marmot: { across: 0.68, down: 0.9, size: 28, footing: 'burrow' },
 };
