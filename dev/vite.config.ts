@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
@@ -5,6 +6,10 @@ import { defineConfig, type Plugin } from 'vite';
 
 const inPreview = (file: string) =>
   fileURLToPath(new URL(`preview/${file}`, import.meta.url));
+
+const pages = readdirSync(inPreview(''))
+  .filter(file => file.endsWith('.html'))
+  .map(inPreview);
 
 // Libraries keep their browser code in `.web` files beside the native ones.
 const extensions = [
@@ -59,7 +64,7 @@ export default defineConfig(({ mode }) => ({
     chunkSizeWarningLimit: 4000,
     rolldownOptions: {
       moduleTypes,
-      input: ['index.html', 'phone.html', 'gallery.html'].map(inPreview),
+      input: pages,
     },
   },
 }));

@@ -9,3 +9,10 @@ body > main {
   display: flex;
   flex-direction: column;
 }
+.contents {
+  overflow: auto;
+  font: 16px/2 Nunito-SemiBold;
+}
+.contents a {
+  margin-left: 12px;
+}

@@ -11,6 +11,7 @@ const LONGEST_RUN = 4;
 interface Definition<Question, Settings> extends ExerciseFacts, Play<Question> {
   /** Only for an exercise from age 6 that shows letters or digits. */
   pictureOnly?: false;
+  feedbackMs?: number;
   settings: z.ZodType<Settings>;
   /** Levels 1 to 20. */
   levels: NoInfer<Settings>[];
@@ -52,6 +53,8 @@ export function defineStream<Question, Settings>({
 
   return {
     pictureOnly: true,
+    continuous: true,
+    feedbackMs: 350,
     ...rest,
     levelMin: LEVEL_MIN,
     levelMax: LEVEL_MAX,
@@ -75,7 +78,7 @@ export function defineExercise<Question, Settings>({
   guessChance,
   slow = false,
   ...rest
-}: SingleDefinition<Question, Settings>) {
+}: SingleDefinition<Question, Settings>): Exercise<Question, Settings> {
   function runLength(settings: Settings, purpose: Purpose) {
     if (purpose === 'lesson') {
       return 1;
@@ -86,29 +89,13 @@ export function defineExercise<Question, Settings>({
     return clamp(Math.ceil(needed - 1e-9), shortest, LONGEST_RUN);
   }
 
-  return defineStream<Question, Settings>({
+  const stream = defineStream<Question, Settings>({
+    feedbackMs: 900,
     ...rest,
     deal(settings, random, purpose) {
       const run = range(runLength(settings, purpose));
       return { questions: run.map(() => ask(settings, random)), items: [run] };
     },
   });
-}
-
-/** Turns a table with a row per level into settings, so that the progression reads down a column. */
-export function levelTable<
-  const Columns extends readonly string[],
-  const Row extends { [Index in keyof Columns]: unknown },
->(columns: Columns, rows: readonly Row[]) {
-  type Settings = {
-    -readonly [
-      Index in keyof Columns & `${number}` as Columns[Index]
-    ]: Row[Index];
-  };
-  return rows.map(
-    row =>
-      Object.fromEntries(
-        columns.map((name, index) => [name, row[index]]),
-      ) as Settings,
-  );
+  return { ...stream, continuous: false };
 }

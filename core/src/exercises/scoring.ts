@@ -1,29 +1,32 @@
 import type { Trial, Verdict } from './types';
 
-export interface Score {
-  correct: number;
-  total: number;
-}
+const lastOf = (item: readonly number[]) => Math.max(...item);
 
-/** Counts the items whose questions have all been answered; `verdicts` is in question order. */
-export function scoreTrial(trial: Trial, verdicts: readonly Verdict[]): Score {
-  const answered = trial.items.filter(item =>
-    item.every(index => index < verdicts.length),
-  );
-  const right = answered.filter(item =>
-    item.every(index => verdicts[index] === 'right'),
-  );
-  return { correct: right.length, total: answered.length };
-}
-
-/** A placement item ends at its first miss. Null while it is still open. */
-export function placementVerdict(
+/**
+ * Whether each decided item was right, in the order they were decided; `verdicts` is in question order.
+ * A practice item waits for all its questions, so that a stream cut short is not skewed towards misses.
+ * A placement item ends at its first miss.
+ */
+export function itemResults(
   trial: Trial,
   verdicts: readonly Verdict[],
-): Verdict | null {
-  const [item] = trial.items;
-  if (item.some(index => verdicts[index] === 'wrong')) {
-    return 'wrong';
-  }
-  return item.every(index => verdicts[index] === 'right') ? 'right' : null;
+): boolean[] {
+  const missed = (item: readonly number[]) =>
+    item.some(index => verdicts[index] === 'wrong');
+  return trial.items
+    .filter(
+      item =>
+        lastOf(item) < verdicts.length ||
+        (trial.purpose === 'placement' && missed(item)),
+    )
+    .sort((first, second) => lastOf(first) - lastOf(second))
+    .map(item => !missed(item));
+}
+
+export function isTrialOver(trial: Trial, verdicts: readonly Verdict[]) {
+  return (
+    verdicts.length === trial.questions.length ||
+    (trial.purpose === 'placement' &&
+      itemResults(trial, verdicts).includes(false))
+  );
 }

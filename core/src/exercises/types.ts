@@ -63,6 +63,10 @@ export interface ExerciseFacts {
 export interface Exercise<Question = unknown, Settings = unknown>
   extends ExerciseFacts, Play<Question> {
   pictureOnly: boolean;
+  /** Its questions follow one another in one scene, without a break. */
+  continuous: boolean;
+  /** How long an answer stays on screen before the next question. */
+  feedbackMs: number;
   levelMin: number;
   levelMax: number;
   /** JSON Schema of one level's settings. */

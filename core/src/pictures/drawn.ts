@@ -12,6 +12,7 @@ export const drawnPictures = [
   'marmot',
   'ovoo',
   'snow-leopard',
+  'pointer',
   'well',
   'yak',
 ] as const;

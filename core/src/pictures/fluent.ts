@@ -1,7 +1,6 @@
 /** Taken from Fluent Emoji Flat by `npm run pictures`, under their names there. */
 export const fluentPictures = [
   'automobile',
-  'backhand-index-pointing-up',
   'balloon',
   'banana',
   'bar-chart',
@@ -52,6 +51,7 @@ export const fluentPictures = [
   'lady-beetle',
   'lion',
   'locked',
+  'lotus',
   'magnifying-glass-tilted-left',
   'monkey-face',
   'mushroom',

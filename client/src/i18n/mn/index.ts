@@ -1,7 +1,9 @@
 import child from './child.json';
 import common from './common.json';
 import errors from './errors.json';
+import figures from './figures.json';
 import parent from './parent.json';
+import pictures from './pictures.json';
 import player from './player.json';
 import skills from './skills.json';
 import welcome from './welcome.json';
@@ -12,7 +14,9 @@ export const mn = {
   common,
   errors,
   exercises,
+  figures,
   parent,
+  pictures,
   player,
   skills,
   welcome,

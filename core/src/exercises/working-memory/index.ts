@@ -1,3 +1,4 @@
 import type { Exercise } from '../types';
+import { steppingStones } from './steppingStones';
 
-export const workingMemoryExercises: Exercise[] = [];
+export const workingMemoryExercises: Exercise[] = [steppingStones];

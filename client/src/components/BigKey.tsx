@@ -1,0 +1,84 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { colors, radius, shadows, space } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  /** For a child who cannot read: the label is left to screen readers. */
+  wordless?: boolean;
+  /** The smaller, white key beside a main one. */
+  quiet?: boolean;
+  onPress(): void;
+}
+
+/** The thick key that a child presses to go on. */
+export function BigKey({
+  icon,
+  label,
+  wordless = false,
+  quiet = false,
+  onPress,
+}: Props) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.key,
+        quiet && styles.quiet,
+        pressed && styles.pressed,
+      ]}
+    >
+      <View style={!quiet && styles.disc}>
+        <Icon
+          name={icon}
+          size={quiet && !wordless ? 26 : 36}
+          color="childDeep"
+        />
+      </View>
+      {!wordless && (
+        <Text variant={quiet ? 'strong' : 'heading'} style={styles.label}>
+          {label}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: {
+    minHeight: 96,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.gap,
+    paddingVertical: space.small,
+    paddingHorizontal: space.inset,
+    borderRadius: radius.header,
+    borderBottomWidth: 7,
+    borderColor: colors.childEdge,
+    backgroundColor: colors.child,
+  },
+  quiet: {
+    minHeight: 64,
+    borderWidth: 2,
+    borderBottomWidth: 6,
+    borderRadius: radius.card,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  pressed: { transform: [{ translateY: 3 }, { scale: 0.985 }], opacity: 0.9 },
+  disc: {
+    width: 60,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  label: { flexShrink: 1 },
+});

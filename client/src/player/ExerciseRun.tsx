@@ -1,0 +1,165 @@
+import {
+  firstTurn,
+  itemResults,
+  nextTurn,
+  idleLimitMs,
+  isUntimedPuzzle,
+  type Exercise,
+  type Trial,
+  type Turn,
+  type Verdict,
+} from '@unaga/core';
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { FoalPose } from '../components/foal/Foal';
+import type { SpokenLine } from '../i18n';
+import { sceneOf } from '../screens/exercises';
+import { usePlayer } from './context';
+import { Guide } from './Guide';
+import { TrialView, type Answer } from './trial/TrialView';
+import { useTurnSpeech } from './useTurnSpeech';
+
+export interface Scored {
+  /** The items that this answer decided, often none in a stream. */
+  results: boolean[];
+  reactionMs: number | null;
+}
+
+interface Props {
+  exercise: Exercise;
+  /** Of the next trial. */
+  level: number;
+  purpose: 'practice' | 'placement';
+  nextSeed(): number;
+  isTaught(lesson: SpokenLine): boolean;
+  /** Once true, the trial on screen is the last. */
+  closing: boolean;
+  onTaught(lesson: SpokenLine): void;
+  onScored(scored: Scored): void;
+  onDone(): void;
+}
+
+interface Round {
+  turn: Turn;
+  trial: Trial;
+  verdicts: Verdict[];
+}
+
+function poseFor(
+  { turn, trial, verdicts }: Round,
+  exercise: Exercise,
+): FoalPose {
+  if (turn.kind === 'demonstration') {
+    return 'pointing';
+  }
+  // A foal that leapt at every answer of a stream would draw the eye from it.
+  const [result] =
+    exercise.continuous && trial.purpose !== 'placement'
+      ? []
+      : itemResults(trial, verdicts);
+  if (result === undefined) {
+    return 'waiting';
+  }
+  return result || trial.purpose === 'placement' ? 'cheering' : 'thinking';
+}
+
+/** One exercise from its lesson to its last trial, in a test or a session. */
+export function ExerciseRun({
+  exercise,
+  level,
+  purpose,
+  nextSeed,
+  isTaught,
+  closing,
+  onTaught,
+  onScored,
+  onDone,
+}: Props) {
+  const { paused, setIdleLimit } = usePlayer();
+  const scene = sceneOf(exercise.id);
+
+  const roundFor = (turn: Turn): Round => ({
+    turn,
+    trial: exercise.generate(
+      level,
+      nextSeed(),
+      turn.kind === 'scored' ? purpose : 'lesson',
+    ),
+    verdicts: [],
+  });
+  const [round, setRound] = useState(() =>
+    roundFor(firstTurn(purpose, isTaught(scene.linesAt(level).lesson))),
+  );
+  const { turn, trial } = round;
+  const lines = scene.linesAt(trial.level);
+
+  function moveOn(following: Turn) {
+    if (turn.kind === 'try' && following.kind === 'scored') {
+      onTaught(lines.lesson);
+    }
+    if (closing) {
+      onDone();
+    } else {
+      setRound(roundFor(following));
+    }
+  }
+
+  const turnAfter = () =>
+    nextTurn(turn, itemResults(trial, round.verdicts), purpose);
+  const [overTrial, setOverTrial] = useState<Trial | null>(null);
+  const explaining = useTurnSpeech(turn.kind, lines);
+
+  const finishTrial = useEffectEvent(() => moveOn(turnAfter()));
+  const finished = overTrial === trial && !explaining && !paused;
+  useEffect(() => {
+    if (finished) {
+      finishTrial();
+    }
+  }, [finished]);
+
+  const untimed = isUntimedPuzzle(exercise, trial);
+  useEffect(() => setIdleLimit(idleLimitMs(untimed)), [setIdleLimit, untimed]);
+
+  const dropTrial = useEffectEvent(() => {
+    if (turn.kind === 'demonstration') {
+      moveOn(turn);
+    } else if (!untimed) {
+      moveOn(turnAfter());
+    }
+  });
+  useEffect(() => {
+    if (paused) {
+      dropTrial();
+    }
+  }, [paused]);
+
+  function takeAnswer({ verdicts, reactionMs }: Answer) {
+    setRound({ ...round, verdicts });
+    if (turn.kind === 'scored') {
+      const decidedBefore = itemResults(trial, verdicts.slice(0, -1)).length;
+      onScored({
+        results: itemResults(trial, verdicts).slice(decidedBefore),
+        reactionMs,
+      });
+    }
+  }
+
+  return (
+    <>
+      <Guide
+        turn={turn.kind}
+        pose={poseFor(round, exercise)}
+        prompt={lines.prompt}
+        skill={exercise.skillKey}
+        level={purpose === 'practice' ? trial.level : null}
+      />
+      <TrialView
+        key={trial.seed}
+        exercise={exercise}
+        trial={trial}
+        demonstrating={turn.kind === 'demonstration'}
+        onAnswer={takeAnswer}
+        onOver={() => setOverTrial(trial)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,145 @@
+import type { AgeBand } from '@unaga/core';
+import { clamp } from 'es-toolkit';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import type { Chime } from '../audio/clipNames';
+import { useAudio } from '../audio/context';
+import { RoundButton } from '../components/RoundButton';
+import { Steppe } from '../components/Steppe';
+import type { SpokenLine } from '../i18n';
+import { colors, MIN_TOUCH, space } from '../theme';
+import { PlayerContext } from './context';
+import { PausePanel } from './PausePanel';
+import { useAutoPause } from './useAutoPause';
+
+interface Props {
+  band: AgeBand;
+  paused: boolean;
+  muted: boolean;
+  progress: ReactNode;
+  /** What the speaker button says again. */
+  instruction: SpokenLine;
+  onPause(): void;
+  onResume(): void;
+  onMute(muted: boolean): void;
+  onLeave(): void;
+  children: ReactNode;
+}
+
+const CONTROLS_HEIGHT = MIN_TOUCH + 2 * space.small;
+const SMALLEST_STAGE = 408;
+const SMALLEST_GUIDE = 68;
+const largestGuide = { little: 150, middle: 110, teen: 84 };
+
+/** What a test and a session share: the scenery, the controls, the pause and the sound. */
+export function PlayerFrame({
+  band,
+  paused,
+  muted,
+  progress,
+  instruction,
+  onPause,
+  onResume,
+  onMute,
+  onLeave,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  const audio = useAudio();
+  const { width, height } = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const { noteTouch, setIdleLimit } = useAutoPause(paused, onPause);
+
+  const room = height - insets.top - insets.bottom - CONTROLS_HEIGHT;
+  const guideHeight = Math.round(
+    clamp((room - SMALLEST_STAGE) * 0.45, SMALLEST_GUIDE, largestGuide[band]),
+  );
+  const stage = useMemo(
+    () => ({ width, height: room - guideHeight }),
+    [width, room, guideHeight],
+  );
+
+  const sound = useMemo(
+    () => ({
+      say: async (line: SpokenLine) =>
+        muted ? undefined : audio.say(line, band),
+      hush: audio.hush,
+      chime: (name: Chime) => (muted ? undefined : audio.chime(name, band)),
+    }),
+    [audio, band, muted],
+  );
+  const player = useMemo(
+    () => ({ band, paused, guideHeight, stage, setIdleLimit, ...sound }),
+    [band, paused, guideHeight, stage, setIdleLimit, sound],
+  );
+
+  return (
+    <PlayerContext value={player}>
+      <View
+        onStartShouldSetResponderCapture={noteTouch}
+        style={[
+          styles.frame,
+          { paddingTop: insets.top, paddingBottom: insets.bottom },
+        ]}
+      >
+        {band !== 'teen' && (
+          <View style={StyleSheet.absoluteFill}>
+            <Steppe
+              width={width}
+              height={height}
+              horizon={insets.top + CONTROLS_HEIGHT + guideHeight * 0.5}
+              furnished={false}
+            />
+          </View>
+        )}
+        {paused && (
+          <PausePanel
+            muted={muted}
+            onMute={onMute}
+            onResume={onResume}
+            onLeave={onLeave}
+          />
+        )}
+        <View style={paused ? styles.hidden : styles.play}>
+          <View style={styles.controls}>
+            <RoundButton
+              icon="pause"
+              label={t('player.pause')}
+              onPress={onPause}
+            />
+            {progress}
+            <RoundButton
+              icon="volume-high"
+              label={t('player.sayAgain')}
+              onPress={() => audio.say(instruction, band)}
+            />
+          </View>
+          {children}
+        </View>
+      </View>
+    </PlayerContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    overflow: 'hidden',
+    userSelect: 'none',
+    backgroundColor: colors.violetTint,
+  },
+  play: { flex: 1 },
+  hidden: { display: 'none' },
+  controls: {
+    height: CONTROLS_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    paddingHorizontal: space.inset,
+  },
+});

@@ -1,0 +1,58 @@
+import { clamp, range } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../theme';
+import { usePlayer } from './context';
+
+export interface Progress {
+  /** A fraction part-fills the current pip. */
+  done: number;
+  total: number;
+}
+
+export function ProgressPips({ done, total }: Progress) {
+  const { t } = useTranslation();
+  const { band } = usePlayer();
+  const backgroundColor = band === 'teen' ? colors.violet : colors.childDeep;
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('player.progress')}
+      aria-valuemin={0}
+      aria-valuemax={total}
+      aria-valuenow={Math.floor(done)}
+      style={styles.row}
+    >
+      {range(total).map(pip => (
+        <View key={pip} style={styles.pip}>
+          <View
+            style={[
+              styles.fill,
+              { backgroundColor, width: `${clamp(done - pip, 0, 1) * 100}%` },
+            ]}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: space.tiny,
+  },
+  pip: {
+    flex: 1,
+    maxWidth: 56,
+    height: 12,
+    overflow: 'hidden',
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+  },
+  fill: { height: '100%' },
+});

@@ -1,0 +1,18 @@
+import type { AgeBand, Size } from '@unaga/core';
+import type { Chime } from '../audio/clipNames';
+import { requiredContext } from '../components/requiredContext';
+import type { SpokenLine } from '../i18n';
+
+interface Player {
+  band: AgeBand;
+  paused: boolean;
+  /** The strip between the controls and the stage, where the foal and the prompt stand. */
+  guideHeight: number;
+  stage: Size;
+  say(line: SpokenLine): Promise<void>;
+  hush(): void;
+  chime(name: Chime): void;
+  setIdleLimit(ms: number): void;
+}
+
+export const [PlayerContext, usePlayer] = requiredContext<Player>('Player');

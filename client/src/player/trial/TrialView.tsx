@@ -1,0 +1,157 @@
+import { ANSWER, type Verdict } from '@unaga/core';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { sceneOf } from '../../screens/exercises';
+import { usePlayer } from '../context';
+import type { Outcome } from '../scene';
+import { TrialContext } from './context';
+import { DeadlineBar } from './DeadlineBar';
+import { Hand } from './Hand';
+import { momentOf, type TrialSetup, type TrialState } from './trialState';
+import { useTrial } from './useTrial';
+
+export interface Answer {
+  /** Of all the trial's questions so far. */
+  verdicts: Verdict[];
+  reactionMs: number | null;
+}
+
+interface Props extends TrialSetup {
+  demonstrating: boolean;
+  onAnswer(answer: Answer): void;
+  onOver(): void;
+}
+
+function outcomeOf(
+  { step, verdicts }: TrialState,
+  inTest: boolean,
+): Outcome | null {
+  if (step === 'asking') {
+    return null;
+  }
+  if (inTest) {
+    return 'noted';
+  }
+  if (verdicts.at(-1) === 'right') {
+    return 'right';
+  }
+  return step === 'judged' ? 'wrong' : 'shown';
+}
+
+/** Plays one trial. Give each trial its own key, so that nothing outlives it. */
+export function TrialView({
+  exercise,
+  trial,
+  demonstrating,
+  onAnswer,
+  onOver,
+}: Props) {
+  const { band, stage, chime } = usePlayer();
+  const {
+    state,
+    question,
+    phase,
+    solution,
+    tap,
+    demonstrated,
+    demonstratedMs,
+  } = useTrial({ exercise, trial }, demonstrating);
+  const { step, questionIndex, verdicts } = state;
+  const { Scene, showsDeadline } = sceneOf(exercise.id);
+  const [views] = useState(() => new Map<string, View>());
+
+  const outcome = outcomeOf(state, trial.purpose === 'placement');
+  const taps = useMemo(
+    () => state.taps.map(({ target }) => target),
+    [state.taps],
+  );
+  const lastTap = taps.at(-1) ?? null;
+  const marked =
+    outcome === 'shown' || (outcome && !state.expired) ? lastTap : null;
+  const listening = step === 'asking' && phase.open === true && !demonstrating;
+
+  const controls = useMemo(
+    () => ({
+      level: trial.level,
+      open: new Set(listening ? exercise.targets(question, state.taps) : []),
+      marked,
+      outcome,
+      questionIndex,
+      tap,
+      views,
+    }),
+    [
+      trial.level,
+      listening,
+      exercise,
+      question,
+      state.taps,
+      marked,
+      outcome,
+      questionIndex,
+      tap,
+      views,
+    ],
+  );
+
+  const reportAnswer = useEffectEvent(() => {
+    chime(outcome === 'right' || outcome === 'noted' ? outcome : 'miss');
+    onAnswer({ verdicts, reactionMs: state.reactionMs });
+  });
+  const reportOver = useEffectEvent(onOver);
+  const tick = useEffectEvent(() => chime('tap'));
+
+  useEffect(() => {
+    if (step === 'judged') {
+      reportAnswer();
+    } else if (step === 'over') {
+      reportOver();
+    } else if (step === 'asking' && taps.length > 0) {
+      tick();
+    }
+  }, [step, questionIndex, taps.length]);
+
+  const pointedAt = demonstrating
+    ? (demonstrated ?? lastTap)
+    : outcome === 'shown'
+      ? lastTap
+      : null;
+  const who = demonstrating ? 'foal' : 'child';
+
+  return (
+    <View
+      testID={`trial/${trial.exerciseId}/${trial.level}/${trial.seed}/${trial.purpose}/${who}/${momentOf(state)}/${taps.length}`}
+      collapsable={false}
+      style={stage}
+    >
+      <TrialContext value={controls}>
+        <Scene
+          key={exercise.continuous ? 0 : questionIndex}
+          question={question}
+          index={questionIndex}
+          phase={phase.name}
+          taps={taps}
+          outcome={outcome}
+          stage={stage}
+          band={band}
+        />
+      </TrialContext>
+      {band !== 'little' &&
+        listening &&
+        phase.name === ANSWER &&
+        phase.ms !== undefined &&
+        showsDeadline && <DeadlineBar key={momentOf(state)} ms={phase.ms} />}
+      {(demonstrating || outcome === 'shown') && (
+        <Hand
+          target={pointedAt}
+          views={views}
+          travelMs={demonstrating ? Math.min(500, demonstratedMs * 0.7) : 160}
+          presses={taps.length}
+          holding={
+            (outcome !== null || phase.open === true) && solution.length === 0
+          }
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { idleLimitMs } from '@unaga/core';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { useDevice } from '../device/context';
+
+/** Pauses when the app leaves the foreground or nobody has touched it for a while. */
+export function useAutoPause(paused: boolean, onPause: () => void) {
+  const { clock } = useDevice();
+  const [idleLimit, setIdleLimit] = useState<number>(idleLimitMs(false));
+  const lastTouch = useRef(0);
+  const pause = useEffectEvent(onPause);
+
+  useEffect(() => {
+    if (!paused) {
+      lastTouch.current = clock.monotonic();
+      const subscription = AppState.addEventListener(
+        'change',
+        state => state !== 'active' && pause(),
+      );
+      return () => subscription.remove();
+    }
+  }, [paused, clock]);
+
+  useEffect(() => {
+    if (paused) {
+      return;
+    }
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function check() {
+      const left = lastTouch.current + idleLimit - clock.monotonic();
+      if (left > 0) {
+        timer = setTimeout(check, left);
+      } else {
+        pause();
+      }
+    }
+    check();
+    return () => clearTimeout(timer);
+  }, [paused, idleLimit, clock]);
+
+  /** Sees each touch on its way down, and claims none. */
+  function noteTouch() {
+    lastTouch.current = clock.monotonic();
+    return false;
+  }
+
+  return { noteTouch, setIdleLimit };
+}

@@ -1,0 +1,4 @@
+import { oppositesScene } from './Opposites';
+import { sheepNotWolfScene } from './SheepNotWolf';
+
+export const inhibitionScenes = [sheepNotWolfScene, oppositesScene];

@@ -1,0 +1,3 @@
+import type { SceneEntry } from '../../../player/scene';
+
+export const visualMemoryScenes: SceneEntry[] = [];

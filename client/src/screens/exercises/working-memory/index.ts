@@ -1,0 +1,3 @@
+import { steppingStonesScene } from './SteppingStones';
+
+export const workingMemoryScenes = [steppingStonesScene];

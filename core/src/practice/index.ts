@@ -1,0 +1,3 @@
+export * from './turns';
+export * as pace from './pace';
+export * from './interruptions';

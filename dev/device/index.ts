@@ -1,0 +1,29 @@
+import type { Device } from '../../client/src/device/types';
+import { browserClips, browserVoice } from './sound';
+import { browserSecrets, browserStorage } from './storage';
+
+/** Stands in for a phone, with the real thing wherever a browser has one. */
+export function browserDevice(phone: string): Device {
+  return {
+    apiUrl: `${location.origin}/api`,
+    name: 'Browser preview',
+    locale: navigator.language.startsWith('mn') ? 'mn' : 'en',
+    clock: { now: () => new Date(), monotonic: () => performance.now() },
+    storage: browserStorage(phone),
+    secrets: browserSecrets(phone),
+    network: {
+      onChange(listener) {
+        const listening = new AbortController();
+        for (const event of ['online', 'offline']) {
+          addEventListener(event, () => listener(event === 'online'), {
+            signal: listening.signal,
+          });
+        }
+        return () => listening.abort();
+      },
+    },
+    clipboard: { copy: text => navigator.clipboard.writeText(text) },
+    voice: browserVoice,
+    clips: browserClips,
+  };
+}

@@ -1,0 +1,106 @@
+import type { Page } from '@playwright/test';
+import { ANSWER, type Exercise } from '@unaga/core';
+import { act, look, openExercise, type Sight } from '../support/player';
+import type { Shot } from './sheet';
+
+const askingAt = (sight: Sight, share: number) =>
+  sight.phase?.name === ANSWER &&
+  sight.tapCount >=
+    Math.floor(sight.exercise.solve(sight.question).length * share);
+
+function longestWatch({ exercise, question }: Sight) {
+  const phases = exercise.phases(question);
+  const before = phases.slice(
+    0,
+    phases.findIndex(phase => phase.name === ANSWER),
+  );
+  return before.toSorted((one, other) => other.ms - one.ms)[0] ?? phases[0];
+}
+
+/** Each moment of a trial that is worth a picture, in order, and whether to answer right on the way to it. */
+const moments = [
+  {
+    name: 'watching',
+    right: true,
+    reached: (sight: Sight) => sight.phase?.name === longestWatch(sight).name,
+  },
+  {
+    name: 'asking',
+    right: true,
+    reached: (sight: Sight) => askingAt(sight, 0),
+  },
+  {
+    name: 'halfway',
+    right: true,
+    reached: (sight: Sight) => askingAt(sight, 0.5),
+  },
+  {
+    name: 'right',
+    right: true,
+    reached: (sight: Sight) => sight.step === 'judged',
+  },
+  {
+    name: null,
+    right: true,
+    reached: (sight: Sight) => sight.step === 'asking',
+  },
+  {
+    name: 'wrong',
+    right: false,
+    reached: (sight: Sight) => sight.step === 'judged',
+  },
+  {
+    name: 'shown',
+    right: false,
+    reached: (sight: Sight) =>
+      sight.step === 'showing' &&
+      sight.tapCount === sight.exercise.solve(sight.question).length,
+  },
+];
+
+function bandFor(exercise: Exercise, level: number) {
+  if (level < 5 && exercise.minAge < 6) {
+    return 'little';
+  }
+  return level <= 8 ? 'middle' : 'teen';
+}
+
+/** With `story`, every moment of a right and a wrong answer; without it, the question alone. */
+export async function shootExercise(
+  page: Page,
+  exercise: Exercise,
+  level: number,
+  { story, ...query },
+): Promise<Shot[]> {
+  await openExercise(page, {
+    exercise: exercise.id,
+    level,
+    band: bandFor(exercise, level),
+    ...query,
+  });
+  const shots = [];
+
+  for (const { name, right, reached } of moments.filter(
+    moment => story || moment.name === 'asking',
+  )) {
+    let sight = await look(page);
+    for (let steps = 0; !reached(sight); steps++) {
+      if (steps > 400) {
+        throw new Error(`${exercise.id} never reached "${name}"`);
+      }
+      await act(page, sight, right);
+      sight = await look(page);
+    }
+    if (name) {
+      const lasts = sight.phase
+        ? (sight.phase.ms ?? Infinity) * 0.3
+        : sight.exercise.feedbackMs * 0.8;
+      await page.clock.runFor(Math.floor(Math.min(lasts, 400)));
+      shots.push({
+        caption: `${exercise.id} · ${level} · ${name}`,
+        image: await page.screenshot(),
+      });
+    }
+  }
+  return shots;
+}

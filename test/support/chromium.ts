@@ -1,0 +1,22 @@
+import which from 'which';
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  ['chromium', 'chromium-browser', 'google-chrome']
+    .map(name => which.sync(name, { nothrow: true }))
+    .find(Boolean);
+
+if (!executablePath) {
+  throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+}
+
+export const launchOptions = {
+  executablePath,
+  args: ['--disable-gpu', '--disable-quic'],
+};
+
+export const screenSizes = {
+  small: { width: 320, height: 568 },
+  phone: { width: 390, height: 844 },
+  tablet: { width: 820, height: 1180 },
+};
