@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Унага</string>
+</resources>
