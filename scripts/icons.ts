@@ -85,7 +85,7 @@ const describeSet = (set: string, images: object[]) =>
 // The App Store refuses an icon with an alpha channel.
 await save(
   `${IOS}/AppIcon.appiconset/icon.png`,
-  await draw(1024, ground() + centred(head, 76)).removeAlpha(),
+  (await draw(1024, ground() + centred(head, 76))).removeAlpha(),
 );
 describeSet('AppIcon.appiconset', [
   {
