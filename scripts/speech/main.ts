@@ -19,9 +19,10 @@ function synthesise(phonemes: string, file: string) {
 
 function listForReader() {
   const english = spokenLinesOf(en);
-  for (const [key, text] of Object.entries(lines)) {
-    console.log([`${speechClip(key)}.mp3`, text, english[key]].join('\t'));
-  }
+  const rows = Object.entries(lines).map(
+    ([key, text]) => `${speechClip(key)}.mp3\t${text}\t${english[key]}`,
+  );
+  console.log(rows.join('\n'));
 }
 
 function makeClips() {
