@@ -11,7 +11,7 @@ const lines = spokenLinesOf(mn);
 
 function synthesise(phonemes: string, file: string) {
   const wave = execFileSync('espeak-ng', [
-    ...'-v kk -s 130 -z --stdout'.split(' '),
+    ...'-v kk -s 130 -a 85 -z --stdout'.split(' '),
     phonemes,
   ]);
   writeMp3(file, '-f wav -i - -af apad=pad_dur=0.1 -b:a 32k'.split(' '), wave);
