@@ -1,3 +1,4 @@
 import type { Exercise } from '../types';
+import { whatChanged } from './whatChanged';
 
-export const visualMemoryExercises: Exercise[] = [];
+export const visualMemoryExercises: Exercise[] = [whatChanged];

@@ -1,3 +1,3 @@
-import type { SceneEntry } from '../../../player/scene';
+import { whatChangedScene } from './WhatChanged';
 
-export const visualMemoryScenes: SceneEntry[] = [];
+export const visualMemoryScenes = [whatChangedScene];

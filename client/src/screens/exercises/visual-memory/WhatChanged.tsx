@@ -1,0 +1,143 @@
+import { ANSWER, FIELD, type Point } from '@unaga/core';
+import type { Token } from '@unaga/core/exercises/visual-memory/tokens';
+import {
+  whatChanged,
+  type WhatChanged,
+} from '@unaga/core/exercises/visual-memory/whatChanged';
+import { clamp, range } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Pop } from '../../../components/Pop';
+import { defineScene, type SceneProps } from '../../../player/scene';
+import { Field, fieldScale, squareAt } from '../../../player/views/Field';
+import { Target } from '../../../player/views/Target';
+import { colors, radius, shadows } from '../../../theme';
+import { Cabinet, Curtain, INSIDE, SHELF_THICKNESS } from './Cabinet';
+import { tokenName, TokenPicture } from './TokenPicture';
+import { TurnSign } from './TurnSign';
+
+const SIGN = { x: FIELD.width / 2, y: 25 };
+const BUBBLE = { width: 136, height: 60 };
+
+/** How many things stand on each shelf, by their number. */
+const shelvings: Record<number, number[]> = {
+  3: [1, 2],
+  4: [2, 2],
+  5: [2, 1, 2],
+  6: [2, 2, 2],
+  7: [2, 3, 2],
+  8: [3, 2, 3],
+};
+
+function arrange(shelving: number[]) {
+  const height = INSIDE.height / shelving.length;
+  const pitch = (INSIDE.width - 20) / Math.max(...shelving);
+  const size = Math.min(pitch, height - SHELF_THICKNESS);
+  const centres = shelving.flatMap((count, shelf) =>
+    range(count).map(place => ({
+      x: FIELD.width / 2 + (place - (count - 1) / 2) * pitch,
+      y: INSIDE.y + (shelf + 1) * height - SHELF_THICKNESS - size / 2 + 4,
+    })),
+  );
+  return { size, centres };
+}
+
+interface ChangeProps {
+  from: Token;
+  to: Token;
+  /** The top of the thing that changed. */
+  over: Point;
+  scale: number;
+}
+
+function Change({ from, to, over, scale }: ChangeProps) {
+  const left = clamp(
+    over.x - BUBBLE.width / 2,
+    4,
+    FIELD.width - BUBBLE.width - 4,
+  );
+  return (
+    <Pop
+      style={[
+        styles.bubble,
+        {
+          left: left * scale,
+          top: (over.y - BUBBLE.height) * scale,
+          width: BUBBLE.width * scale,
+          height: BUBBLE.height * scale,
+        },
+      ]}
+    >
+      <TokenPicture token={from} size={44 * scale} />
+      <Icon name="arrow-right-thick" size={24 * scale} color="right" />
+      <TokenPicture token={to} size={44 * scale} />
+    </Pop>
+  );
+}
+
+function Scene({ question, phase, outcome, stage }: SceneProps<WhatChanged>) {
+  const { t } = useTranslation();
+  const { before, after, changed } = question;
+  const scale = fieldScale(stage);
+  const shelving = shelvings[before.length];
+  const { size, centres } = arrange(shelving);
+  const answering = phase === ANSWER;
+
+  return (
+    <Field scale={scale}>
+      <Cabinet shelves={shelving.length} scale={scale} />
+      {(answering ? after : before).map((token, place) => (
+        <Target
+          key={place}
+          id={place}
+          label={tokenName(t, token)}
+          style={squareAt(centres[place], size, scale)}
+        >
+          <View style={[styles.stand, answering && styles.key]}>
+            <TokenPicture token={token} size={size * 0.76 * scale} />
+          </View>
+        </Target>
+      ))}
+      <Curtain open={answering || phase === 'look'} scale={scale} />
+      <TurnSign answering={answering} at={SIGN} scale={scale} />
+      {(outcome === 'right' || outcome === 'shown') && (
+        <Change
+          from={before[changed]}
+          to={after[changed]}
+          over={{ x: centres[changed].x, y: centres[changed].y - size / 2 }}
+          scale={scale}
+        />
+      )}
+    </Field>
+  );
+}
+
+export const whatChangedScene = defineScene(whatChanged, { Scene });
+
+const styles = StyleSheet.create({
+  stand: {
+    position: 'absolute',
+    inset: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card - 2,
+    borderWidth: 2,
+    borderBottomWidth: 5,
+    borderColor: '#F6E8CA',
+    backgroundColor: '#F6E8CA',
+  },
+  key: { borderColor: '#E3C78F', backgroundColor: colors.card },
+  bubble: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    borderWidth: 3,
+    borderColor: colors.right,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+    pointerEvents: 'none',
+  },
+});
