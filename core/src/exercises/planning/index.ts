@@ -1,3 +1,4 @@
 import type { Exercise } from '../types';
+import { towers } from './towers';
 
-export const planningExercises: Exercise[] = [];
+export const planningExercises: Exercise[] = [towers];

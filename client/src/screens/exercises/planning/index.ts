@@ -1,3 +1,3 @@
-import type { SceneEntry } from '../../../player/scene';
+import { towersScene } from './Towers';
 
-export const planningScenes: SceneEntry[] = [];
+export const planningScenes = [towersScene];

@@ -1,0 +1,81 @@
+import { range } from 'es-toolkit';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { Text } from '../../../components/Text';
+import { usePlayer } from '../../../player/context';
+import { colors, radius, space } from '../../../theme';
+
+const TOKEN = 24;
+/** The pill's margins, padding and number. */
+const BESIDE_TOKENS = 72;
+
+const discs = (places: number[]) =>
+  places
+    .map(place => `M${place * TOKEN + 2} 12a10 10 0 1 0 20 0a10 10 0 1 0-20 0z`)
+    .join('');
+const arrows = (places: number[]) =>
+  places.map(place => `M${place * TOKEN + 7} 12h10m-4-4l4 4-4 4`).join('');
+
+interface Props {
+  left: number;
+  total: number;
+  tokenSize: number;
+}
+
+/** A token for each move, so that a child who cannot count sees them run out. */
+export const MovesLeft = memo(({ left, total, tokenSize }: Props) => {
+  const { t } = useTranslation();
+  const { band, stage } = usePlayer();
+  const size = Math.min(tokenSize, (stage.width - BESIDE_TOKENS) / total);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('exercises.towers.movesLeft', { left })}
+      style={styles.pill}
+    >
+      <Svg
+        width={size * total}
+        height={size}
+        viewBox={`0 0 ${TOKEN * total} ${TOKEN}`}
+      >
+        <Path d={discs(range(total))} fill={colors.line} />
+        <Path d={discs(range(left))} fill={colors.childDeep} />
+        <Path
+          d={arrows(range(left))}
+          fill="none"
+          stroke={colors.onDark}
+          strokeWidth={2.4}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+      {band !== 'little' && (
+        <Text
+          variant="strong"
+          centered
+          maxFontSizeMultiplier={1.2}
+          style={styles.number}
+        >
+          {left}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    paddingVertical: space.tiny,
+    paddingHorizontal: space.small,
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+  },
+  number: { minWidth: 24 },
+});
