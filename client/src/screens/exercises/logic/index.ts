@@ -1,3 +1,4 @@
-import type { SceneEntry } from '../../../player/scene';
+import { missingTileScene } from './MissingTile';
+import { oddOneOutScene } from './OddOneOut';
 
-export const logicScenes: SceneEntry[] = [];
+export const logicScenes = [oddOneOutScene, missingTileScene];

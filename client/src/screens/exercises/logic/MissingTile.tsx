@@ -1,0 +1,238 @@
+import type { Size } from '@unaga/core';
+import {
+  missingTile,
+  type MissingTile,
+  type Tile,
+} from '@unaga/core/exercises/logic/missingTile';
+import type { TFunction } from 'i18next';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { Icon } from '../../../components/Icon';
+import { Pop } from '../../../components/Pop';
+import { defineScene, type SceneProps } from '../../../player/scene';
+import { Grid } from '../../../player/views/Grid';
+import { Key } from '../../../player/views/Key';
+import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
+import { colors, radius, space } from '../../../theme';
+import { figureName } from '../Figure';
+import { FeatureTag, TileFace } from './TileFace';
+
+const paint = { wood: '#C8502B', shade: '#8F3217', tile: '#FFFAF0' };
+const RIM = 10;
+const SEAM = 3;
+const LARGEST_BOARD = 480;
+const KEY_MARGINS = 18;
+const SIGN = 18;
+
+/** A ram's horn ornament, 20 wide and 120 tall about its centre. */
+const HORNS =
+  'M0-9l6 9-6 9-6-9zM0-9V-46c0-14 10-14 10-5 0 5-5 6-5 2M0-46c0-14-10-14-10-5 0 5 5 6 5 2M0 9V46c0 14 10 14 10 5 0-5-5-6-5-2M0 46c0 14-10 14-10 5 0-5 5-6 5-2';
+
+const markNames = [
+  'top',
+  'topRight',
+  'right',
+  'bottomRight',
+  'bottom',
+  'bottomLeft',
+  'left',
+  'topLeft',
+] as const;
+
+/** What stands before the second and the third tile of a row, to spell out the edge's rule. */
+const edgeSigns = {
+  turn: ['autorenew', 'autorenew'],
+  join: ['plus', 'equal'],
+  cancel: ['plus-minus', 'equal'],
+} as const;
+
+function tileName(t: TFunction, tile: Tile) {
+  const figures = t('exercises.missing_tile.tile', {
+    figure: figureName(t, tile),
+    number: tile.count,
+  });
+  const marks = tile.marks.map(mark =>
+    t(`exercises.missing_tile.marks.${markNames[mark]}`),
+  );
+  return [figures, ...marks].join(', ');
+}
+
+/** The painted chest of a ger, with room for the tiles in its front. */
+const Chest = memo(({ width, height }: Size) => {
+  const wing = (width - height) / 2 + RIM;
+
+  return (
+    <Svg width={width} height={height} style={styles.layer}>
+      <Rect width={width} height={height} rx={18} fill={paint.shade} />
+      <Rect width={width} height={height - 4} rx={18} fill={paint.wood} />
+      {[wing / 2 + 1, width - wing / 2 - 1].map(x => (
+        <Path
+          key={x}
+          d={HORNS}
+          transform={`translate(${x} ${height / 2}) scale(${Math.min(wing / 32, height / 150)})`}
+          fill="none"
+          stroke={colors.sun}
+          strokeWidth={2.4}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      ))}
+    </Svg>
+  );
+});
+
+interface ReasonProps {
+  question: MissingTile;
+  tile: Tile;
+  place: number;
+  cell: number;
+}
+
+/** Tags a tile with what it shares with the answer, and joins it to its row by the edge's sign. */
+function Reason({ question, tile, place, cell }: ReasonProps) {
+  const { side, options, answer, ruled, edge } = question;
+  const column = place % side;
+
+  return (
+    <>
+      {edge && column > 0 && (
+        <View style={[styles.sign, { top: (cell - SIGN) / 2 }]}>
+          <Icon name={edgeSigns[edge][column - 1]} size={14} color="text" />
+        </View>
+      )}
+      <Pop delayMs={30 * place} style={styles.tags}>
+        {ruled
+          .filter(feature => tile[feature] === options[answer][feature])
+          .map(feature => (
+            <FeatureTag
+              key={feature}
+              tile={tile}
+              feature={feature}
+              size={cell * 0.3}
+            />
+          ))}
+      </Pop>
+    </>
+  );
+}
+
+function Scene({ question, taps, outcome }: SceneProps<MissingTile>) {
+  const { t } = useTranslation();
+  const { side, tiles, options } = question;
+  const tray = useTray(options.length, options.length > 4 ? 0.41 : 0.26);
+  const cell = Math.floor(
+    Math.min(
+      tray.above.height - 2 * RIM,
+      tray.above.width - 2 * space.large,
+      LARGEST_BOARD,
+    ) / side,
+  );
+  const height = cell * side + 2 * RIM;
+  const chest = { width: Math.min(tray.above.width, height * 1.35), height };
+  const square = { width: cell, height: cell };
+  const chosen = taps.length > 0 ? options[Number(taps[0])] : null;
+  const explained = outcome === 'right' || outcome === 'shown';
+
+  const faceOf = (tile: Tile) => (
+    <View
+      accessible
+      role="img"
+      aria-label={tileName(t, tile)}
+      style={styles.tile}
+    >
+      <TileFace tile={tile} size={cell - 2 * SEAM} />
+    </View>
+  );
+  const reasonOn = (tile: Tile, place: number) =>
+    explained && (
+      <Reason question={question} tile={tile} place={place} cell={cell} />
+    );
+
+  return (
+    <TrayLayout
+      tray={tray}
+      keys={options.map((option, place) => (
+        <Key
+          key={place}
+          id={place}
+          label={tileName(t, option)}
+          size={tray.cell}
+        >
+          <TileFace tile={option} size={tray.cell - KEY_MARGINS} />
+        </Key>
+      ))}
+    >
+      <View style={[styles.chest, chest]}>
+        <Chest {...chest} />
+        <Grid columns={side} cell={cell}>
+          {tiles.map((tile, place) => (
+            <View key={place} style={square}>
+              {faceOf(tile)}
+              {reasonOn(tile, place)}
+            </View>
+          ))}
+          <View style={square}>
+            <View style={styles.hole} />
+            {chosen && (
+              <>
+                <Pop key={taps[0]} style={square}>
+                  {faceOf(chosen)}
+                </Pop>
+                {reasonOn(chosen, tiles.length)}
+              </>
+            )}
+          </View>
+        </Grid>
+      </View>
+    </TrayLayout>
+  );
+}
+
+export const missingTileScene = defineScene(missingTile, {
+  Scene,
+  lines: ({ edge }) =>
+    edge
+      ? {
+          prompt: 'exercises.missing_tile.say.prompt',
+          lesson: `exercises.missing_tile.say.${edge}Lesson`,
+        }
+      : undefined,
+});
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute' },
+  chest: { justifyContent: 'center' },
+  tile: {
+    position: 'absolute',
+    inset: SEAM,
+    borderRadius: space.small,
+    backgroundColor: paint.tile,
+  },
+  hole: {
+    position: 'absolute',
+    inset: SEAM,
+    borderRadius: space.small,
+    borderWidth: 3,
+    borderStyle: 'dashed',
+    borderColor: colors.sun,
+    backgroundColor: paint.shade,
+  },
+  tags: {
+    position: 'absolute',
+    top: -space.small,
+    alignSelf: 'center',
+    flexDirection: 'row',
+  },
+  sign: {
+    position: 'absolute',
+    left: -SIGN / 2,
+    width: SIGN,
+    height: SIGN,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.sun,
+  },
+});
