@@ -1,3 +1,4 @@
 import type { Exercise } from '../types';
+import { whichFits } from './whichFits';
 
-export const spatialExercises: Exercise[] = [];
+export const spatialExercises: Exercise[] = [whichFits];

@@ -1,3 +1,3 @@
-import type { SceneEntry } from '../../../player/scene';
+import { whichFitsScene } from './WhichFits';
 
-export const spatialScenes: SceneEntry[] = [];
+export const spatialScenes = [whichFitsScene];
