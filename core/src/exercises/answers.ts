@@ -84,6 +84,13 @@ export function markAll<Question>(
   };
 }
 
+/** How often blind tapping passes `markAll`. */
+export const chanceOfMarking = (answers: number, options: number) =>
+  range(answers).reduce(
+    (chance, found) => (chance * (answers - found)) / (options - found),
+    1,
+  );
+
 /** The answers in their order. An option that cannot come twice stops responding once tapped. */
 export function tapInOrder<Question>(
   options: Targets<Question>,

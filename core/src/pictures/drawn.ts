@@ -9,6 +9,7 @@ export const drawnPictures = [
   'ger',
   'herding-dog',
   'lamb',
+  'lamb-front',
   'marmot',
   'ovoo',
   'snow-leopard',

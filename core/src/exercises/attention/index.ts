@@ -1,3 +1,4 @@
 import type { Exercise } from '../types';
+import { followTheLamb } from './followTheLamb';
 
-export const attentionExercises: Exercise[] = [];
+export const attentionExercises: Exercise[] = [followTheLamb];

@@ -1,3 +1,3 @@
-import type { SceneEntry } from '../../../player/scene';
+import { followTheLambScene } from './FollowTheLamb';
 
-export const attentionScenes: SceneEntry[] = [];
+export const attentionScenes = [followTheLambScene];
