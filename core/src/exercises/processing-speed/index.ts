@@ -1,3 +1,4 @@
 import type { Exercise } from '../types';
+import { marmot } from './marmot';
 
-export const processingSpeedExercises: Exercise[] = [];
+export const processingSpeedExercises: Exercise[] = [marmot];

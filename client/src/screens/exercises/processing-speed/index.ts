@@ -1,3 +1,3 @@
-import type { SceneEntry } from '../../../player/scene';
+import { marmotScene } from './Marmot';
 
-export const processingSpeedScenes: SceneEntry[] = [];
+export const processingSpeedScenes = [marmotScene];
