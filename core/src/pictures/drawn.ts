@@ -9,11 +9,13 @@ export const drawnPictures = [
   'ger',
   'herding-dog',
   'lamb',
+  'lamb-back',
   'lamb-front',
   'marmot',
   'ovoo',
   'snow-leopard',
   'pointer',
+  'treasure-chest',
   'well',
   'yak',
 ] as const;

@@ -71,6 +71,7 @@ export const fluentPictures = [
   'round-pushpin',
   'sailboat',
   'seedling',
+  'sewing-needle',
   'smiling-face-with-smiling-eyes',
   'snail',
   'snowflake',
