@@ -1,4 +1,4 @@
-import { range, zip } from 'es-toolkit';
+import { range, without, zip } from 'es-toolkit';
 import type { Random } from '../../random';
 import { inks, shapes, type Ink, type Shape } from '../figures';
 
@@ -17,8 +17,8 @@ export type KiteRelation =
 
 type Pair<Value> = [Value, Value];
 
-// A moon has no middle to tie a string to.
-const kiteShapes = shapes.filter(shape => shape !== 'moon');
+// A moon has no middle to tie a string to, and a hexagon is too like a circle.
+const kiteShapes = without(shapes, 'moon', 'hexagon');
 const bowCounts = [1, 2, 3, 4];
 const MOST_BOWS = 5;
 /** Fewer than the kites, so that a repeated part is no sign of the odd one. */

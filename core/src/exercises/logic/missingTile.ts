@@ -30,6 +30,8 @@ export interface MissingTile {
 const settings = z.object({
   side: z.int(),
   features: z.int(),
+  /** Whether the number of figures may be one of the features. */
+  counting: z.boolean(),
   /** How many of the features change place from row to row, rather than keep to a row or a column. */
   shifting: z.int(),
   edge: z.enum(edgeRules).nullable(),
@@ -88,7 +90,10 @@ function ask(level: Settings, random: Random): MissingTile {
   const { side, features, edge, options: optionCount } = level;
   const cells = range(side * side);
   const last = cells.length - 1;
-  const ruled = random.sample<TileFeature>(['shape', 'ink', 'count'], features);
+  const ruled = random.sample<TileFeature>(
+    level.counting ? ['shape', 'ink', 'count'] : ['shape', 'ink'],
+    features,
+  );
   const layouts = layoutsFor(level, random);
   const telling: (keyof Tile)[] =
     features === 0 ? ['shape', 'ink'] : edge ? ['marks', ...ruled] : ruled;
@@ -155,28 +160,28 @@ export const missingTile = defineExercise<MissingTile, Settings>({
   feedbackMs: 1400,
   settings,
   levels: levelTable(
-    ['side', 'features', 'shifting', 'edge', 'options'],
+    ['side', 'features', 'counting', 'shifting', 'edge', 'options'],
     [
-      [2, 0, 0, null, 3],
-      [2, 1, 0, null, 3],
-      [3, 1, 0, null, 3],
-      [2, 2, 0, null, 3],
-      [2, 2, 0, null, 4],
-      [2, 2, 0, null, 6],
-      [3, 2, 0, null, 6],
-      [3, 2, 1, null, 6],
-      [3, 2, 2, null, 6],
-      [3, 3, 1, null, 8],
-      [3, 3, 2, null, 8],
-      [3, 3, 3, null, 8],
-      [3, 1, 1, 'turn', 6],
-      [3, 2, 2, 'turn', 8],
-      [3, 1, 1, 'join', 6],
-      [3, 2, 2, 'join', 8],
-      [3, 1, 1, 'cancel', 6],
-      [3, 2, 2, 'cancel', 8],
-      [3, 3, 2, 'cancel', 8],
-      [3, 3, 3, 'cancel', 8],
+      [2, 0, false, 0, null, 3],
+      [2, 1, false, 0, null, 3],
+      [3, 1, false, 0, null, 3],
+      [2, 2, false, 0, null, 3],
+      [2, 2, true, 0, null, 4],
+      [2, 2, true, 0, null, 6],
+      [3, 2, true, 0, null, 6],
+      [3, 2, true, 1, null, 6],
+      [3, 2, true, 2, null, 6],
+      [3, 3, true, 1, null, 8],
+      [3, 3, true, 2, null, 8],
+      [3, 3, true, 3, null, 8],
+      [3, 1, true, 1, 'turn', 6],
+      [3, 2, true, 2, 'turn', 8],
+      [3, 1, true, 1, 'join', 6],
+      [3, 2, true, 2, 'join', 8],
+      [3, 1, true, 1, 'cancel', 6],
+      [3, 2, true, 2, 'cancel', 8],
+      [3, 3, true, 2, 'cancel', 8],
+      [3, 3, true, 3, 'cancel', 8],
     ],
   ),
   guessChance: ({ options }) => 1 / options,

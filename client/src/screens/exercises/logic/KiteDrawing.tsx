@@ -14,7 +14,8 @@ type Reasons = OddOneOut['reasons'];
 
 const FADED = 0.14;
 const STRINGS =
-  'M50 50V135M50 52Q13 72 13 94V168q0 6-5 9M50 52Q87 72 87 94V168q0 6 5 9';
+  'M50 50V112M50 52Q13 72 13 94V164q0 9-8 13M50 52Q87 72 87 94V164q0 9-8 13';
+const SPARS = 'M50 2V86M4 44H96';
 
 const bowsOn = (x: number, from: number, to: number) =>
   range(from, to)
@@ -50,7 +51,7 @@ function Part({ part, shape, ink, reasons }: PartProps) {
   return byShape ? (
     <PlainShape shape={shape} />
   ) : (
-    <Path d={shapePaths[shape]} fill={colors.mountain} />
+    <Path d={shapePaths[shape]} fill={colors.quiet} fillOpacity={FADED} />
   );
 }
 
@@ -78,6 +79,13 @@ export const KiteDrawing = memo(({ kite, scale, reasons }: Props) => {
         strokeWidth={1.6}
         strokeLinecap="round"
       />
+      <Path
+        d={SPARS}
+        stroke="#A9744A"
+        strokeOpacity={reasons ? FADED : 1}
+        strokeWidth={3.5}
+        strokeLinecap="round"
+      />
       {bows !== null && (
         <Path
           d={bows}
@@ -87,7 +95,7 @@ export const KiteDrawing = memo(({ kite, scale, reasons }: Props) => {
           strokeLinejoin="round"
         />
       )}
-      <G transform="translate(6 0) scale(0.88)">
+      <G transform="translate(8 2) scale(0.84)">
         <Part
           part="sail"
           shape={kite.sailShape}
@@ -95,7 +103,7 @@ export const KiteDrawing = memo(({ kite, scale, reasons }: Props) => {
           reasons={reasons}
         />
       </G>
-      <G transform="translate(26 106) scale(0.48)">
+      <G transform="translate(26 89) scale(0.48)">
         <Part
           part="charm"
           shape={kite.charmShape}

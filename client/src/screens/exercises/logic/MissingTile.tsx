@@ -24,7 +24,7 @@ const RIM = 10;
 const SEAM = 3;
 const LARGEST_BOARD = 480;
 const KEY_MARGINS = 18;
-const SIGN = 18;
+const SIGN = 16;
 
 /** A ram's horn ornament, 20 wide and 120 tall about its centre. */
 const HORNS =
@@ -90,31 +90,37 @@ interface ReasonProps {
   cell: number;
 }
 
-/** Tags a tile with what it shares with the answer, and joins it to its row by the edge's sign. */
+/** Joins a tile to its row by the edge's sign, or else tags it with what it shares with the answer. */
 function Reason({ question, tile, place, cell }: ReasonProps) {
   const { side, options, answer, ruled, edge } = question;
   const column = place % side;
+  const shared = ruled.filter(
+    feature => tile[feature] === options[answer][feature],
+  );
 
+  if (edge) {
+    return (
+      column > 0 && (
+        <Pop style={[styles.sign, { top: (cell - SIGN) / 2 }]}>
+          <Icon name={edgeSigns[edge][column - 1]} size={14} />
+        </Pop>
+      )
+    );
+  }
+  if (ruled.length > 0 && shared.length === 0) {
+    return <View style={[styles.tile, styles.dimmed]} />;
+  }
   return (
-    <>
-      {edge && column > 0 && (
-        <View style={[styles.sign, { top: (cell - SIGN) / 2 }]}>
-          <Icon name={edgeSigns[edge][column - 1]} size={14} color="text" />
-        </View>
-      )}
-      <Pop delayMs={30 * place} style={styles.tags}>
-        {ruled
-          .filter(feature => tile[feature] === options[answer][feature])
-          .map(feature => (
-            <FeatureTag
-              key={feature}
-              tile={tile}
-              feature={feature}
-              size={cell * 0.3}
-            />
-          ))}
-      </Pop>
-    </>
+    <Pop delayMs={30 * place} style={styles.tags}>
+      {shared.map(feature => (
+        <FeatureTag
+          key={feature}
+          tile={tile}
+          feature={feature}
+          size={cell * 0.3}
+        />
+      ))}
+    </Pop>
   );
 }
 
@@ -174,14 +180,15 @@ function Scene({ question, taps, outcome }: SceneProps<MissingTile>) {
             </View>
           ))}
           <View style={square}>
-            <View style={styles.hole} />
-            {chosen && (
+            {chosen ? (
               <>
                 <Pop key={taps[0]} style={square}>
                   {faceOf(chosen)}
                 </Pop>
                 {reasonOn(chosen, tiles.length)}
               </>
+            ) : (
+              <View style={styles.hole} />
             )}
           </View>
         </Grid>
@@ -219,10 +226,11 @@ const styles = StyleSheet.create({
     borderColor: colors.sun,
     backgroundColor: paint.shade,
   },
+  dimmed: { backgroundColor: paint.wood, opacity: 0.55 },
   tags: {
     position: 'absolute',
-    top: -space.small,
-    alignSelf: 'center',
+    top: -space.tiny,
+    left: 0,
     flexDirection: 'row',
   },
   sign: {

@@ -4,6 +4,7 @@ import {
   oddOneOut,
   type OddOneOut,
 } from '@unaga/core/exercises/logic/oddOneOut';
+import { isEqual, uniqWith } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -74,7 +75,10 @@ function Scene({ question, outcome, stage }: SceneProps<OddOneOut>) {
     LARGEST_SCALE,
   );
   const height = KITE.height * scale + space.inset;
-  const explained = outcome === 'right' || outcome === 'shown';
+  // Where the other kites are identical, there is nothing to fade.
+  const explained =
+    (outcome === 'right' || outcome === 'shown') &&
+    uniqWith(kites, isEqual).length > 2;
 
   return (
     <View style={[styles.kites, sky]}>
@@ -137,7 +141,7 @@ const styles = StyleSheet.create({
     inset: 0,
     overflow: 'hidden',
     borderRadius: radius.header,
-    backgroundColor: colors.sky,
+    backgroundColor: '#CDEBFF',
   },
   layer: { position: 'absolute' },
 });

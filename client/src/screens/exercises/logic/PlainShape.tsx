@@ -5,5 +5,13 @@ import { shapePaths } from '../Figure';
 
 /** A shape without an ink, for saying that only the shape matters. Goes inside an Svg. */
 export function PlainShape({ shape }: { shape: Shape }) {
-  return <Path d={shapePaths[shape]} fill={colors.text} />;
+  return (
+    <Path
+      d={shapePaths[shape]}
+      fill={colors.card}
+      stroke={colors.text}
+      strokeWidth={7}
+      strokeLinejoin="round"
+    />
+  );
 }
