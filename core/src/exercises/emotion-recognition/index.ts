@@ -1,3 +1,4 @@
 import type { Exercise } from '../types';
+import { sameFeeling } from './sameFeeling';
 
-export const emotionRecognitionExercises: Exercise[] = [];
+export const emotionRecognitionExercises: Exercise[] = [sameFeeling];

@@ -1,3 +1,3 @@
-import type { SceneEntry } from '../../../player/scene';
+import { sameFeelingScene } from './SameFeeling';
 
-export const emotionRecognitionScenes: SceneEntry[] = [];
+export const emotionRecognitionScenes = [sameFeelingScene];
