@@ -17,6 +17,16 @@ export const FIELD: Size = { width: 304, height: 392 };
 export const distance = (from: Point, to: Point) =>
   Math.hypot(from.x - to.x, from.y - to.y);
 
+/** The point so many turns clockwise from the top of a circle. */
+export const onCircle = (
+  centre: Point,
+  radius: number,
+  turns: number,
+): Point => ({
+  x: centre.x + radius * Math.sin(2 * Math.PI * turns),
+  y: centre.y - radius * Math.cos(2 * Math.PI * turns),
+});
+
 const sideOf = (from: Point, to: Point, point: Point) =>
   Math.sign(
     (to.x - from.x) * (point.y - from.y) - (to.y - from.y) * (point.x - from.x),

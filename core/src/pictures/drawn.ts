@@ -2,6 +2,7 @@
 export const drawnPictures = [
   // Keep sorted.
   'camel-calf',
+  'carp',
   'cart',
   'crane',
   'fiddle',
