@@ -27,6 +27,12 @@ export const onCircle = (
   y: centre.y - radius * Math.cos(2 * Math.PI * turns),
 });
 
+/** The point so far along a line, from 0 at its start to 1 at its end. */
+export const pointBetween = (from: Point, to: Point, share: number): Point => ({
+  x: from.x + (to.x - from.x) * share,
+  y: from.y + (to.y - from.y) * share,
+});
+
 const sideOf = (from: Point, to: Point, point: Point) =>
   Math.sign(
     (to.x - from.x) * (point.y - from.y) - (to.y - from.y) * (point.x - from.x),
