@@ -18,3 +18,11 @@ export function itemsOfRareAndCommon(
   const partners = random.sample(common, rare.length);
   return rare.map((index, place) => [index, partners[place]]);
 }
+
+/** Cuts a stream at random into so many runs, none of them empty, and gives their lengths. */
+export function randomRuns(length: number, runs: number, random: Random) {
+  const cuts = random
+    .sample(range(1, length), runs - 1)
+    .sort((first, second) => first - second);
+  return [...cuts, length].map((end, run) => end - (cuts[run - 1] ?? 0));
+}
