@@ -1,3 +1,4 @@
 import type { Exercise } from '../types';
+import { sortingGame } from './sortingGame';
 
-export const flexibilityExercises: Exercise[] = [];
+export const flexibilityExercises: Exercise[] = [sortingGame];

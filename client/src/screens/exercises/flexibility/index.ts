@@ -1,3 +1,3 @@
-import type { SceneEntry } from '../../../player/scene';
+import { sortingGameScene } from './SortingGame';
 
-export const flexibilityScenes: SceneEntry[] = [];
+export const flexibilityScenes = [sortingGameScene];
