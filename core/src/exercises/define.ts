@@ -12,6 +12,7 @@ interface Definition<Question, Settings> extends ExerciseFacts, Play<Question> {
   /** Only for an exercise from age 6 that shows letters or digits. */
   pictureOnly?: false;
   feedbackMs?: number;
+  moveMs?: number;
   settings: z.ZodType<Settings>;
   /** Levels 1 to 20. */
   levels: NoInfer<Settings>[];

@@ -67,6 +67,8 @@ export interface Exercise<Question = unknown, Settings = unknown>
   continuous: boolean;
   /** How long an answer stays on screen before the next question. */
   feedbackMs: number;
+  /** Where a tap moves the targets: how long they take to come to rest. No touch counts meanwhile. */
+  moveMs?: number;
   levelMin: number;
   levelMax: number;
   /** JSON Schema of one level's settings. */

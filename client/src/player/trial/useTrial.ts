@@ -21,6 +21,7 @@ import {
 /** Runs a trial's timers and takes its taps. In a demonstration it also makes the taps. */
 export function useTrial(setup: TrialSetup, demonstrating: boolean) {
   const { exercise, trial } = setup;
+  const { moveMs = 0 } = exercise;
   const { clock } = useDevice();
   const { paused } = usePlayer();
   const [state, dispatch] = useReducer(
@@ -42,11 +43,9 @@ export function useTrial(setup: TrialSetup, demonstrating: boolean) {
   const due =
     demonstrating && step === 'asking' ? solution.at(taps.length) : undefined;
   const demonstrated = due?.phase === phase.name ? due.target : null;
-  const demonstratedMs = pace.demonstratedTapMs(
-    phase,
-    solution.length,
-    taps.length,
-  );
+  const demonstratedMs =
+    pace.demonstratedTapMs(phase, solution.length, taps.length) +
+    (taps.length > 0 ? moveMs : 0);
 
   const waitMs = {
     asking: demonstrated === null ? phase.ms : undefined,
@@ -98,7 +97,7 @@ export function useTrial(setup: TrialSetup, demonstrating: boolean) {
     (target: string) => {
       const now = clock.monotonic();
       if (now >= touch.current.lockedUntil) {
-        touch.current.lockedUntil = now + pace.TAP_GAP_MS;
+        touch.current.lockedUntil = now + Math.max(pace.TAP_GAP_MS, moveMs);
         dispatch({
           type: 'tap',
           target,
@@ -107,7 +106,7 @@ export function useTrial(setup: TrialSetup, demonstrating: boolean) {
         });
       }
     },
-    [clock],
+    [clock, moveMs],
   );
 
   return {
