@@ -1,4 +1,5 @@
 import type { Exercise } from '../types';
+import { makeAFace } from './makeAFace';
 import { sameFeeling } from './sameFeeling';
 
-export const emotionRecognitionExercises: Exercise[] = [sameFeeling];
+export const emotionRecognitionExercises: Exercise[] = [sameFeeling, makeAFace];

@@ -1,3 +1,4 @@
+import { makeAFaceScene } from './MakeAFace';
 import { sameFeelingScene } from './SameFeeling';
 
-export const emotionRecognitionScenes = [sameFeelingScene];
+export const emotionRecognitionScenes = [sameFeelingScene, makeAFaceScene];

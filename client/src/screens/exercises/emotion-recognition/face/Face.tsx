@@ -1,5 +1,6 @@
 import type {
   Expression,
+  Look,
   Person,
   Portrait,
 } from '@unaga/core/exercises/emotion-recognition/faces';
@@ -11,6 +12,14 @@ import { covers, type Cover } from './covers';
 import { Head } from './Head';
 import { oval } from './outlines';
 import { Strokes } from './Strokes';
+
+export const calm: Look = { feeling: 'happy', strength: 0 };
+
+export const wholeFace = (look: Look) => ({
+  brows: look,
+  eyes: look,
+  mouth: look,
+});
 
 export function FaceCanvas({
   size,
@@ -72,6 +81,5 @@ export const MixedFace = memo(PartByPart, isEqual);
 
 /** A head and shoulders that show one feeling. */
 export function Face({ feeling, strength, ...rest }: Props & Portrait) {
-  const look = { feeling, strength };
-  return <MixedFace {...rest} brows={look} eyes={look} mouth={look} />;
+  return <MixedFace {...rest} {...wholeFace({ feeling, strength })} />;
 }

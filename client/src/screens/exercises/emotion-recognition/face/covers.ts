@@ -16,6 +16,23 @@ export const covers = {
       2.2,
     ],
   ],
+  book: [
+    ['#FFFFFF', 'M-43 37Q-18 33 0 42Q18 33 43 37V90H-43z'],
+    ['#4ECDC4', 'M-47 41L0 47L47 41V100L0 108L-47 100z'],
+    ['#2FA59D', 'M0 49V106M-37 60l26 3.5M-37 71l26 3.5M-37 82l16 2', 3.5],
+    ['#FCD53F', 'M27 61a6 6 0 1 0 12 0a6 6 0 1 0-12 0z'],
+    ['#FFFFFF', 'M8 96L19 72L28 85L33 78L41 91z'],
+    ['#E5484D', 'M-46 90l3 8M46 90l-3 8', 15],
+  ],
+  blindfold: [
+    ['#C92A64', 'M38 58l17-10 2 11-13 3 12 9-8 8z'],
+    ['#E0447E', 'M-40 50Q0 45 40 50L41 71Q16 76 0 69Q-16 76-41 71z'],
+    [
+      '#FFE4EC',
+      'M-28 57h.1M-14 65h.1M0 56h.1M14 65h.1M28 57h.1M-33 66h.1M33 66h.1',
+      4.5,
+    ],
+  ],
 } satisfies Record<string, Stroke[]>;
 
 export type Cover = keyof typeof covers;
