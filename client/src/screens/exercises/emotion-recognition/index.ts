@@ -1,4 +1,9 @@
 import { makeAFaceScene } from './MakeAFace';
 import { sameFeelingScene } from './SameFeeling';
+import { slowSmileScene } from './SlowSmile';
 
-export const emotionRecognitionScenes = [sameFeelingScene, makeAFaceScene];
+export const emotionRecognitionScenes = [
+  sameFeelingScene,
+  makeAFaceScene,
+  slowSmileScene,
+];
