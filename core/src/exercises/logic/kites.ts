@@ -1,6 +1,7 @@
-import { range, without, zip } from 'es-toolkit';
+import { range, zip } from 'es-toolkit';
 import type { Random } from '../../random';
-import { inks, shapes, type Ink, type Shape } from '../figures';
+import { inks, type Ink, type Shape } from '../figures';
+import { hangingShapes } from './clearFigures';
 
 /** A large sail, a small charm hanging from it, and bows on a left and a right tail. */
 export interface Kite {
@@ -17,8 +18,10 @@ export type KiteRelation =
 
 type Pair<Value> = [Value, Value];
 
-// A moon has no middle to tie a string to, and a hexagon is too like a circle.
-const kiteShapes = without(shapes, 'moon', 'hexagon');
+const unlikeInks: Ink[][] = [
+  ['blue', 'orange', 'green'],
+  ['violet', 'red', 'yellow'],
+];
 const bowCounts = [1, 2, 3, 4];
 const MOST_BOWS = 5;
 /** Fewer than the kites, so that a repeated part is no sign of the odd one. */
@@ -42,8 +45,8 @@ export function kitesByFeature(
   }
 
   // Sails and charms share no value, so no kite stands out by matching itself.
-  const someShapes = random.shuffle(kiteShapes);
-  const someInks = random.shuffle(inks);
+  const someShapes = random.shuffle(hangingShapes);
+  const someInks = random.shuffle(unlikeInks).flatMap(random.shuffle);
   const sailShapes = valuesOf('sailShape', someShapes);
   const charmShapes = valuesOf('charmShape', someShapes.slice(3));
   const sailInks = valuesOf('sailInk', someInks);
@@ -159,7 +162,7 @@ export function kitesByRelation(
   }
 
   return zip(
-    pairsOf<Shape>('sameShape', kiteShapes, figureTraits),
+    pairsOf<Shape>('sameShape', hangingShapes, figureTraits),
     pairsOf<Ink>('sameInk', inks, figureTraits),
     bowPairs(),
   ).map(([[sailShape, charmShape], [sailInk, charmInk], bows]) => ({

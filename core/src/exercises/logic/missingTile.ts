@@ -3,8 +3,9 @@ import { z } from 'zod';
 import type { Random } from '../../random';
 import { answerPhase, pickOne, placesOf } from '../answers';
 import { defineExercise } from '../define';
-import { inks, shapes, type Ink, type Shape } from '../figures';
+import type { Ink, Shape } from '../figures';
 import { levelTable } from '../levelTable';
+import { clearInks, clearShapes } from './clearFigures';
 import { edgeRules, edgesBy, type EdgeRule, type Marks } from './tileEdges';
 
 export interface Tile {
@@ -38,9 +39,6 @@ const settings = z.object({
   options: z.int(),
 });
 type Settings = z.infer<typeof settings>;
-
-// A small hexagon is too like a circle.
-const tileShapes = without(shapes, 'hexagon');
 
 /**
  * By the number of options: for each feature in turn, the value that each option takes, 0 being the right one.
@@ -129,8 +127,8 @@ function ask(level: Settings, random: Random): MissingTile {
     return withOptions(feature, { cells: painted, foils });
   }
 
-  const shape = paint('shape', random.shuffle(tileShapes));
-  const ink = paint('ink', random.shuffle(inks));
+  const shape = paint('shape', random.shuffle(clearShapes));
+  const ink = paint('ink', random.shuffle(clearInks));
   const count = paint('count', [1, 2, 3, 4]);
   const marks = edge && withOptions('marks', edgesBy(edge, random));
   const all = placesOf(shape).map(place => ({

@@ -1,34 +1,26 @@
-import type { Size } from '@unaga/core';
 import {
   missingTile,
   type MissingTile,
   type Tile,
 } from '@unaga/core/exercises/logic/missingTile';
 import type { TFunction } from 'i18next';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
 import { Icon } from '../../../components/Icon';
 import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
+import { squareAt } from '../../../player/views/Field';
 import { Grid } from '../../../player/views/Grid';
 import { Key } from '../../../player/views/Key';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { colors, radius, space } from '../../../theme';
 import { figureName } from '../Figure';
+import { Chest, paint, RIM } from './Chest';
 import { FeatureTag, TileFace } from './TileFace';
 
-const paint = { wood: '#C8502B', shade: '#8F3217', tile: '#FFFAF0' };
-const RIM = 10;
 const SEAM = 3;
 const LARGEST_BOARD = 480;
 const KEY_MARGINS = 18;
-const SIGN = 16;
-
-/** A ram's horn ornament, 20 wide and 120 tall about its centre. */
-const HORNS =
-  'M0-9l6 9-6 9-6-9zM0-9V-46c0-14 10-14 10-5 0 5-5 6-5 2M0-46c0-14-10-14-10-5 0 5 5 6 5 2M0 9V46c0 14 10 14 10 5 0-5-5-6-5-2M0 46c0 14-10 14-10 5 0-5 5-6 5-2';
 
 const markNames = [
   'top',
@@ -59,30 +51,6 @@ function tileName(t: TFunction, tile: Tile) {
   return [figures, ...marks].join(', ');
 }
 
-/** The painted chest of a ger, with room for the tiles in its front. */
-const Chest = memo(({ width, height }: Size) => {
-  const wing = (width - height) / 2 + RIM;
-
-  return (
-    <Svg width={width} height={height} style={styles.layer}>
-      <Rect width={width} height={height} rx={18} fill={paint.shade} />
-      <Rect width={width} height={height - 4} rx={18} fill={paint.wood} />
-      {[wing / 2 + 1, width - wing / 2 - 1].map(x => (
-        <Path
-          key={x}
-          d={HORNS}
-          transform={`translate(${x} ${height / 2}) scale(${Math.min(wing / 32, height / 150)})`}
-          fill="none"
-          stroke={colors.sun}
-          strokeWidth={2.4}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      ))}
-    </Svg>
-  );
-});
-
 interface ReasonProps {
   question: MissingTile;
   tile: Tile;
@@ -99,10 +67,11 @@ function Reason({ question, tile, place, cell }: ReasonProps) {
   );
 
   if (edge) {
+    const size = cell * 0.25;
     return (
       column > 0 && (
-        <Pop style={[styles.sign, { top: (cell - SIGN) / 2 }]}>
-          <Icon name={edgeSigns[edge][column - 1]} size={14} />
+        <Pop style={[styles.sign, squareAt({ x: 0, y: cell / 2 }, size, 1)]}>
+          <Icon name={edgeSigns[edge][column - 1]} size={size * 0.85} />
         </Pop>
       )
     );
@@ -127,7 +96,7 @@ function Reason({ question, tile, place, cell }: ReasonProps) {
 function Scene({ question, taps, outcome }: SceneProps<MissingTile>) {
   const { t } = useTranslation();
   const { side, tiles, options } = question;
-  const tray = useTray(options.length, options.length > 4 ? 0.41 : 0.26);
+  const tray = useTray(options.length, options.length > 3 ? 0.41 : 0.26);
   const cell = Math.floor(
     Math.min(
       tray.above.height - 2 * RIM,
@@ -171,7 +140,7 @@ function Scene({ question, taps, outcome }: SceneProps<MissingTile>) {
       ))}
     >
       <View style={[styles.chest, chest]}>
-        <Chest {...chest} />
+        <Chest {...chest} headroom={(tray.above.height - height) / 2} />
         <Grid columns={side} cell={cell}>
           {tiles.map((tile, place) => (
             <View key={place} style={square}>
@@ -234,10 +203,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
   },
   sign: {
-    position: 'absolute',
-    left: -SIGN / 2,
-    width: SIGN,
-    height: SIGN,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

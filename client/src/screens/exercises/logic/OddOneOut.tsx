@@ -67,13 +67,16 @@ function Scene({ question, outcome, stage }: SceneProps<OddOneOut>) {
     width: stage.width - 2 * space.small,
     height: stage.height - 2 * space.small,
   };
-  const columns = Math.ceil(kites.length / 2);
-  const width = Math.floor(sky.width / columns);
-  const scale = Math.min(
-    (width - space.inset) / KITE.width,
-    (sky.height / 2 - space.side) / KITE.height,
-    LARGEST_SCALE,
-  );
+  const scaleIn = (columns: number) =>
+    Math.min(
+      (sky.width / columns - space.inset) / KITE.width,
+      (sky.height / Math.ceil(kites.length / columns) - space.large) /
+        KITE.height,
+      LARGEST_SCALE,
+    );
+  const columns = scaleIn(3) > scaleIn(2) ? 3 : 2;
+  const scale = scaleIn(columns);
+  const width = Math.floor((sky.width - space.small) / columns);
   const height = KITE.height * scale + space.inset;
   // Where the other kites are identical, there is nothing to fade.
   const explained =
