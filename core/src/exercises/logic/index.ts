@@ -1,5 +1,6 @@
 import type { Exercise } from '../types';
+import { beadString } from './beadString';
 import { missingTile } from './missingTile';
 import { oddOneOut } from './oddOneOut';
 
-export const logicExercises: Exercise[] = [oddOneOut, missingTile];
+export const logicExercises: Exercise[] = [oddOneOut, beadString, missingTile];

@@ -1,4 +1,5 @@
+import { beadStringScene } from './BeadString';
 import { missingTileScene } from './MissingTile';
 import { oddOneOutScene } from './OddOneOut';
 
-export const logicScenes = [oddOneOutScene, missingTileScene];
+export const logicScenes = [oddOneOutScene, beadStringScene, missingTileScene];
