@@ -43,7 +43,6 @@ export const fluentPictures = [
   'fox',
   'framed-picture',
   'frog',
-  'garlic',
   'glass-of-milk',
   'glowing-star',
   'goat',
