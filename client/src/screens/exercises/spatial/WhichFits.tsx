@@ -86,7 +86,7 @@ function Scene({ question, outcome, stage }: SceneProps<WhichFits>) {
   const { t } = useTranslation();
   const { pieces, answer } = question;
   const { cells, turn } = pieces[answer];
-  const tray = useTray(pieces.length, 0.52);
+  const tray = useTray(pieces.length, pieces.length > 3 ? 0.52 : 0.3);
   const { above, cell, columns } = tray;
   const reach = useMemo(
     () => reachOf(pieces.flatMap(piece => outlineOf(piece.cells))),
@@ -94,7 +94,11 @@ function Scene({ question, outcome, stage }: SceneProps<WhichFits>) {
   );
 
   const pieceSize = cell - 18;
-  const holeSize = Math.min(above.height * 0.64, above.width * 0.46);
+  const holeSize = Math.min(
+    above.height * 0.64,
+    above.width * 0.46,
+    pieceSize * 1.9,
+  );
   const lambSize = Math.min(above.width * 0.24, holeSize * 0.6);
   const lambStart = (above.width + holeSize) / 4;
   const hole = { x: stage.width / 2, y: above.height / 2 + space.small };
