@@ -1,4 +1,5 @@
 import type { Exercise } from '../types';
+import { feltRug } from './feltRug';
 import { whichFits } from './whichFits';
 
-export const spatialExercises: Exercise[] = [whichFits];
+export const spatialExercises: Exercise[] = [whichFits, feltRug];

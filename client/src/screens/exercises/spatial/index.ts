@@ -1,3 +1,4 @@
+import { feltRugScene } from './FeltRug';
 import { whichFitsScene } from './WhichFits';
 
-export const spatialScenes = [whichFitsScene];
+export const spatialScenes = [whichFitsScene, feltRugScene];
