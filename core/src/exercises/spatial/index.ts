@@ -1,5 +1,6 @@
 import type { Exercise } from '../types';
 import { feltRug } from './feltRug';
+import { treasureMap } from './treasureMap';
 import { whichFits } from './whichFits';
 
-export const spatialExercises: Exercise[] = [whichFits, feltRug];
+export const spatialExercises: Exercise[] = [whichFits, feltRug, treasureMap];

@@ -1,4 +1,5 @@
 import { feltRugScene } from './FeltRug';
+import { treasureMapScene } from './TreasureMap';
 import { whichFitsScene } from './WhichFits';
 
-export const spatialScenes = [whichFitsScene, feltRugScene];
+export const spatialScenes = [whichFitsScene, feltRugScene, treasureMapScene];
