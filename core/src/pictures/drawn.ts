@@ -19,6 +19,7 @@ export const drawnPictures = [
   'ovoo',
   'pointer',
   'snow-leopard',
+  'swallow',
   'treasure-chest',
   'well',
   'yak',

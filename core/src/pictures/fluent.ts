@@ -7,8 +7,6 @@ export const fluentPictures = [
   'bear',
   'bell',
   'bicycle',
-  'bird',
-  'blossom',
   'bone',
   'broccoli',
   'butterfly',
