@@ -29,7 +29,7 @@ interface SingleDefinition<Question, Settings> extends Definition<
   Question,
   Settings
 > {
-  ask(settings: Settings, random: Random): Question;
+  ask(settings: Settings, random: Random, purpose: Purpose): Question;
   /** An upper bound on how often blind tapping gets one question right. */
   guessChance(settings: Settings): number;
   /** A slow puzzle that cannot be guessed is a placement item alone. */
@@ -95,7 +95,10 @@ export function defineExercise<Question, Settings>({
     ...rest,
     deal(settings, random, purpose) {
       const run = range(runLength(settings, purpose));
-      return { questions: run.map(() => ask(settings, random)), items: [run] };
+      return {
+        questions: run.map(() => ask(settings, random, purpose)),
+        items: [run],
+      };
     },
   });
   return { ...stream, continuous: false };
