@@ -17,6 +17,8 @@ const STRINGS =
   'M50 50V112M50 52Q13 72 13 94V164q0 9-8 13M50 52Q87 72 87 94V164q0 9-8 13';
 const SPARS = 'M50 2V86M4 44H96';
 
+const [LEFT, RIGHT] = [13, 87];
+
 const bowsOn = (x: number, from: number, to: number) =>
   range(from, to)
     .map(bow => `M${x - 10} ${91 + bow * 15}l20 10v-10l-20 10z`)
@@ -25,12 +27,12 @@ const bowsOn = (x: number, from: number, to: number) =>
 /** The bows that make the point: both tails' on one for a total, and only the spare ones for a gap. */
 function tellingBows([left, right]: Kite['bows'], reasons: Reasons | null) {
   if (!reasons || reasons.includes('bows') || reasons.includes('sameBows')) {
-    return bowsOn(13, 0, left) + bowsOn(87, 0, right);
+    return bowsOn(LEFT, 0, left) + bowsOn(RIGHT, 0, right);
   }
   if (reasons.includes('bowTotal')) {
-    return bowsOn(13, 0, left + right);
+    return bowsOn(LEFT, 0, left + right);
   }
-  return reasons.includes('bowGap') ? bowsOn(87, left, right) : null;
+  return reasons.includes('bowGap') ? bowsOn(RIGHT, left, right) : null;
 }
 
 interface PartProps {
@@ -86,6 +88,13 @@ export const KiteDrawing = memo(({ kite, scale, reasons }: Props) => {
         strokeWidth={3.5}
         strokeLinecap="round"
       />
+      {reasons?.includes('bowGap') && (
+        <Path
+          d={bowsOn(LEFT, 0, kite.bows[0]) + bowsOn(RIGHT, 0, kite.bows[0])}
+          fill={colors.quiet}
+          fillOpacity={2 * FADED}
+        />
+      )}
       {bows !== null && (
         <Path
           d={bows}
