@@ -1,5 +1,6 @@
+import { without } from 'es-toolkit';
 import type { PictureName } from '../../pictures';
-import type { Ink, Shape } from '../figures';
+import { shapes, type Ink, type Shape } from '../figures';
 
 /** Things that a three-year-old can name, no two of which look alike. */
 export const toys = [
@@ -23,7 +24,23 @@ export const toys = [
   'watermelon',
 ] as const satisfies PictureName[];
 
+export const faces = [
+  'bear',
+  'chicken',
+  'dog-face',
+  'fox',
+  'frog',
+  'lion',
+  'owl',
+  'panda',
+  'rabbit-face',
+] as const satisfies PictureName[];
+
 export type Toy = (typeof toys)[number];
+export type Named = Toy | (typeof faces)[number];
+
+/** The shapes with a middle to draw in. */
+export const solidShapes = without(shapes, 'moon');
 
 export interface FigureToken {
   shape: Shape;
@@ -33,4 +50,4 @@ export interface FigureToken {
 }
 
 /** Something to remember: a picture with a name, or a figure that is harder to put into a word. */
-export type Token = Toy | FigureToken;
+export type Token = Named | FigureToken;

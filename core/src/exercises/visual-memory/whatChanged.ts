@@ -1,11 +1,11 @@
-import { range, without } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { z } from 'zod';
 import type { Random } from '../../random';
 import { answerPhase, pickOne, placesOf } from '../answers';
 import { defineExercise } from '../define';
-import { inks, shapes } from '../figures';
+import { inks } from '../figures';
 import { levelTable } from '../levelTable';
-import { toys, type FigureToken, type Token } from './tokens';
+import { solidShapes, toys, type FigureToken, type Token } from './tokens';
 
 export interface WhatChanged {
   before: Token[];
@@ -27,8 +27,6 @@ const settings = z.object({
 });
 
 const featuresBySubtlety = ['ink', 'shape', 'emblem'] as const;
-// The moon has no middle to carry an emblem.
-const carriers = without(shapes, 'moon');
 const emblems = ['circle', 'triangle', 'star', 'heart', 'moon'] as const;
 
 /**
@@ -56,7 +54,7 @@ function changeFigure(things: number, features: number, random: Random) {
   const inPlay = featuresBySubtlety.slice(0, features);
   const drawn = {
     ink: drawWithSpare(inks, things, random),
-    shape: drawWithSpare(carriers, things, random),
+    shape: drawWithSpare(solidShapes, things, random),
     emblem: drawWithSpare(emblems, things, random),
   };
   const before = range(things).map((place): FigureToken => ({

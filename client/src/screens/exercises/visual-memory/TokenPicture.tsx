@@ -1,3 +1,4 @@
+import type { Shape } from '@unaga/core/exercises/figures';
 import type { Token } from '@unaga/core/exercises/visual-memory/tokens';
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
@@ -5,6 +6,10 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
 import { colors } from '../../../theme';
 import { figureName, Inked, shapePaths } from '../Figure';
+
+/** The transform that leads to where a figure has room for a sign or a face. */
+export const toMiddleOf = (shape: Shape) =>
+  `translate(50 ${shape === 'triangle' ? 62 : 52})`;
 
 export const TokenPicture = memo(
   ({ token, size }: { token: Token; size: number }) => {
@@ -16,7 +21,7 @@ export const TokenPicture = memo(
       <Svg width={size} height={size} viewBox="0 0 100 100">
         <Inked outline={shapePaths[shape]} ink={ink} />
         {emblem && (
-          <G transform={`translate(50 ${shape === 'triangle' ? 62 : 52})`}>
+          <G transform={toMiddleOf(shape)}>
             <Circle r={20} fill={colors.card} />
             <Path
               d={shapePaths[emblem]}

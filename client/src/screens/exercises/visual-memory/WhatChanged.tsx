@@ -4,7 +4,7 @@ import {
   whatChanged,
   type WhatChanged,
 } from '@unaga/core/exercises/visual-memory/whatChanged';
-import { clamp, range } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -14,34 +14,20 @@ import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { Target } from '../../../player/views/Target';
 import { colors, radius, shadows } from '../../../theme';
 import { Cabinet, Curtain, INSIDE, SHELF_THICKNESS } from './Cabinet';
+import { standInRows } from './rows';
 import { tokenName, TokenPicture } from './TokenPicture';
 import { TurnSign } from './TurnSign';
 
 const SIGN = { x: FIELD.width / 2, y: 25 };
 const BUBBLE = { width: 136, height: 60 };
 
-/** How many things stand on each shelf, by their number. */
-const shelvings: Record<number, number[]> = {
-  3: [1, 2],
-  4: [2, 2],
-  5: [2, 1, 2],
-  6: [2, 2, 2],
-  7: [2, 3, 2],
-  8: [3, 2, 3],
+// Raised, so that the things stand on the boards and not across them.
+const SHELVES = {
+  x: INSIDE.x + 10,
+  y: INSIDE.y - SHELF_THICKNESS + 4,
+  width: INSIDE.width - 20,
+  height: INSIDE.height,
 };
-
-function arrange(shelving: number[]) {
-  const height = INSIDE.height / shelving.length;
-  const pitch = (INSIDE.width - 20) / Math.max(...shelving);
-  const size = Math.min(pitch, height - SHELF_THICKNESS);
-  const centres = shelving.flatMap((count, shelf) =>
-    range(count).map(place => ({
-      x: FIELD.width / 2 + (place - (count - 1) / 2) * pitch,
-      y: INSIDE.y + (shelf + 1) * height - SHELF_THICKNESS - size / 2 + 4,
-    })),
-  );
-  return { size, centres };
-}
 
 interface ChangeProps {
   from: Token;
@@ -80,13 +66,12 @@ function Scene({ question, phase, outcome, stage }: SceneProps<WhatChanged>) {
   const { t } = useTranslation();
   const { before, after, changed } = question;
   const scale = fieldScale(stage);
-  const shelving = shelvings[before.length];
-  const { size, centres } = arrange(shelving);
+  const { rows, size, centres } = standInRows(before.length, SHELVES);
   const answering = phase === ANSWER;
 
   return (
     <Field scale={scale}>
-      <Cabinet shelves={shelving.length} scale={scale} />
+      <Cabinet shelves={rows} scale={scale} />
       {(answering ? after : before).map((token, place) => (
         <Target
           key={place}
