@@ -2,7 +2,7 @@ import { range, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { answerPhase, placesOf, tapInOrder } from '../answers';
 import { defineExercise } from '../define';
-import { scatter, segmentsCross, type Point } from '../geometry';
+import { FIELD, scatter, segmentsCross, type Point } from '../geometry';
 import { levelTable } from '../levelTable';
 import { bestOf } from '../search';
 
@@ -19,6 +19,10 @@ const settings = z.object({
   crossings: z.int(),
   hopMs: z.int(),
 });
+
+/** The strip at the top of the field that is kept clear for the frog's lily pad. */
+export const SHALLOWS = 54;
+const RIVER = { width: FIELD.width, height: FIELD.height - SHALLOWS };
 
 export const hopPhase = (step: number) => `hop-${step}`;
 
@@ -82,9 +86,12 @@ export const steppingStones = defineExercise<
     range(span).reduce((chance, step) => chance / (stones - step), 1),
   ask({ span, stones: count, crossings, hopMs }, random) {
     const stoneSize = stoneSizeFor(count);
-    const stones = scatter(count, stoneSize, random);
+    const stones = scatter(count, stoneSize, random, RIVER).map(({ x, y }) => ({
+      x,
+      y: y + SHALLOWS,
+    }));
     const path = bestOf(
-      80,
+      300,
       () => random.sample(range(count), span),
       route =>
         Math.abs(crossingsOf(route.map(stone => stones[stone])) - crossings),

@@ -1,6 +1,7 @@
-import { ANSWER, type Size } from '@unaga/core';
+import { ANSWER, FIELD, type Point, type Size } from '@unaga/core';
 import {
   hopPhase,
+  SHALLOWS,
   steppingStones,
   type SteppingStones,
 } from '@unaga/core/exercises/working-memory/steppingStones';
@@ -13,10 +14,13 @@ import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { Target } from '../../../player/views/Target';
-import { colors } from '../../../theme';
+import { colors, radius } from '../../../theme';
+import { FieldDrawing } from '../visual-memory/FieldDrawing';
+import { TurnSign } from '../visual-memory/TurnSign';
+import { Frog } from './Frog';
 
 const ripples = [
-  [0.44, 0.07],
+  [0.76, 0.08],
   [0.03, 0.32],
   [0.86, 0.36],
   [0.45, 0.5],
@@ -26,6 +30,8 @@ const ripples = [
 ];
 // The water runs on under the home indicator.
 const OVERFLOW = 80;
+const PAD = { x: FIELD.width / 2, y: SHALLOWS - 22 };
+const SIGN = { x: 27, y: SHALLOWS / 2 + 2 };
 
 const River = memo(({ width, height }: Size) => (
   <Svg width={width} height={height + OVERFLOW} style={styles.layer}>
@@ -77,6 +83,34 @@ const Stone = memo(
   ),
 );
 
+const LilyPad = memo(({ scale }: { scale: number }) => (
+  <FieldDrawing scale={scale}>
+    <Path
+      d="M0 0l30 9a37 15 0 1 1 7-10z"
+      transform={`translate(${PAD.x} ${PAD.y + 6})`}
+      fill="#2E9150"
+      stroke="#23753F"
+      strokeWidth={2}
+      strokeLinejoin="round"
+    />
+  </FieldDrawing>
+));
+
+function Wake({ route, scale }: { route: Point[]; scale: number }) {
+  return (
+    <FieldDrawing scale={scale}>
+      <Path
+        d={`M${route.map(({ x, y }) => `${x} ${y}`).join('L')}`}
+        fill="none"
+        stroke={colors.card}
+        strokeWidth={6}
+        strokeDasharray="0.1 12"
+        strokeLinecap="round"
+      />
+    </FieldDrawing>
+  );
+}
+
 function Scene({
   question,
   phase,
@@ -88,39 +122,39 @@ function Scene({
   const { stones, stoneSize, path } = question;
   const scale = fieldScale(stage);
   const size = stoneSize * scale;
-  const frogOn =
-    phase === ANSWER
-      ? Number(taps.at(-1))
-      : path.find((_, step) => hopPhase(step) === phase);
+  const answering = phase === ANSWER;
+  const hops = path.findIndex((_, step) => hopPhase(step) === phase) + 1;
+  const visited = answering ? taps.map(Number) : path.slice(0, hops);
+  const route = visited.map(stone => stones[stone]);
 
   function lookOf(stone: number) {
-    if (stone === frogOn) {
-      return 'lit';
+    if (stone === visited.at(-1)) {
+      return outcome === 'wrong' ? 'waiting' : 'lit';
     }
-    if (phase !== ANSWER) {
+    if (!answering) {
       return 'waiting';
     }
-    return taps.includes(String(stone)) ? 'stepped' : 'ready';
+    return visited.includes(stone) ? 'stepped' : 'ready';
   }
 
   return (
     <>
       <River {...stage} />
       <Field scale={scale}>
+        <LilyPad scale={scale} />
+        <TurnSign answering={answering} at={SIGN} scale={scale} />
+        {(outcome === 'right' || outcome === 'shown') && (
+          <Wake route={route} scale={scale} />
+        )}
         {stones.map((centre, stone) => (
           <Target
             key={stone}
             id={stone}
             label={t('exercises.stepping_stones.stone', { number: stone + 1 })}
-            ring={null}
+            ring={outcome === 'wrong' ? radius.round : null}
             style={squareAt(centre, stoneSize, scale)}
           >
             <Stone size={size} look={lookOf(stone)} />
-            {stone === frogOn && (
-              <Pop>
-                <Picture name="frog" size={size * 0.6} />
-              </Pop>
-            )}
             {outcome === 'right' && lookOf(stone) === 'stepped' && (
               <Pop delayMs={60 * path.indexOf(stone)}>
                 <Picture name="lotus" size={size * 0.5} />
@@ -128,6 +162,12 @@ function Scene({
             )}
           </Target>
         ))}
+        <Frog
+          key={`${answering}/${outcome === 'shown'}`}
+          route={[PAD, ...route]}
+          size={stoneSize * 0.74}
+          scale={scale}
+        />
       </Field>
     </>
   );
