@@ -1,3 +1,4 @@
+import { seenItScene } from './SeenIt';
 import { whatChangedScene } from './WhatChanged';
 
-export const visualMemoryScenes = [whatChangedScene];
+export const visualMemoryScenes = [whatChangedScene, seenItScene];

@@ -1,0 +1,123 @@
+import { ANSWER, FIELD } from '@unaga/core';
+import {
+  pagePhase,
+  seenIt,
+  type SeenIt,
+} from '@unaga/core/exercises/visual-memory/seenIt';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Rect } from 'react-native-svg';
+import { Icon } from '../../../components/Icon';
+import { Pop } from '../../../components/Pop';
+import { defineScene, type SceneProps } from '../../../player/scene';
+import { Field, fieldScale } from '../../../player/views/Field';
+import { fitGrid, Grid } from '../../../player/views/Grid';
+import { Target } from '../../../player/views/Target';
+import { colors, radius } from '../../../theme';
+import { Album } from './Album';
+import { FieldDrawing } from './FieldDrawing';
+import { photoName, PhotoPrint } from './PhotoPrint';
+import { Tally } from './Tally';
+import { TurnSign } from './TurnSign';
+
+const SIGN = { x: 29, y: 34 };
+/** The album's pages in small, which the child fills again. */
+const PAGES = { x: 175, y: 34 };
+const SPREAD = { width: 292, height: 322 };
+const tilts = [-2.5, 1.5, 2.5, -1, 0.5];
+
+const Table = memo(({ scale }: { scale: number }) => (
+  <FieldDrawing scale={scale}>
+    <Rect {...FIELD} rx={24} fill="#1E6B72" />
+    <Rect {...FIELD} height={FIELD.height - 6} rx={24} fill="#2F8A8F" />
+  </FieldDrawing>
+));
+
+function Scene({ question, phase, taps, outcome, stage }: SceneProps<SeenIt>) {
+  const { t } = useTranslation();
+  const { photos, album } = question;
+  const scale = fieldScale(stage);
+  const answering = phase === ANSWER;
+  const openAt = album.findIndex((_, page) => pagePhase(page) === phase);
+  const isFound = (photo: number) =>
+    album.includes(photo) && taps.includes(String(photo));
+  const complete = outcome !== null && album.every(isFound);
+  const { columns, cell } = fitGrid(photos.length, SPREAD);
+
+  return (
+    <Field scale={scale}>
+      <Table scale={scale} />
+      <TurnSign answering={answering} at={SIGN} scale={scale} />
+      <Tally count={album.length} at={PAGES} width={242} scale={scale}>
+        {(page, side) =>
+          (page === openAt || isFound(album[page])) && (
+            <PhotoPrint photo={photos[album[page]]} size={side} />
+          )
+        }
+      </Tally>
+      {answering ? (
+        <View style={[styles.spread, { height: (SPREAD.height + 12) * scale }]}>
+          <Grid columns={columns} cell={cell * scale}>
+            {photos.map((photo, place) => (
+              <Target
+                key={place}
+                id={place}
+                label={photoName(t, photo)}
+                ring={outcome === 'wrong' ? radius.small : null}
+                style={{ width: cell * scale, height: cell * scale }}
+              >
+                <View
+                  style={[
+                    {
+                      transform: [
+                        { rotate: `${tilts[place % tilts.length]}deg` },
+                      ],
+                    },
+                    complete && !isFound(place) && styles.lure,
+                  ]}
+                >
+                  <PhotoPrint photo={photo} size={cell * 0.92 * scale} />
+                </View>
+                {isFound(place) && (
+                  <Pop style={styles.tick}>
+                    <Icon
+                      name="check-bold"
+                      size={cell * 0.22 * scale}
+                      color="onDark"
+                    />
+                  </Pop>
+                )}
+              </Target>
+            ))}
+          </Grid>
+        </View>
+      ) : (
+        <Album photo={photos[album[openAt]]} scale={scale} />
+      )}
+    </Field>
+  );
+}
+
+export const seenItScene = defineScene(seenIt, { Scene });
+
+const styles = StyleSheet.create({
+  spread: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+  },
+  lure: { opacity: 0.3 },
+  tick: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    padding: 2,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.right,
+  },
+});
