@@ -1,4 +1,9 @@
 import { seenItScene } from './SeenIt';
 import { whatChangedScene } from './WhatChanged';
+import { whoLivesWhereScene } from './WhoLivesWhere';
 
-export const visualMemoryScenes = [whatChangedScene, seenItScene];
+export const visualMemoryScenes = [
+  whatChangedScene,
+  seenItScene,
+  whoLivesWhereScene,
+];
