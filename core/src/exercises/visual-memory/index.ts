@@ -1,5 +1,6 @@
 import type { Exercise } from '../types';
 import { seenIt } from './seenIt';
+import { starPattern } from './starPattern';
 import { whatChanged } from './whatChanged';
 import { whoLivesWhere } from './whoLivesWhere';
 
@@ -7,4 +8,5 @@ export const visualMemoryExercises: Exercise[] = [
   whatChanged,
   seenIt,
   whoLivesWhere,
+  starPattern,
 ];

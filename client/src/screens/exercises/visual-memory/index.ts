@@ -1,4 +1,5 @@
 import { seenItScene } from './SeenIt';
+import { starPatternScene } from './StarPattern';
 import { whatChangedScene } from './WhatChanged';
 import { whoLivesWhereScene } from './WhoLivesWhere';
 
@@ -6,4 +7,5 @@ export const visualMemoryScenes = [
   whatChangedScene,
   seenItScene,
   whoLivesWhereScene,
+  starPatternScene,
 ];

@@ -1,0 +1,172 @@
+import { ANSWER, FIELD, type Point } from '@unaga/core';
+import { distance } from '@unaga/core/exercises/geometry';
+import {
+  starPattern,
+  type StarPattern,
+} from '@unaga/core/exercises/visual-memory/starPattern';
+import { minBy, range, without } from 'es-toolkit';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Path, Rect } from 'react-native-svg';
+import { Icon } from '../../../components/Icon';
+import { Picture } from '../../../components/Picture';
+import { Pop } from '../../../components/Pop';
+import { defineScene, type SceneProps } from '../../../player/scene';
+import { Field, fieldScale, squareAt } from '../../../player/views/Field';
+import { useFlourish } from '../../../player/views/motion';
+import { Target } from '../../../player/views/Target';
+import { colors, radius } from '../../../theme';
+import { FieldDrawing } from './FieldDrawing';
+import { TurnSign } from './TurnSign';
+
+const SIGN = { x: FIELD.width / 2, y: 27 };
+const SKY = { x: FIELD.width / 2, y: 196, side: 288 };
+const GER = { x: 232, y: 364 };
+
+const Night = memo(({ scale }: { scale: number }) => (
+  <>
+    <FieldDrawing scale={scale}>
+      <Rect {...FIELD} rx={24} fill="#1D2657" />
+      <Path d="M48 13a14 14 0 1 0 12 23a13 13 0 0 1-12-23z" fill="#FFF1BF" />
+      <Path
+        d="M22 38h.1M84 18h.1M108 36h.1M198 16h.1M224 37h.1M256 20h.1M282 34h.1M84 349h.1M182 352h.1"
+        stroke={colors.mountain}
+        strokeWidth={2.5}
+        strokeLinecap="round"
+      />
+      <Path
+        d="M0 366l44-20 40 17 46-15 56 20 64-22 54 18v10H0z"
+        fill="#323F7E"
+      />
+      <Path
+        d="M0 368q76-6 152 3t152-3a24 24 0 0 1-24 24H24a24 24 0 0 1-24-24z"
+        fill="#2C6468"
+      />
+    </FieldDrawing>
+    <View style={squareAt(GER, 48, scale)}>
+      <Picture name="ger" size={48 * scale} />
+    </View>
+  </>
+));
+
+/** The shortest lines that join all the stars, as a star chart draws them. */
+function chartLines(joined: Point[], loose: Point[]): string {
+  const nearest = minBy(
+    joined.flatMap(from => loose.map(to => ({ from, to }))),
+    ({ from, to }) => distance(from, to),
+  );
+  if (!nearest) {
+    return '';
+  }
+  const { from, to } = nearest;
+  return `M${from.x} ${from.y}L${to.x} ${to.y}${chartLines([...joined, to], without(loose, to))}`;
+}
+
+function Constellation({ stars, scale }: { stars: Point[]; scale: number }) {
+  const drawn = useFlourish(true);
+  const appearing = useAnimatedStyle(() => ({ opacity: drawn.value }));
+
+  return (
+    <Animated.View style={[styles.chart, appearing]}>
+      <FieldDrawing scale={scale}>
+        <Path
+          d={chartLines(stars.slice(0, 1), stars.slice(1))}
+          stroke={colors.tileYellow}
+          strokeWidth={3}
+          strokeLinecap="round"
+        />
+      </FieldDrawing>
+    </Animated.View>
+  );
+}
+
+interface StarProps {
+  look: 'dim' | 'waiting' | 'lit' | 'gone';
+  size: number;
+}
+
+const Star = memo(({ look, size }: StarProps) => (
+  <View style={[styles.patch, styles[look]]}>
+    {look === 'lit' ? (
+      <Pop>
+        <Picture name="star" size={size * 0.74} />
+      </Pop>
+    ) : (
+      <Icon name="star-four-points" size={size * 0.26} color="mountain" />
+    )}
+  </View>
+));
+
+function Scene({ question, phase, taps, stage }: SceneProps<StarPattern>) {
+  const { t } = useTranslation();
+  const { columns, rows, lit } = question;
+  const scale = fieldScale(stage);
+  const size = SKY.side / columns;
+  const cells = range(rows).flatMap(row =>
+    range(columns).map(column => ({
+      row,
+      column,
+      x: SKY.x + (column - (columns - 1) / 2) * size,
+      y: SKY.y + (row - (rows - 1) / 2) * size,
+    })),
+  );
+  const answering = phase === ANSWER;
+  const shining = lit.filter(
+    cell => phase === 'look' || taps.includes(String(cell)),
+  );
+  const complete = answering && shining.length === lit.length;
+
+  function lookOf(cell: number) {
+    if (shining.includes(cell)) {
+      return 'lit';
+    }
+    if (complete) {
+      return 'gone';
+    }
+    return answering ? 'waiting' : 'dim';
+  }
+
+  return (
+    <Field scale={scale}>
+      <Night scale={scale} />
+      <TurnSign answering={answering} at={SIGN} scale={scale} />
+      {complete && (
+        <Constellation stars={lit.map(cell => cells[cell])} scale={scale} />
+      )}
+      {cells.map(({ row, column, ...centre }, cell) => (
+        <Target
+          key={cell}
+          id={cell}
+          label={t(
+            `exercises.star_pattern.${shining.includes(cell) ? 'litStar' : 'star'}`,
+            { row: row + 1, column: column + 1 },
+          )}
+          ring={lit.includes(cell) ? null : radius.small}
+          style={squareAt(centre, size, scale)}
+        >
+          <Star look={lookOf(cell)} size={size * scale} />
+        </Target>
+      ))}
+    </Field>
+  );
+}
+
+export const starPatternScene = defineScene(starPattern, { Scene });
+
+const styles = StyleSheet.create({
+  chart: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  patch: {
+    position: 'absolute',
+    inset: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.small,
+    backgroundColor: '#3B4A94',
+  },
+  dim: { opacity: 0.45 },
+  waiting: { borderWidth: 1.5, borderColor: '#8394DE' },
+  lit: { backgroundColor: 'rgba(150, 170, 255, 0.3)' },
+  gone: { opacity: 0.16 },
+});
