@@ -1,4 +1,5 @@
 import type { Exercise } from '../types';
+import { peekOnce } from './peekOnce';
 import { steppingStones } from './steppingStones';
 
-export const workingMemoryExercises: Exercise[] = [steppingStones];
+export const workingMemoryExercises: Exercise[] = [steppingStones, peekOnce];

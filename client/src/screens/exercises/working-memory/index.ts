@@ -1,3 +1,4 @@
+import { peekOnceScene } from './PeekOnce';
 import { steppingStonesScene } from './SteppingStones';
 
-export const workingMemoryScenes = [steppingStonesScene];
+export const workingMemoryScenes = [steppingStonesScene, peekOnceScene];
