@@ -1,5 +1,10 @@
 import type { Exercise } from '../types';
 import { peekOnce } from './peekOnce';
 import { steppingStones } from './steppingStones';
+import { whoIsInTheGer } from './whoIsInTheGer';
 
-export const workingMemoryExercises: Exercise[] = [steppingStones, peekOnce];
+export const workingMemoryExercises: Exercise[] = [
+  steppingStones,
+  peekOnce,
+  whoIsInTheGer,
+];

@@ -1,4 +1,9 @@
 import { peekOnceScene } from './PeekOnce';
 import { steppingStonesScene } from './SteppingStones';
+import { whoIsInTheGerScene } from './WhoIsInTheGer';
 
-export const workingMemoryScenes = [steppingStonesScene, peekOnceScene];
+export const workingMemoryScenes = [
+  steppingStonesScene,
+  peekOnceScene,
+  whoIsInTheGerScene,
+];
