@@ -1,4 +1,5 @@
 import type { Exercise } from '../types';
+import { echo } from './echo';
 import { peekOnce } from './peekOnce';
 import { steppingStones } from './steppingStones';
 import { whoIsInTheGer } from './whoIsInTheGer';
@@ -7,4 +8,5 @@ export const workingMemoryExercises: Exercise[] = [
   steppingStones,
   peekOnce,
   whoIsInTheGer,
+  echo,
 ];

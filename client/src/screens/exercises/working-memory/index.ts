@@ -1,3 +1,4 @@
+import { echoScene } from './Echo';
 import { peekOnceScene } from './PeekOnce';
 import { steppingStonesScene } from './SteppingStones';
 import { whoIsInTheGerScene } from './WhoIsInTheGer';
@@ -6,4 +7,5 @@ export const workingMemoryScenes = [
   steppingStonesScene,
   peekOnceScene,
   whoIsInTheGerScene,
+  echoScene,
 ];
