@@ -10,6 +10,8 @@ export interface Visitor {
   wolf: boolean;
   /** How much fleece a wolf wears, from 0 to 2. */
   disguise: number;
+  /** How many sheep came before it. */
+  penned: number;
   waitMs: number;
   windowMs: number;
 }
@@ -48,6 +50,7 @@ export const sheepNotWolf = defineStream<Visitor, z.infer<typeof settings>>({
   minAge: 3,
   placementFromAge: 3,
   view: 'stream',
+  feedbackMs: 420,
   settings,
   levels: levelTable(
     ['sheep', 'windowMs', 'disguise'],
@@ -79,6 +82,7 @@ export const sheepNotWolf = defineStream<Visitor, z.infer<typeof settings>>({
       queue.map((wolf, place) => ({
         wolf,
         disguise: wolf ? disguise : 0,
+        penned: queue.slice(0, place).filter(earlier => !earlier).length,
         waitMs: place === 0 ? 800 : random.int(200, 450),
         windowMs,
       }));

@@ -4,104 +4,126 @@ import {
   sheepNotWolf,
   type Visitor,
 } from '@unaga/core/exercises/inhibition/sheepNotWolf';
+import { range } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import Svg, { Path, Rect } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
+import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
+import { FieldPanel } from '../../../player/views/FieldPanel';
 import { useFlourish } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
 import { colors } from '../../../theme';
+import { Greenery } from '../Greenery';
 
-const VISITOR = { x: 152, y: 270 };
-const VISITOR_SIZE = 170;
-const flock = [
-  { x: 46, y: 52 },
-  { x: 100, y: 38 },
-  { x: 252, y: 50 },
-];
-const posts = [14, 50, 86, 206, 242, 278];
+const VISITOR = { x: 152, y: 272 };
+const VISITOR_SIZE = 176;
+const PENNED_SIZE = 46;
+const FIRST_FLOCK = 2;
+const wolves = ['grey-wolf', 'grey-wolf-cloaked', 'grey-wolf-hooded'] as const;
+const posts = [16, 54, 92, 212, 250, 288].map(x => `M${x} 106v52`).join('');
+const stalls = [1, 5, 3, 0, 6, 2, 4];
 
-const Pen = memo(({ scale, open }: { scale: number; open: boolean }) => (
-  <Svg
-    width={FIELD.width * scale}
-    height={FIELD.height * scale}
-    viewBox={`0 0 ${FIELD.width} ${FIELD.height}`}
-  >
-    <Rect
-      width={FIELD.width}
-      height={FIELD.height}
-      rx={28}
-      fill={colors.hill}
-    />
-    <Path d="M104 130h96q10 130 70 262H34q60-132 70-262z" fill="#EFDDB5" />
+/** The pen fills from the back, so that each newcomer stands in front. */
+function placeInPen(sheep: number) {
+  const row = Math.floor(sheep / stalls.length);
+  const stall = stalls[sheep % stalls.length];
+  return {
+    x: 30 + stall * 39 + (row % 2) * 12,
+    y: 30 + row * 21 + ((stall + 1) % 2) * 6,
+  };
+}
+
+const Pen = memo(({ scale }: { scale: number }) => (
+  <FieldPanel scale={scale} color={colors.hill}>
+    <Path d="M0 0h304v150H0z" fill="#6FBF7B" />
+    <Path d="M100 150h104q14 120 80 242H20q66-122 80-242z" fill="#CBA472" />
     <Path
-      d="M4 106h90M4 134h90M210 106h90M210 134h90"
-      stroke="#C58F5B"
+      d="M0 120h92M0 144h92M212 120h92M212 144h92"
+      stroke="#DDB07C"
       strokeWidth={9}
-      strokeLinecap="round"
     />
+    <Path d={posts} stroke="#A06A3B" strokeWidth={12} strokeLinecap="round" />
+    <Greenery at="28,214 268,204 274,292 58,190 22,316 40,262 248,232" />
+  </FieldPanel>
+));
+
+const Gate = memo(({ scale, open }: { scale: number; open: boolean }) => (
+  <FieldPanel scale={scale}>
     <Path
       d={
         open
-          ? 'M94 106l22-40M94 134l22-40M116 62v38M210 106l-22-40M210 134l-22-40M188 62v38'
-          : 'M96 106h112M96 134h112M100 134l104-28'
+          ? 'M100 120l16-30v26l-16 28zM204 120l-16-30v26l16 28z'
+          : 'M102 118h46v28h-46zl46 28M202 118h-46v28h46zl-46 28'
       }
+      fill="none"
       stroke="#E8703A"
-      strokeWidth={9}
-      strokeLinecap="round"
+      strokeWidth={7}
+      strokeLinejoin="round"
     />
-    {posts.map(x => (
-      <Rect key={x} x={x} y={88} width={12} height={66} rx={6} fill="#A06A3B" />
-    ))}
-  </Svg>
+  </FieldPanel>
 ));
+
+const Flock = memo(({ count, scale }: { count: number; scale: number }) =>
+  range(count).map(sheep => (
+    <View key={sheep} style={squareAt(placeInPen(sheep), PENNED_SIZE, scale)}>
+      <Picture name="lamb" size={PENNED_SIZE * scale} />
+    </View>
+  )),
+);
 
 function Scene({ question, phase, taps, outcome, stage }: SceneProps<Visitor>) {
   const { t } = useTranslation();
+  const { wolf, disguise, penned } = question;
   const scale = fieldScale(stage);
-  const letIn = taps.length > 0 && outcome !== 'wrong';
-  const entering = useFlourish(letIn, 300);
-  const leaving = useFlourish(
-    taps.length === 0 && outcome !== null && outcome !== 'wrong',
-    300,
-  );
+  const opened = taps.length > 0 && outcome !== 'wrong';
+  // While the answer is shown the visitor stays, for the hand to point at or hold back from.
+  const moving = outcome === 'right' || outcome === 'noted';
+  const entering = useFlourish(moving && opened, 360);
+  const leaving = useFlourish(moving && !opened, 400);
+  const home = placeInPen(FIRST_FLOCK + penned);
 
   const walking = useAnimatedStyle(() => ({
-    opacity: 1 - leaving.value,
+    opacity: 1 - leaving.value ** 2,
     transform: [
-      { translateY: -215 * scale * entering.value },
-      { translateX: -70 * scale * leaving.value },
-      { scale: 1 - 0.68 * entering.value },
+      { translateY: (home.y - VISITOR.y) * scale * entering.value },
+      { translateX: (home.x - VISITOR.x) * scale * entering.value ** 5 },
+      { translateX: 64 * scale * leaving.value },
+      { scale: 1 - (1 - PENNED_SIZE / VISITOR_SIZE) * entering.value },
     ],
   }));
-  const who = question.wolf ? 'wolf' : 'lamb';
+  const who = wolf ? 'wolf' : 'lamb';
 
   return (
     <Field scale={scale}>
+      <Pen scale={scale} />
+      <Flock count={FIRST_FLOCK + penned} scale={scale} />
+      <Gate scale={scale} open={opened} />
+      {phase === ANSWER && (
+        <Animated.View
+          style={[squareAt(VISITOR, VISITOR_SIZE, scale), walking]}
+        >
+          <Picture
+            name={wolf ? wolves[disguise] : 'lamb'}
+            size={VISITOR_SIZE * scale}
+          />
+        </Animated.View>
+      )}
+      {wolf && (outcome === 'right' || outcome === 'shown') && (
+        <Pop style={squareAt({ x: 152, y: 128 }, 56, scale)}>
+          <Picture name="locked" size={56 * scale} />
+        </Pop>
+      )}
       <Target
         id={GATE}
         label={t(`exercises.sheep_not_wolf.${phase === ANSWER ? who : 'gate'}`)}
         ring={null}
-        style={StyleSheet.absoluteFill}
-      >
-        <Pen scale={scale} open={letIn} />
-        {flock.map(place => (
-          <View key={place.x} style={squareAt(place, 54, scale)}>
-            <Picture name="lamb" size={54 * scale} />
-          </View>
-        ))}
-        {phase === ANSWER && (
-          <Animated.View
-            style={[squareAt(VISITOR, VISITOR_SIZE, scale), walking]}
-          >
-            <Picture name={who} size={VISITOR_SIZE * scale} />
-          </Animated.View>
-        )}
-      </Target>
+        style={[styles.yard, { height: (FIELD.height - 100) * scale }]}
+      />
     </Field>
   );
 }
@@ -109,4 +131,15 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Visitor>) {
 export const sheepNotWolfScene = defineScene(sheepNotWolf, {
   Scene,
   showsDeadline: false,
+  lines: ({ disguise }) =>
+    disguise > 0
+      ? {
+          prompt: 'exercises.sheep_not_wolf.say.prompt',
+          lesson: 'exercises.sheep_not_wolf.say.disguiseLesson',
+        }
+      : undefined,
+});
+
+const styles = StyleSheet.create({
+  yard: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });
