@@ -1,29 +1,66 @@
+import { ANSWER, type Size } from '@unaga/core';
 import {
   opposites,
   type Opposites,
 } from '@unaga/core/exercises/inhibition/opposites';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { Icon } from '../../../components/Icon';
-import { Picture } from '../../../components/Picture';
-import { Pop } from '../../../components/Pop';
+import { moods } from '../../../components/scenery/moods';
+import { Cloud } from '../../../components/scenery/parts';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Key } from '../../../player/views/Key';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { colors, radius, space } from '../../../theme';
+import { Greenery } from '../Greenery';
+import { Medal, Seesaw, SEESAW } from './Seesaw';
 
-const LEGEND_HEIGHT = 44;
+const LEGEND_HEIGHT = 40;
+const lessons = ['lesson', 'heatLesson', 'speedLesson', 'sizeLesson'] as const;
+
+const Hilltop = memo(({ width, height }: Size) => (
+  <Svg
+    width={width}
+    height={height}
+    viewBox="0 0 304 400"
+    preserveAspectRatio="xMidYMax slice"
+    style={styles.hilltop}
+  >
+    <Cloud x={58} y={236} scale={0.7} palette={moods.day} />
+    <Cloud x={168} y={214} scale={0.5} palette={moods.day} />
+    <Path d="M0 330q70-26 150 0t154-8v80H0z" fill={moods.day.farHill} />
+    <Path d="M0 368q152-40 304 0v32H0z" fill={colors.hill} />
+    <Greenery at="40,390 74,386 262,388 232,390" />
+  </Svg>
+));
+
+const Legend = memo(
+  ({ pairs, size }: Pick<Opposites, 'pairs'> & { size: number }) => (
+    <View style={styles.legend}>
+      {pairs.map(([one, other]) => (
+        <View key={one} style={styles.pair}>
+          <Medal name={one} size={size} />
+          <Icon name="swap-horizontal" size={size * 0.5} color="quiet" />
+          <Medal name={other} size={size} />
+        </View>
+      ))}
+    </View>
+  ),
+);
 
 function Scene({ question, phase, outcome }: SceneProps<Opposites>) {
   const { t } = useTranslation();
-  const { pairs, shown, answer, options } = question;
-  const tray = useTray(options.length);
-  const disc = Math.min(
-    tray.above.height - LEGEND_HEIGHT,
-    tray.above.width * 0.7,
-    320,
+  const { pairs, shown, answer, options, holdMs } = question;
+  const tray = useTray(options.length, 0.4);
+  const { width, height } = tray.above;
+  const scale = Math.min(
+    width / SEESAW.width,
+    (height - 2 * space.small) / (SEESAW.height + LEGEND_HEIGHT),
   );
-  const turned = outcome === 'right' || outcome === 'shown';
+  const rider = phase === 'ready' ? null : shown;
+  const held = holdMs > 0 && phase !== ANSWER;
 
   return (
     <TrayLayout
@@ -35,61 +72,66 @@ function Scene({ question, phase, outcome }: SceneProps<Opposites>) {
           label={t(`pictures.${option}`)}
           size={tray.cell}
         >
-          <View style={phase === 'hold' && styles.held}>
-            <Picture name={option} size={tray.cell * 0.62} />
+          <View style={held && styles.held}>
+            <Medal name={option} size={tray.cell * 0.72} />
           </View>
         </Key>
       ))}
     >
       <View
+        accessible
         role="img"
-        aria-label={t(`pictures.${shown}`)}
-        style={[styles.disc, { width: disc, height: disc }]}
-      >
-        {turned ? (
-          <Pop>
-            <Picture name={answer} size={disc * 0.64} />
-          </Pop>
-        ) : (
-          phase !== 'ready' && <Picture name={shown} size={disc * 0.64} />
+        aria-label={t(
+          rider ? `pictures.${rider}` : 'exercises.opposites.seesaw',
         )}
-      </View>
-      <View style={styles.legend}>
-        {pairs.map(([one, other]) => (
-          <View key={one} style={styles.pair}>
-            <Picture name={one} size={24} />
-            <Icon name="swap-horizontal" size={16} color="quiet" />
-            <Picture name={other} size={24} />
-          </View>
-        ))}
+        style={[styles.panel, tray.above]}
+      >
+        <Hilltop {...tray.above} />
+        {pairs.length > 1 && (
+          <Legend
+            pairs={pairs}
+            size={Math.min(36 * scale, width / pairs.length / 2.9)}
+          />
+        )}
+        <Seesaw
+          rider={rider}
+          partner={outcome === 'right' || outcome === 'shown' ? answer : null}
+          scale={scale}
+        />
       </View>
     </TrayLayout>
   );
 }
 
-export const oppositesScene = defineScene(opposites, { Scene });
+export const oppositesScene = defineScene(opposites, {
+  Scene,
+  lines: ({ pairs }) => ({
+    prompt: 'exercises.opposites.say.prompt',
+    lesson: `exercises.opposites.say.${lessons[pairs - 1]}`,
+  }),
+});
 
 const styles = StyleSheet.create({
-  disc: {
+  panel: {
     alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    borderWidth: 8,
-    borderColor: colors.card,
-    backgroundColor: '#3F5C9A',
+    justifyContent: 'flex-end',
+    paddingBottom: space.small,
+    borderRadius: radius.header,
+    overflow: 'hidden',
+    backgroundColor: colors.sky,
   },
-  held: { opacity: 0.25 },
+  hilltop: { position: 'absolute', top: 0, left: 0 },
+  held: { opacity: 0.2, transform: [{ scale: 0.7 }] },
   legend: {
-    height: LEGEND_HEIGHT,
+    position: 'absolute',
+    top: space.gap,
     flexDirection: 'row',
-    alignItems: 'flex-end',
     gap: space.tiny,
   },
   pair: {
     flexDirection: 'row',
     alignItems: 'center',
-    padding: space.tiny,
-    borderRadius: radius.small,
+    borderRadius: radius.round,
     backgroundColor: colors.card,
   },
 });
