@@ -21,7 +21,7 @@ const NARROWEST_VIEW = 296;
 function Scene({ question, taps, outcome }: SceneProps<SameFeeling>) {
   const { t } = useTranslation();
   const { model, eyesOnly, options } = question;
-  const tray = useTray(options.length, 0.52);
+  const tray = useTray(options.length, options.length > 3 ? 0.52 : 0.33);
   const { width, height } = tray.above;
   const scale = Math.min(
     width / NARROWEST_VIEW,
@@ -50,12 +50,10 @@ function Scene({ question, taps, outcome }: SceneProps<SameFeeling>) {
       ))}
     >
       <View style={styles.ger}>
-        <View>
-          <GerFront
-            scale={scale}
-            roof={clamp(height / scale - GER.wall, ROOF.lowest, ROOF.highest)}
-          />
-        </View>
+        <GerFront
+          scale={scale}
+          roof={clamp(height / scale - GER.wall, ROOF.lowest, ROOF.highest)}
+        />
         <View style={[styles.doorway, { bottom: GER.sill * scale }]}>
           <View
             accessible

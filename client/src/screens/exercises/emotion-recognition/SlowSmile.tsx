@@ -15,7 +15,8 @@ import { CAMERA, Snapshot } from './Snapshot';
 
 function Scene({ question, index, phase, outcome }: SceneProps<SlowSmile>) {
   const { t } = useTranslation();
-  const tray = useTray(question.options.length, 0.5);
+  const { options } = question;
+  const tray = useTray(options.length, options.length > 3 ? 0.5 : 0.36);
   const scale = Math.min(
     (tray.above.width - space.inset) / CAMERA.width,
     (tray.above.height - space.small) / CAMERA.height,
@@ -25,7 +26,7 @@ function Scene({ question, index, phase, outcome }: SceneProps<SlowSmile>) {
   return (
     <TrayLayout
       tray={tray}
-      keys={question.options.map(feeling => (
+      keys={options.map(feeling => (
         <Key
           key={feeling}
           id={feeling}
