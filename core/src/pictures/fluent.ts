@@ -90,7 +90,6 @@ export const fluentPictures = [
   'snowflake',
   'soccer-ball',
   'socks',
-  'soft-ice-cream',
   'sparkles',
   'speech-balloon',
   'star',
