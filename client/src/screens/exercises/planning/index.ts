@@ -1,3 +1,4 @@
 import { towersScene } from './Towers';
+import { wayHomeScene } from './WayHome';
 
-export const planningScenes = [towersScene];
+export const planningScenes = [towersScene, wayHomeScene];
