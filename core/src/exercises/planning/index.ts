@@ -1,5 +1,6 @@
 import type { Exercise } from '../types';
+import { roundUp } from './roundUp';
 import { towers } from './towers';
 import { wayHome } from './wayHome';
 
-export const planningExercises: Exercise[] = [towers, wayHome];
+export const planningExercises: Exercise[] = [towers, wayHome, roundUp];

@@ -153,7 +153,10 @@ function Scene({ question, taps, outcome, stage }: SceneProps<WayHome>) {
         <Picture name="foal-head" size={size * 0.78} />
       </Walker>
       {isIn && (
-        <Pop delayMs={WALK_MS / 2} style={[boxOf(home), styles.welcome]}>
+        <Pop
+          delayMs={WALK_MS / 2}
+          style={[boxOf(home), styles.centred, styles.welcome]}
+        >
           <Picture name="red-heart" size={size * 0.45} />
         </Pop>
       )}
@@ -192,5 +195,5 @@ const styles = StyleSheet.create({
   },
   key: { backgroundColor: colors.violetDeep },
 
-  welcome: { zIndex: 2, alignItems: 'center', pointerEvents: 'none' },
+  welcome: { zIndex: 2, pointerEvents: 'none' },
 });

@@ -1,4 +1,5 @@
+import { roundUpScene } from './RoundUp';
 import { towersScene } from './Towers';
 import { wayHomeScene } from './WayHome';
 
-export const planningScenes = [towersScene, wayHomeScene];
+export const planningScenes = [towersScene, wayHomeScene, roundUpScene];
