@@ -103,3 +103,7 @@ export function tapInOrder<Question>(
     ...collect(answers, (wanted, target, turn) => wanted[turn] === target),
   };
 }
+
+/** How often blind tapping passes `tapInOrder` without repeats. */
+export const chanceOfOrdering = (answers: number, options: number) =>
+  range(answers).reduce((chance, found) => chance / (options - found), 1);

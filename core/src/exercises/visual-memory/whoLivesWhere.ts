@@ -1,7 +1,7 @@
 import { isEqual, range } from 'es-toolkit';
 import { z } from 'zod';
 import type { Random } from '../../random';
-import { answerPhase, tapInOrder } from '../answers';
+import { answerPhase, chanceOfOrdering, tapInOrder } from '../answers';
 import { defineExercise } from '../define';
 import { inks } from '../figures';
 import { levelTable } from '../levelTable';
@@ -105,8 +105,7 @@ export const whoLivesWhere = defineExercise<
       [10, 12, 'alike', 2000],
     ],
   ),
-  guessChance: ({ residents, doors }) =>
-    range(residents).reduce((chance, home) => chance / (doors - home), 1),
+  guessChance: ({ residents, doors }) => chanceOfOrdering(residents, doors),
   ask({ residents: count, doors, likeness, lookMs }, random) {
     const homes = random.sample(range(doors), count);
     const residents = drawResidents(count, likeness, random).map(

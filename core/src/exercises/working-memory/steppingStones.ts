@@ -1,6 +1,11 @@
 import { range, sumBy } from 'es-toolkit';
 import { z } from 'zod';
-import { answerPhase, placesOf, tapInOrder } from '../answers';
+import {
+  answerPhase,
+  chanceOfOrdering,
+  placesOf,
+  tapInOrder,
+} from '../answers';
 import { defineExercise } from '../define';
 import { FIELD, scatter, segmentsCross, type Point } from '../geometry';
 import { levelTable } from '../levelTable';
@@ -82,8 +87,7 @@ export const steppingStones = defineExercise<
       [8, 12, 5, 600],
     ],
   ),
-  guessChance: ({ span, stones }) =>
-    range(span).reduce((chance, step) => chance / (stones - step), 1),
+  guessChance: ({ span, stones }) => chanceOfOrdering(span, stones),
   ask({ span, stones: count, crossings, hopMs }, random) {
     const stoneSize = stoneSizeFor(count);
     const stones = scatter(count, stoneSize, random, RIVER).map(({ x, y }) => ({

@@ -7,7 +7,7 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { Icon } from '../../../components/Icon';
 import { Pop } from '../../../components/Pop';
 import { squareAt } from '../../../player/views/Field';
-import { FieldDrawing } from './FieldDrawing';
+import { FieldPanel } from '../../../player/views/FieldPanel';
 import { Hinged } from './Hinged';
 import { photoName, PhotoPrint } from './PhotoPrint';
 
@@ -18,7 +18,7 @@ const LEATHER = '#B8324F';
 const GOLD = '#FFD97A';
 
 const Pages = memo(({ scale }: { scale: number }) => (
-  <FieldDrawing scale={scale}>
+  <FieldPanel scale={scale}>
     <Rect x={16} y={86} width={274} height={274} rx={16} fill="#8A2139" />
     <Rect {...PAGE} y={PAGE.y + 7} rx={10} fill="#E6D3AE" />
     <Rect {...PAGE} rx={10} fill="#F6E8CA" />
@@ -30,7 +30,7 @@ const Pages = memo(({ scale }: { scale: number }) => (
       strokeWidth={4}
       strokeLinecap="round"
     />
-  </FieldDrawing>
+  </FieldPanel>
 ));
 
 const Cover = memo(({ size }: { size: number }) => (

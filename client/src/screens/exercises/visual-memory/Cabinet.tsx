@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { G, Path, Rect } from 'react-native-svg';
-import { FieldDrawing } from './FieldDrawing';
+import { FieldPanel } from '../../../player/views/FieldPanel';
 
 /** The opening of the cabinet, in field units. */
 export const INSIDE = { x: 14, y: 52, width: 276, height: 324 };
@@ -34,7 +34,7 @@ export const Cabinet = memo(
         .join('');
 
     return (
-      <FieldDrawing scale={scale}>
+      <FieldPanel scale={scale}>
         <Rect {...FIELD} rx={24} fill="#B8431F" />
         <Rect {...FIELD} height={FIELD.height - 6} rx={24} fill="#E8703A" />
         {[1, -1].map(side => (
@@ -56,7 +56,7 @@ export const Cabinet = memo(
           d={boards(INSIDE.height / shelves - SHELF_THICKNESS, SHELF_THICKNESS)}
           fill="#C58F5B"
         />
-      </FieldDrawing>
+      </FieldPanel>
     );
   },
 );

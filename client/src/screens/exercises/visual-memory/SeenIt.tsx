@@ -12,11 +12,11 @@ import { Icon } from '../../../components/Icon';
 import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale } from '../../../player/views/Field';
+import { FieldPanel } from '../../../player/views/FieldPanel';
 import { fitGrid, Grid } from '../../../player/views/Grid';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
 import { Album } from './Album';
-import { FieldDrawing } from './FieldDrawing';
 import { photoName, PhotoPrint } from './PhotoPrint';
 import { Tally } from './Tally';
 import { TurnSign } from './TurnSign';
@@ -28,10 +28,10 @@ const SPREAD = { width: 292, height: 322 };
 const tilts = [-2.5, 1.5, 2.5, -1, 0.5];
 
 const Table = memo(({ scale }: { scale: number }) => (
-  <FieldDrawing scale={scale}>
+  <FieldPanel scale={scale}>
     <Rect {...FIELD} rx={24} fill="#1E6B72" />
     <Rect {...FIELD} height={FIELD.height - 6} rx={24} fill="#2F8A8F" />
-  </FieldDrawing>
+  </FieldPanel>
 ));
 
 function Scene({ question, phase, taps, outcome, stage }: SceneProps<SeenIt>) {

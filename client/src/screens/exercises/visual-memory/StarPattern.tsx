@@ -15,10 +15,10 @@ import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
+import { FieldPanel } from '../../../player/views/FieldPanel';
 import { useFlourish } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
-import { colors, radius } from '../../../theme';
-import { FieldDrawing } from './FieldDrawing';
+import { colors } from '../../../theme';
 import { TurnSign } from './TurnSign';
 
 const SIGN = { x: FIELD.width / 2, y: 27 };
@@ -27,7 +27,7 @@ const GER = { x: 232, y: 364 };
 
 const Night = memo(({ scale }: { scale: number }) => (
   <>
-    <FieldDrawing scale={scale}>
+    <FieldPanel scale={scale}>
       <Rect {...FIELD} rx={24} fill="#1D2657" />
       <Path d="M48 13a14 14 0 1 0 12 23a13 13 0 0 1-12-23z" fill="#FFF1BF" />
       <Path
@@ -44,7 +44,7 @@ const Night = memo(({ scale }: { scale: number }) => (
         d="M0 368q76-6 152 3t152-3a24 24 0 0 1-24 24H24a24 24 0 0 1-24-24z"
         fill="#2C6468"
       />
-    </FieldDrawing>
+    </FieldPanel>
     <View style={squareAt(GER, 48, scale)}>
       <Picture name="ger" size={48 * scale} />
     </View>
@@ -70,14 +70,14 @@ function Constellation({ stars, scale }: { stars: Point[]; scale: number }) {
 
   return (
     <Animated.View style={[styles.chart, appearing]}>
-      <FieldDrawing scale={scale}>
+      <FieldPanel scale={scale}>
         <Path
           d={chartLines(stars.slice(0, 1), stars.slice(1))}
           stroke={colors.tileYellow}
           strokeWidth={3}
           strokeLinecap="round"
         />
-      </FieldDrawing>
+      </FieldPanel>
     </Animated.View>
   );
 }
@@ -88,7 +88,13 @@ interface StarProps {
 }
 
 const Star = memo(({ look, size }: StarProps) => (
-  <View style={[styles.patch, styles[look]]}>
+  <View
+    style={[
+      styles.patch,
+      styles[look],
+      { inset: size * 0.04, borderRadius: size * 0.2 },
+    ]}
+  >
     {look === 'lit' ? (
       <Pop>
         <Picture name="star" size={size * 0.74} />
@@ -143,7 +149,7 @@ function Scene({ question, phase, taps, stage }: SceneProps<StarPattern>) {
             `exercises.star_pattern.${shining.includes(cell) ? 'litStar' : 'star'}`,
             { row: row + 1, column: column + 1 },
           )}
-          ring={lit.includes(cell) ? null : radius.small}
+          ring={lit.includes(cell) ? null : size * 0.22 * scale}
           style={squareAt(centre, size, scale)}
         >
           <Star look={lookOf(cell)} size={size * scale} />
@@ -159,10 +165,8 @@ const styles = StyleSheet.create({
   chart: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   patch: {
     position: 'absolute',
-    inset: 2,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.small,
     backgroundColor: '#3B4A94',
   },
   dim: { opacity: 0.45 },

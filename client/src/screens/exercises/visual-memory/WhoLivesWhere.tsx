@@ -15,10 +15,10 @@ import { moods } from '../../../components/scenery/moods';
 import { Cloud, Flower, Tuft } from '../../../components/scenery/parts';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
+import { FieldPanel } from '../../../player/views/FieldPanel';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
 import { Burrow, Resident } from './Burrow';
-import { FieldDrawing } from './FieldDrawing';
 import { standInRows } from './rows';
 import { tokenName } from './TokenPicture';
 import { TurnSign } from './TurnSign';
@@ -31,7 +31,7 @@ const palette = moods.day;
 
 const Hill = memo(
   ({ terraces, scale }: { terraces: number; scale: number }) => (
-    <FieldDrawing scale={scale}>
+    <FieldPanel scale={scale}>
       <Rect {...FIELD} height={200} rx={24} fill="#C9EBFF" />
       <Cloud x={268} y={22} scale={0.7} palette={palette} />
       <Path
@@ -53,7 +53,7 @@ const Hill = memo(
       <Flower x={58} y={364} scale={1.5} palette={palette} />
       <Flower x={228} y={326} scale={1.3} palette={palette} />
       <Flower x={278} y={338} scale={1.5} palette={palette} />
-    </FieldDrawing>
+    </FieldPanel>
   ),
 );
 

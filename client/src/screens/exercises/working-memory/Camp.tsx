@@ -21,8 +21,8 @@ import {
   Tuft,
 } from '../../../components/scenery/parts';
 import { squareAt } from '../../../player/views/Field';
+import { FieldPanel } from '../../../player/views/FieldPanel';
 import { useTaskClock } from '../../../player/views/motion';
-import { FieldDrawing } from '../visual-memory/FieldDrawing';
 
 /** Where a ger stands, and how large it is. */
 interface Pitch extends Point {
@@ -55,7 +55,7 @@ const doorOf = ({ x, y, size }: Pitch) => ({
 
 export const Ground = memo(
   ({ gers, scale }: { gers: number; scale: number }) => (
-    <FieldDrawing scale={scale}>
+    <FieldPanel scale={scale}>
       <Rect {...FIELD} fill="#C9EBFF" />
       <Cloud x={258} y={30} scale={0.8} palette={palette} />
       <MountainRange x={0} y={104} scale={0.76} palette={palette} />
@@ -72,7 +72,7 @@ export const Ground = memo(
       <Flower x={62} y={282} scale={1.5} palette={palette} />
       <Flower x={274} y={236} scale={1.3} palette={palette} />
       <Flower x={222} y={374} scale={1.5} palette={palette} />
-    </FieldDrawing>
+    </FieldPanel>
   ),
 );
 

@@ -10,8 +10,8 @@ import Animated, {
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
 import { squareAt } from '../../../player/views/Field';
+import { FieldPanel } from '../../../player/views/FieldPanel';
 import { colors } from '../../../theme';
-import { FieldDrawing } from '../visual-memory/FieldDrawing';
 
 export const DRUM_AT = { x: FIELD.width / 2, y: 280 };
 export const PICTURE_SIZE = 100;
@@ -44,7 +44,7 @@ export function skyFor(back: number): Sky {
 
 export const Bearings = memo(
   ({ sky: { size, stops, marked }, scale }: { sky: Sky; scale: number }) => (
-    <FieldDrawing scale={scale}>
+    <FieldPanel scale={scale}>
       <Path
         d={`M${marked.x} ${marked.y}L${DRUM_AT.x} ${DRUM_AT.y}`}
         stroke={colors.sun}
@@ -61,7 +61,7 @@ export const Bearings = memo(
         stroke={colors.sun}
         strokeWidth={5}
       />
-    </FieldDrawing>
+    </FieldPanel>
   ),
 );
 

@@ -2,11 +2,11 @@ import { FIELD } from '@unaga/core';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { FieldDrawing } from '../visual-memory/FieldDrawing';
+import { FieldPanel } from '../../../player/views/FieldPanel';
 
 /** The red cliffs of the Gobi, where a drum is answered. */
 export const Gorge = memo(({ scale }: { scale: number }) => (
-  <FieldDrawing scale={scale}>
+  <FieldPanel scale={scale}>
     <Rect {...FIELD} height={300} rx={24} fill="#79BDF0" />
     <Path
       d="M0 232l60-8 14-26h46l12 22h50l10-30h44l16 36 52 6v110H0z"
@@ -28,7 +28,7 @@ export const Gorge = memo(({ scale }: { scale: number }) => (
       d="M72 366a80 12 0 1 0 160 0a80 12 0 1 0-160 0M18 358q8-16 22 0zM262 350q9-14 20 0z"
       fill="#DDBA7A"
     />
-  </FieldDrawing>
+  </FieldPanel>
 ));
 
 export const Drum = memo(({ size }: { size: number }) => (

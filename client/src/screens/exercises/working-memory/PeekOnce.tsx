@@ -10,9 +10,9 @@ import { Rect } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
+import { FieldPanel } from '../../../player/views/FieldPanel';
 import { Target } from '../../../player/views/Target';
 import { radius } from '../../../theme';
-import { FieldDrawing } from '../visual-memory/FieldDrawing';
 import { standInRows } from '../visual-memory/rows';
 import { Tally } from '../visual-memory/Tally';
 import { TurnSign } from '../visual-memory/TurnSign';
@@ -27,7 +27,7 @@ const LARGEST_BOX = 122;
 const HEAP = { x: FIELD.width / 2, y: MAT.y + MAT.height / 2 };
 
 const Rug = memo(({ scale }: { scale: number }) => (
-  <FieldDrawing scale={scale}>
+  <FieldPanel scale={scale}>
     <Rect {...FIELD} rx={24} fill="#A8452B" />
     <Rect x={6} y={60} width={292} height={326} rx={19} fill="#F6EBD3" />
     <Rect
@@ -41,7 +41,7 @@ const Rug = memo(({ scale }: { scale: number }) => (
       strokeWidth={2}
       strokeDasharray="7 6"
     />
-  </FieldDrawing>
+  </FieldPanel>
 ));
 
 function Board({

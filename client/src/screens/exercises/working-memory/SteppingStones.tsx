@@ -13,9 +13,9 @@ import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
+import { FieldPanel } from '../../../player/views/FieldPanel';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
-import { FieldDrawing } from '../visual-memory/FieldDrawing';
 import { TurnSign } from '../visual-memory/TurnSign';
 import { Frog } from './Frog';
 
@@ -84,7 +84,7 @@ const Stone = memo(
 );
 
 const LilyPad = memo(({ scale }: { scale: number }) => (
-  <FieldDrawing scale={scale}>
+  <FieldPanel scale={scale}>
     <Path
       d="M0 0l30 9a37 15 0 1 1 7-10z"
       transform={`translate(${PAD.x} ${PAD.y + 6})`}
@@ -93,12 +93,12 @@ const LilyPad = memo(({ scale }: { scale: number }) => (
       strokeWidth={2}
       strokeLinejoin="round"
     />
-  </FieldDrawing>
+  </FieldPanel>
 ));
 
 function Wake({ route, scale }: { route: Point[]; scale: number }) {
   return (
-    <FieldDrawing scale={scale}>
+    <FieldPanel scale={scale}>
       <Path
         d={`M${route.map(({ x, y }) => `${x} ${y}`).join('L')}`}
         fill="none"
@@ -107,7 +107,7 @@ function Wake({ route, scale }: { route: Point[]; scale: number }) {
         strokeDasharray="0.1 12"
         strokeLinecap="round"
       />
-    </FieldDrawing>
+    </FieldPanel>
   );
 }
 

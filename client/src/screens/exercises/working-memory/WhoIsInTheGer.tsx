@@ -19,7 +19,6 @@ import { Tally } from '../visual-memory/Tally';
 import { TurnSign } from '../visual-memory/TurnSign';
 import { Ground, GuestPicture, pitches, Walker } from './Camp';
 
-const CORNER = 24;
 const SIGN = { x: 28, y: 28 };
 const LINE_UP = { width: FIELD.width - 8, height: 196 };
 /** Puffs from the stove's pipe, as shares of the ger's size from its centre. */
@@ -56,7 +55,7 @@ function Scene({
 
   return (
     <Field scale={scale}>
-      <View style={[styles.panel, { borderRadius: CORNER * scale }]}>
+      <View style={styles.panel}>
         <Ground gers={gers} scale={scale} />
         {camp.map((pitch, ger) => (
           <View
@@ -113,7 +112,6 @@ function Scene({
               styles.lineUp,
               {
                 height: (LINE_UP.height + 8) * scale,
-                borderRadius: CORNER * scale,
               },
             ]}
           >
@@ -169,7 +167,12 @@ export const whoIsInTheGerScene = defineScene(whoIsInTheGer, {
 });
 
 const styles = StyleSheet.create({
-  panel: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  panel: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radius.header,
+    overflow: 'hidden',
+  },
   faded: { opacity: 0.35 },
   lineUp: {
     position: 'absolute',
@@ -177,6 +180,7 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     justifyContent: 'center',
+    borderRadius: radius.header,
     backgroundColor: '#F6EBD3',
   },
   sign: {
