@@ -3,10 +3,10 @@ import type {
   SortRule,
 } from '@unaga/core/exercises/flexibility/sortingGame';
 import { memo } from 'react';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { G, Path, Rect } from 'react-native-svg';
 import { colors } from '../../../theme';
 import { Inked, inkStyles, shapePaths } from '../Figure';
-import { Cluster, Daub, Outline } from './features';
+import { Cluster, Daub, Dots, Outline } from './features';
 
 /** A rule leaves only its own feature on the card. */
 type CardLook = SortRule | 'behind' | 'full';
@@ -25,11 +25,7 @@ function faceOf({ ink, shape, count }: SortCard, look: CardLook) {
     case 'shape':
       return outline;
     case 'count':
-      return (
-        <Cluster count={count}>
-          <Circle cx={50} cy={50} r={count > 1 ? 32 : 20} fill={colors.text} />
-        </Cluster>
-      );
+      return <Dots count={count} />;
     case 'behind':
       return (
         <>

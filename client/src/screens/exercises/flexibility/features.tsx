@@ -1,6 +1,6 @@
 import type { Ink, Shape } from '@unaga/core/exercises/figures';
 import type { ReactNode } from 'react';
-import { G, Path } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 import { colors } from '../../../theme';
 import { Inked, shapePaths } from '../Figure';
 
@@ -49,3 +49,10 @@ export function Cluster({
     </G>
   ));
 }
+
+/** A number that has neither colour nor shape. */
+export const Dots = ({ count }: { count: number }) => (
+  <Cluster count={count}>
+    <Circle cx={50} cy={50} r={count > 1 ? 32 : 20} fill={colors.text} />
+  </Cluster>
+);

@@ -1,0 +1,180 @@
+import { ANSWER } from '@unaga/core';
+import {
+  secretFavourite,
+  type Meal,
+} from '@unaga/core/exercises/flexibility/secretFavourite';
+import { range } from 'es-toolkit';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Circle, Path } from 'react-native-svg';
+import { Picture } from '../../../components/Picture';
+import { Pop } from '../../../components/Pop';
+import { moods } from '../../../components/scenery/moods';
+import { MountainRange } from '../../../components/scenery/parts';
+import { defineScene, type SceneProps } from '../../../player/scene';
+import { Field, fieldScale, squareAt } from '../../../player/views/Field';
+import { FieldPanel } from '../../../player/views/FieldPanel';
+import { useFlourish } from '../../../player/views/motion';
+import { Target } from '../../../player/views/Target';
+import { colors, radius, space } from '../../../theme';
+import { Dish, treatName, Wish } from './Treats';
+
+const YAK = { x: 84, y: 112 };
+const YAK_SIZE = 150;
+const THOUGHT = { x: 236, y: 62 };
+const CLOTH_MIDDLE = 294;
+const dishSizes: Record<number, number> = { 2: 140, 3: 98, 4: 94 };
+
+function dishAt(dish: number, dishes: number) {
+  const size = dishSizes[dishes];
+  return dishes === 4
+    ? {
+        x: 92 + (dish % 2) * 120,
+        y: CLOTH_MIDDLE + (dish < 2 ? -size : size) / 2,
+      }
+    : { x: 152 + (dish - (dishes - 1) / 2) * size, y: CLOTH_MIDDLE };
+}
+
+const checks = [
+  ...range(19, 304, 38).map(x => `M${x} 196v196`),
+  ...range(218, 392, 38).map(y => `M0 ${y}h304`),
+].join('');
+
+const Picnic = memo(({ scale }: { scale: number }) => (
+  <FieldPanel scale={scale} color="#C9E9FB">
+    <MountainRange x={0} y={124} scale={0.9} palette={moods.day} />
+    <Path d="M0 126q90-18 170-4t134-6v90H0z" fill={colors.hill} />
+    <Path d="M0 196h304v196H0z" fill="#3E7FA8" />
+    <Path d={checks} stroke="#4B8CB4" strokeWidth={14} />
+    <Path d="M0 196h304" stroke="#F3C777" strokeWidth={5} />
+    <Circle cx={THOUGHT.x} cy={THOUGHT.y} r={52} fill={colors.card} />
+    <Circle cx={174} cy={92} r={8} fill={colors.card} />
+    <Circle cx={162} cy={105} r={4.5} fill={colors.card} />
+  </FieldPanel>
+));
+
+const Secret = memo(({ scale }: { scale: number }) => (
+  <FieldPanel scale={scale}>
+    <Path
+      d={`M${THOUGHT.x - 15} 48c0-20 31-20 31-1 0 13-16 11-16 24m0 16v.1`}
+      fill="none"
+      stroke={colors.violet}
+      strokeWidth={9}
+      strokeLinecap="round"
+    />
+  </FieldPanel>
+));
+
+type Mood = 'waiting' | 'pleased' | 'refusing';
+
+/** It hops for a treat that it likes, and shakes its head at any other. */
+function Yak({ mood, scale }: { mood: Mood; scale: number }) {
+  const hop = useFlourish(mood === 'pleased', 600);
+  const shake = useFlourish(mood === 'refusing', 480);
+  const reacting = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: -14 * scale * Math.abs(Math.sin(2 * Math.PI * hop.value)) },
+      { rotate: `${7 * Math.sin(4 * Math.PI * shake.value)}deg` },
+    ],
+  }));
+
+  return (
+    <Animated.View style={[squareAt(YAK, YAK_SIZE, scale), reacting]}>
+      <Picture name="yak" size={YAK_SIZE * scale} />
+      {mood === 'pleased' && (
+        <Pop style={squareAt({ x: 40, y: 12 }, 42, scale)}>
+          <Picture name="red-heart" size={42 * scale} />
+        </Pop>
+      )}
+    </Animated.View>
+  );
+}
+
+function Scene({ question, phase, taps, outcome, stage }: SceneProps<Meal>) {
+  const { t } = useTranslation();
+  const { treats, liked, favourite, hinted, explains, reminders } = question;
+  const scale = fieldScale(stage);
+  const dishSize = dishSizes[treats.length];
+  const refused = taps.map(Number).filter(dish => dish !== liked);
+  const fed = refused.length < taps.length;
+  const revealed = hinted || (fed && (explains || outcome === 'shown'));
+  const unfed = refused.length > 0 ? 'refusing' : 'waiting';
+
+  return (
+    <Field scale={scale}>
+      <Picnic scale={scale} />
+      <Yak key={refused.length} mood={fed ? 'pleased' : unfed} scale={scale} />
+      {revealed && (
+        <Pop
+          key={`wish-${favourite.look}`}
+          style={squareAt(THOUGHT, 72, scale)}
+        >
+          <Wish {...favourite} size={72 * scale} />
+        </Pop>
+      )}
+      {!revealed && fed && (
+        <Pop style={squareAt(THOUGHT, 80, scale)}>
+          <Dish treat={treats[liked]} size={80 * scale} />
+        </Pop>
+      )}
+      {!revealed && !fed && <Secret scale={scale} />}
+      {reminders.length > 0 && (
+        <View style={[styles.reminders, { top: 128 * scale }]}>
+          <Picture name="red-heart" size={20 * scale} />
+          {reminders.map((treat, place) => (
+            <Dish key={place} treat={treat} size={52 * scale} />
+          ))}
+        </View>
+      )}
+      {treats.map((treat, dish) => (
+        <Target
+          key={dish}
+          id={dish}
+          label={treatName(t, treat)}
+          ring={null}
+          style={squareAt(dishAt(dish, treats.length), dishSize, scale)}
+        >
+          {phase === ANSWER && (
+            <Pop
+              style={
+                (fed ? dish !== liked : refused.includes(dish)) &&
+                styles.refused
+              }
+            >
+              <Dish treat={treat} size={dishSize * 0.96 * scale} />
+            </Pop>
+          )}
+        </Target>
+      ))}
+    </Field>
+  );
+}
+
+export const secretFavouriteScene = defineScene(secretFavourite, {
+  Scene,
+  lines({ hint, features }) {
+    const say = 'exercises.secret_favourite.say';
+    const kind = (['secret', 'feature', 'count', 'plate'] as const)[
+      features - 1
+    ];
+    return hint === 'never'
+      ? { prompt: `${say}.prompt`, lesson: `${say}.${kind}Lesson` }
+      : undefined;
+  },
+});
+
+const styles = StyleSheet.create({
+  refused: { opacity: 0.3 },
+  reminders: {
+    position: 'absolute',
+    right: space.small,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 2,
+    paddingLeft: space.small,
+    borderRadius: radius.round,
+    backgroundColor: colors.tileYellow,
+  },
+});
