@@ -1,0 +1,165 @@
+import { FIELD, type Point } from '@unaga/core';
+import {
+  takeTurnsTrail,
+  TRAIL_AREA,
+  type Trail,
+} from '@unaga/core/exercises/flexibility/takeTurnsTrail';
+import { Fragment, memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Path } from 'react-native-svg';
+import { Icon } from '../../../components/Icon';
+import { Picture } from '../../../components/Picture';
+import { Pop } from '../../../components/Pop';
+import { defineScene, type SceneProps } from '../../../player/scene';
+import { Field, fieldScale, squareAt } from '../../../player/views/Field';
+import { FieldPanel } from '../../../player/views/FieldPanel';
+import { Target } from '../../../player/views/Target';
+import { colors, radius } from '../../../theme';
+import { markerName, TrailMarker } from './TrailMarker';
+
+const PATTERN_HEIGHT = 58;
+const PATTERN_STEPS = 6;
+const EDGE = (FIELD.width - TRAIL_AREA.width) / 2;
+
+const onField = ({ x, y }: Point) => ({
+  x: x + EDGE,
+  y: y + FIELD.height - TRAIL_AREA.height - 2 * EDGE,
+});
+
+/** Each size is this much of the next. */
+const SIZE_STEP = 0.73;
+
+/** How much of its room a stop's marker fills, when the first `count` stops are drawn. */
+function shareOf({ stops, ranking }: Trail, stop: number, count: number) {
+  const topRank = Math.min(count, stops.length) / 2;
+  return ranking === 'size'
+    ? SIZE_STEP ** (topRank - stops[stop].marker.rank)
+    : 1;
+}
+
+const Dunes = memo(({ scale }: { scale: number }) => (
+  <FieldPanel scale={scale} color="#F6E3B8">
+    <Path d="M0 170q70-50 150-14t154-26v262H0z" fill="#F1D9A5" />
+    <Path d="M0 280q90 24 170-14t134 8v118H0z" fill="#ECCF94" />
+    <Path d={`M0 0h304v${PATTERN_HEIGHT}H0z`} fill="#E0C28B" />
+  </FieldPanel>
+));
+
+/** How the trail begins, for the child to carry on. */
+const Pattern = memo(({ trail, scale }: { trail: Trail; scale: number }) => (
+  <View style={[styles.pattern, { height: PATTERN_HEIGHT * scale }]}>
+    {trail.route.slice(0, PATTERN_STEPS).map((stop, step) => (
+      <Fragment key={stop}>
+        {step > 0 && <Icon name="arrow-right-thick" size={12 * scale} />}
+        <TrailMarker
+          {...trail.stops[stop].marker}
+          ranking={trail.ranking}
+          size={
+            (trail.ranking === 'size' ? 50 : 38) *
+            shareOf(trail, stop, PATTERN_STEPS) *
+            scale
+          }
+        />
+      </Fragment>
+    ))}
+  </View>
+));
+
+function Scene({ question, taps, outcome, stage }: SceneProps<Trail>) {
+  const { t } = useTranslation();
+  const { stops, stopSize, ranking, route } = question;
+  const scale = fieldScale(stage);
+  const sizeOf = (stop: number) =>
+    stopSize * shareOf(question, stop, stops.length);
+  const sound = outcome === 'wrong' ? taps.slice(0, -1) : taps;
+  const walked = [route[0], ...sound.map(Number)];
+  const track = walked.map(stop => onField(stops[stop].centre));
+  const here = track[track.length - 1];
+  const halo = sizeOf(walked[walked.length - 1]) + 12;
+  const paw = { x: here.x, y: here.y - halo / 2 };
+
+  return (
+    <Field scale={scale}>
+      <Dunes scale={scale} />
+      <Pattern trail={question} scale={scale} />
+      <FieldPanel scale={scale}>
+        <Path
+          d={`M${track.map(({ x, y }) => `${x} ${y}`).join('L')}`}
+          fill="none"
+          stroke="#C98F4B"
+          strokeWidth={stopSize / 11}
+          strokeDasharray={[0.1, stopSize / 6]}
+          strokeLinecap="round"
+        />
+      </FieldPanel>
+      <View style={[squareAt(here, halo, scale), styles.here]} />
+      {stops.map(({ marker, centre }, stop) => (
+        <Target
+          key={stop}
+          id={stop}
+          label={markerName(t, marker, ranking)}
+          ring={outcome === 'wrong' ? radius.small : null}
+          style={squareAt(onField(centre), stopSize, scale)}
+        >
+          <View style={walked.slice(0, -1).includes(stop) && styles.passed}>
+            <TrailMarker
+              {...marker}
+              ranking={ranking}
+              size={sizeOf(stop) * scale}
+            />
+          </View>
+          {outcome === 'right' && (
+            <Pop
+              delayMs={(500 * walked.indexOf(stop)) / walked.length}
+              style={styles.bloom}
+            >
+              <Picture name="tulip" size={stopSize * scale * 0.5} />
+            </Pop>
+          )}
+        </Target>
+      ))}
+      <Pop
+        key={walked.length}
+        style={[squareAt(paw, stopSize * 0.36, scale), styles.paw]}
+      >
+        <Icon name="paw" size={stopSize * 0.26 * scale} color="onDark" />
+      </Pop>
+    </Field>
+  );
+}
+
+export const takeTurnsTrailScene = defineScene(takeTurnsTrail, {
+  Scene,
+  lines({ ranking, kinds, oneFalls }) {
+    const say = 'exercises.take_turns_trail.say';
+    if (ranking === 'none') {
+      return undefined;
+    }
+    const rule = oneFalls ? 'falling' : ranking;
+    const ofThree = oneFalls ? 'threeFalling' : 'three';
+    return {
+      prompt: `${say}.${rule}Prompt`,
+      lesson: `${say}.${kinds === 3 ? ofThree : rule}Lesson`,
+    };
+  },
+});
+
+const styles = StyleSheet.create({
+  pattern: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  here: { borderRadius: radius.round, backgroundColor: colors.child },
+  passed: { opacity: 0.45 },
+  paw: {
+    zIndex: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+    borderRadius: radius.round,
+    backgroundColor: colors.childDeep,
+  },
+  bloom: { position: 'absolute', right: 0, bottom: 0 },
+});
