@@ -8,3 +8,9 @@ export function bandForAge(age: number): AgeBand {
   }
   return age < 10 ? 'middle' : 'teen';
 }
+
+export const AGE_MIN = 3;
+const AGE_MAX = 15;
+
+/** Checked only when a birth date is entered: a child who turns 16 keeps everything. */
+export const isAgeAdmitted = (age: number) => age >= AGE_MIN && age <= AGE_MAX;

@@ -1,4 +1,6 @@
+export * from './api';
 export * from './bands';
+export * from './days';
 export * from './exercises';
 export * from './locales';
 export * from './pictures';
@@ -6,3 +8,4 @@ export * from './practice';
 export * from './random';
 export * from './skills';
 export * from './steppe';
+export * as pinLock from './pinLock';

@@ -1,3 +1,17 @@
+export * from './adaptation';
+export * from './adopting';
+export * from './dayTotals';
+export * from './deviceClock';
+export * from './interruptions';
+export * from './merging';
+export * from './placement';
+export * from './planning';
+export * from './session';
+export * from './sessionClock';
+export * from './skillLevels';
+export * from './state';
+export * from './streak';
+export * from './takingTest';
 export * from './turns';
 export * as pace from './pace';
-export * from './interruptions';
+export type { Scored } from './tally';

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+/** The API's own wording, which the app also shows in English. Other languages translate the codes. */
+export const errorMessages = {
+  invalid_request: 'The request is not in the expected form.',
+  too_large: 'The request is too large.',
+  too_many_tries: 'Too many tries. Wait a few minutes and try again.',
+  not_found: 'That could not be found.',
+  not_allowed: 'This account cannot do that.',
+  signed_out: 'Please sign in again.',
+  child_removed: 'This profile has been removed from the family.',
+  server_fault: 'Something went wrong on our side. Try again in a moment.',
+  email_invalid: 'Enter an address like name@example.com.',
+  email_taken: 'This address already has an account. Sign in instead.',
+  password_missing: 'Enter your password.',
+  password_short: 'Use at least 8 characters.',
+  password_long: 'Use at most 128 characters.',
+  wrong_password: 'The address or the password is not right.',
+  name_missing: 'Enter a name.',
+  name_long: 'Use at most 40 characters.',
+  nickname_long: 'Use at most 20 characters.',
+  text_unprintable: 'Remove the characters that cannot be shown.',
+  notice_unaccepted: 'Tick the box to go on.',
+  family_exists: 'This account already belongs to a family.',
+  family_missing: 'Set up your family first.',
+  family_full: 'A family can have at most 20 children.',
+  date_invalid:
+    'Enter a real date: the year in four digits, then the month, then the day.',
+  age_out_of_range: 'Ages 3–15 only',
+  avatar_unknown: 'Choose one of the pictures.',
+  pin_invalid: 'A PIN is 4 digits.',
+  code_invalid: 'A child code is 6 letters and digits.',
+  wrong_code_or_pin: 'The code or the PIN is not right.',
+  locked: 'Too many wrong PINs. Sign-in is locked for 15 minutes.',
+  time_invalid: 'Enter a time like 18:00.',
+  target_out_of_range: 'Choose from 15 to 20 minutes.',
+};
+
+export type ErrorCode = keyof typeof errorMessages;
+
+export const isErrorCode = (text: string): text is ErrorCode =>
+  Object.keys(errorMessages).includes(text);
+
+/** Makes a failed check report one of the codes above. */
+export const coded = (error: ErrorCode) => ({ error });
+
+export const errorReply = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    /** The code of what is wrong with each named field. */
+    fields: z.record(z.string(), z.string()).optional(),
+    lockedUntil: z.iso.datetime().optional(),
+  }),
+});
+
+export type ErrorDetail = z.infer<typeof errorReply>['error'];

@@ -1,0 +1,7 @@
+export * from './auth';
+export * from './children';
+export type * from './endpoint';
+export * from './errors';
+export * from './families';
+export * as fields from './fields';
+export * from './practice';
