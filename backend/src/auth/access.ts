@@ -1,0 +1,92 @@
+import { fields } from '@unaga/core';
+import ipaddr from 'ipaddr.js';
+import { childExists } from '../db/children';
+import type { Db } from '../db/pool';
+import { findCaller } from '../db/signIns';
+import { Refusal } from '../http/errors';
+import type { Access } from '../http/route';
+import type { Claims } from './tokens';
+
+export interface Caller extends Claims {
+  familyId: string | null;
+  /** Of the caller's family. */
+  childIds: string[];
+}
+
+interface InFamily extends Caller {
+  familyId: string;
+}
+
+interface WithChild extends InFamily {
+  childId: string;
+}
+
+/** Why a genuine token no longer works. Only `child_removed` makes a device wipe the profile. */
+export async function lapsed(db: Db, { kind, id }: Claims) {
+  const removed = kind === 'child' && !(await childExists(db, id));
+  return new Refusal(401, removed ? 'child_removed' : 'signed_out');
+}
+
+function allow<Who>(who: Who, allowed: boolean) {
+  if (!allowed) {
+    throw new Refusal(403, 'not_allowed');
+  }
+  return who;
+}
+
+export const anyone: Access<{ network: string }> = async ({ ip = '' }) => {
+  const address = ipaddr.isValid(ip) ? ipaddr.process(ip) : ip;
+  // One IPv6 subscriber holds a whole /64.
+  return {
+    network:
+      address instanceof ipaddr.IPv6
+        ? address.parts.slice(0, 4).join(':')
+        : address.toString(),
+  };
+};
+
+export const signedIn: Access<Caller> = async (request, { tokens, pool }) => {
+  const claims = await tokens.read(
+    request.get('Authorization')?.replace(/^Bearer +/i, '') ?? '',
+    'access',
+  );
+  const found = await findCaller(pool, claims.signInId);
+  if (!found) {
+    throw await lapsed(pool, claims);
+  }
+  return { ...claims, ...found };
+};
+
+export const guardian: Access<Caller> = async (request, context) => {
+  const caller = await signedIn(request, context);
+  return allow(caller, caller.kind === 'guardian');
+};
+
+export const familyGuardian: Access<InFamily> = async (request, context) => {
+  const { familyId, ...caller } = await guardian(request, context);
+  if (!familyId) {
+    throw new Refusal(409, 'family_missing');
+  }
+  return { ...caller, familyId };
+};
+
+/** For paths that name a child. Another family's child looks like no child at all. */
+const aboutChild =
+  (mayAct: (caller: Caller, childId: string) => boolean): Access<WithChild> =>
+  async (request, context) => {
+    const caller = await signedIn(request, context);
+    const childId = fields.id.safeParse(request.params.id).data;
+    if (!childId || !caller.familyId || !caller.childIds.includes(childId)) {
+      throw new Refusal(404, 'not_found');
+    }
+    return allow(
+      { ...caller, familyId: caller.familyId, childId },
+      mayAct(caller, childId),
+    );
+  };
+
+export const guardianOfChild = aboutChild(caller => caller.kind === 'guardian');
+export const theChild = aboutChild((caller, childId) => caller.id === childId);
+export const theChildOrGuardian = aboutChild(
+  (caller, childId) => caller.kind === 'guardian' || caller.id === childId,
+);

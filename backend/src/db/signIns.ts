@@ -1,0 +1,58 @@
+import type { Claims, Member } from '../auth/tokens';
+import { firstRow, rows, type Db } from './pool';
+
+export async function insertSignIn(
+  db: Db,
+  { kind, id }: Member,
+  deviceName: string | null,
+  now: Date,
+) {
+  const [signIn] = await rows<{ id: string }>(
+    db,
+    `INSERT INTO sign_ins (guardian_id, child_id, device_name, created_at, refreshed_at)
+     VALUES ($1, $2, $3, $4, $4)
+     RETURNING id`,
+    kind === 'guardian' ? id : null,
+    kind === 'child' ? id : null,
+    deviceName,
+    now,
+  );
+  return signIn.id;
+}
+
+export const findCaller = (db: Db, signInId: string) =>
+  firstRow<{ familyId: string | null; childIds: string[] }>(
+    db,
+    `SELECT own.family_id AS "familyId",
+            ARRAY(SELECT id FROM children WHERE family_id = own.family_id) AS "childIds"
+     FROM sign_ins s,
+          LATERAL (SELECT family_id FROM guardians WHERE id = s.guardian_id
+                   UNION ALL
+                   SELECT family_id FROM children WHERE id = s.child_id) own
+     WHERE s.id = $1`,
+    signInId,
+  );
+
+/** The token before the current one still works and yields the same generation, in case its reply was lost. */
+export const rotateSignIn = (
+  db: Db,
+  { signInId, generation }: Claims,
+  now: Date,
+) =>
+  firstRow<{ generation: number }>(
+    db,
+    `UPDATE sign_ins SET generation = $2 + 1, refreshed_at = $3
+     WHERE id = $1
+       AND generation IN ($2::int, $2 + 1)
+       AND refreshed_at > $3::timestamptz - interval '180 days'
+     RETURNING generation`,
+    signInId,
+    generation,
+    now,
+  );
+
+export const deleteSignIn = (db: Db, signInId: string) =>
+  rows(db, 'DELETE FROM sign_ins WHERE id = $1', signInId);
+
+export const deleteChildSignIns = (db: Db, childId: string) =>
+  rows(db, 'DELETE FROM sign_ins WHERE child_id = $1', childId);

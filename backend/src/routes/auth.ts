@@ -1,0 +1,87 @@
+import { authApi } from '@unaga/core';
+import { anyone, lapsed, signedIn } from '../auth/access';
+import { hashSecret, secretMatches } from '../auth/secrets';
+import { openSignIn, signInChild } from '../auth/signingIn';
+import { asChild, findChild } from '../db/children';
+import { findFamily } from '../db/families';
+import { findCredentials, findGuardian, insertGuardian } from '../db/guardians';
+import { deleteSignIn, rotateSignIn } from '../db/signIns';
+import { fieldRefusal, found, Refusal } from '../http/errors';
+import { route } from '../http/route';
+
+export const authRoutes = [
+  route(authApi.signUp, anyone, async ({ input, caller }, context) => {
+    const { pool, limits, now } = context;
+    await limits.signUpsByNetwork.count(caller.network);
+    const created = await insertGuardian(
+      pool,
+      input.email,
+      await hashSecret(input.password),
+      input.locale,
+      now(),
+    );
+    if (!created) {
+      throw fieldRefusal(409, 'email', 'email_taken');
+    }
+    return openSignIn(
+      pool,
+      context,
+      { kind: 'guardian', id: created.id },
+      input.deviceName,
+    );
+  }),
+
+  route(authApi.signIn, anyone, ({ input, caller }, context) => {
+    const { pool, limits } = context;
+    return limits.passwordsByNetwork.countFailure(caller.network, () =>
+      limits.passwordsByAccount.countFailure(input.email, async () => {
+        const account = await findCredentials(pool, input.email);
+        const matches = await secretMatches(
+          account?.passwordHash,
+          input.password,
+        );
+        if (!account || !matches) {
+          throw new Refusal(401, 'wrong_password');
+        }
+        return openSignIn(
+          pool,
+          context,
+          { kind: 'guardian', id: account.id },
+          input.deviceName,
+        );
+      }),
+    );
+  }),
+
+  route(authApi.signInChild, anyone, ({ input, caller }, context) =>
+    context.limits.pinsByNetwork.countFailure(caller.network, () =>
+      signInChild(input, context),
+    ),
+  ),
+
+  route(authApi.refresh, anyone, async ({ input }, { pool, tokens, now }) => {
+    const claims = await tokens.read(input.refreshToken, 'refresh');
+    const rotated = await rotateSignIn(pool, claims, now());
+    if (!rotated) {
+      throw await lapsed(pool, claims);
+    }
+    return tokens.issue({ ...claims, ...rotated });
+  }),
+
+  route(authApi.signOut, signedIn, async ({ caller }, { pool }) => {
+    await deleteSignIn(pool, caller.signInId);
+  }),
+
+  route(
+    authApi.profile,
+    signedIn,
+    async ({ caller: { kind, id, familyId } }, { pool, now }) =>
+      kind === 'child'
+        ? { kind, child: asChild(found(await findChild(pool, id)), now()) }
+        : {
+            kind,
+            guardian: found(await findGuardian(pool, id)),
+            family: (await findFamily(pool, familyId)) ?? null,
+          },
+  ),
+];

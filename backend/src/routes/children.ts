@@ -1,0 +1,103 @@
+import {
+  ageOn,
+  childrenApi,
+  isAgeAdmitted,
+  TARGET_MIN,
+  type Day,
+} from '@unaga/core';
+import {
+  familyGuardian,
+  guardianOfChild,
+  theChildOrGuardian,
+} from '../auth/access';
+import { hashSecret } from '../auth/secrets';
+import {
+  asChild,
+  deleteChild,
+  findChild,
+  insertChild,
+  saveCode,
+  todayOf,
+  updateChild,
+  withUnusedCode,
+} from '../db/children';
+import { findGuardian } from '../db/guardians';
+import { inTransaction } from '../db/pool';
+import { deleteChildSignIns } from '../db/signIns';
+import { fieldRefusal, found, Refusal } from '../http/errors';
+import { route } from '../http/route';
+
+const ULAANBAATAR_OFFSET_MIN = 8 * 60;
+const MOST_CHILDREN = 20;
+
+function checkAge(birthDate: Day, today: Day) {
+  if (!isAgeAdmitted(ageOn(birthDate, today))) {
+    throw fieldRefusal(400, 'birthDate', 'age_out_of_range');
+  }
+}
+
+export const childRoutes = [
+  route(
+    childrenApi.add,
+    familyGuardian,
+    async ({ input: { pin, ...input }, caller }, { pool, now }) => {
+      if (caller.childIds.length >= MOST_CHILDREN) {
+        throw new Refusal(409, 'family_full');
+      }
+      const details = {
+        locale: found(await findGuardian(pool, caller.id)).locale,
+        reminderTime: null,
+        dailyTargetMin: TARGET_MIN.least,
+        utcOffsetMin: ULAANBAATAR_OFFSET_MIN,
+        ...input,
+        familyId: caller.familyId,
+      };
+      checkAge(details.birthDate, todayOf(details, now()));
+
+      const pinHash = await hashSecret(pin);
+      return asChild(
+        await withUnusedCode(code =>
+          insertChild(pool, { ...details, pinHash, code }, now()),
+        ),
+        now(),
+      );
+    },
+  ),
+
+  route(
+    childrenApi.read,
+    theChildOrGuardian,
+    async ({ caller }, { pool, now }) =>
+      asChild(found(await findChild(pool, caller.childId)), now()),
+  ),
+
+  route(
+    childrenApi.change,
+    guardianOfChild,
+    async ({ input: { pin, ...changes }, caller }, { pool, now }) => {
+      const child = found(await findChild(pool, caller.childId));
+      if (changes.birthDate && changes.birthDate !== child.birthDate) {
+        checkAge(changes.birthDate, todayOf(child, now()));
+      }
+      const pinHash = pin && (await hashSecret(pin));
+      return asChild(
+        found(await updateChild(pool, child.id, changes, pinHash)),
+        now(),
+      );
+    },
+  ),
+
+  route(childrenApi.remove, guardianOfChild, async ({ caller }, { pool }) => {
+    await deleteChild(pool, caller.childId);
+  }),
+
+  route(childrenApi.regenerateCode, guardianOfChild, ({ caller }, { pool }) =>
+    withUnusedCode(code =>
+      inTransaction(pool, async db => {
+        await saveCode(db, caller.childId, code);
+        await deleteChildSignIns(db, caller.childId);
+        return { code };
+      }),
+    ),
+  ),
+];

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { anyone } from '../auth/access';
+import { Refusal } from '../http/errors';
+import { route } from '../http/route';
+
+export const healthRoutes = [
+  route(
+    { method: 'get', path: '/health', reply: z.object({ status: z.string() }) },
+    anyone,
+    async (_, { pool }) => {
+      await pool.query('SELECT 1').catch(() => {
+        throw new Refusal(503, 'server_fault');
+      });
+      return { status: 'ok' };
+    },
+  ),
+];

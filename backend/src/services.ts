@@ -1,0 +1,12 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+
+/** What an entry point hands to the server. */
+export interface Services {
+  pool: Pool;
+  log: Logger;
+  now(): Date;
+  tokenSecret: string;
+  /** Zero means that no forwarded address is believed. */
+  proxyHops: number;
+}

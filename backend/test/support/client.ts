@@ -1,0 +1,103 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { addDays, dayAt } from '@unaga/core';
+
+export const PASSWORD = 'a long enough password';
+export const PIN = '2580';
+export const ULAANBAATAR = 480;
+
+/** Only ever the text of a header. */
+export const ownNetwork = () => ({
+  'X-Forwarded-For': `2001:db8:${randomInt(9999)}:${randomInt(9999)}::1`,
+});
+
+export const birthDateAt = (age, now = new Date()) =>
+  addDays(dayAt(now.getTime(), ULAANBAATAR), -(age * 365 + 100));
+
+/** Talks to the API over plain HTTP, as any client would. */
+export function apiClient(baseUrl: () => string, now = () => new Date()) {
+  async function call(request, { body, token, headers = ownNetwork() } = {}) {
+    const [method, path] = request.split(' ');
+    const response = await fetch(baseUrl() + path, {
+      method,
+      headers: {
+        'Content-Type': 'application/json',
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...headers,
+      },
+      body: typeof body === 'string' ? body : JSON.stringify(body),
+    });
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: response.status === 204 ? null : await response.json(),
+    };
+  }
+
+  async function must(request, parts) {
+    const { status, body } = await call(request, parts);
+    if (status >= 400) {
+      throw new Error(`${request} answered ${status}: ${JSON.stringify(body)}`);
+    }
+    return body;
+  }
+
+  const signedIn = ({ accessToken, refreshToken }) => ({
+    accessToken,
+    refreshToken,
+    call: (request, body) => call(request, { body, token: accessToken }),
+    must: (request, body) => must(request, { body, token: accessToken }),
+  });
+
+  const signIn = async email =>
+    signedIn(
+      await must('POST /auth/login', { body: { email, password: PASSWORD } }),
+    );
+
+  async function signUp() {
+    const email = `${randomUUID()}@example.com`;
+    return {
+      email,
+      ...signedIn(
+        await must('POST /auth/signup', {
+          body: { email, password: PASSWORD, locale: 'en' },
+        }),
+      ),
+    };
+  }
+
+  const addChild = (parent, age = 7, details = {}) =>
+    parent.must('POST /children', {
+      nickname: 'Сүхээ',
+      birthDate: birthDateAt(age, now()),
+      avatar: 'fox',
+      pin: PIN,
+      ...details,
+    });
+
+  async function family(age = 7, details = {}) {
+    const parent = await signUp();
+    await parent.must('POST /families', {
+      name: 'Our family',
+      displayName: 'Mum',
+      disclaimerAccepted: true,
+    });
+    return { parent, child: await addChild(parent, age, details) };
+  }
+
+  async function childDevice(child, deviceId = randomUUID()) {
+    const device = signedIn(
+      await must('POST /auth/child', { body: { code: child.code, pin: PIN } }),
+    );
+    const sync = (records, upload = {}) =>
+      device.must(`POST /children/${child.id}/sync`, {
+        deviceId,
+        sentAt: now(),
+        utcOffsetMin: ULAANBAATAR,
+        records,
+        ...upload,
+      });
+    return { ...device, deviceId, sync };
+  }
+
+  return { call, signUp, signIn, addChild, family, childDevice };
+}
