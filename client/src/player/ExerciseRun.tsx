@@ -5,10 +5,12 @@ import {
   idleLimitMs,
   isUntimedPuzzle,
   type Exercise,
+  type Scored,
   type Trial,
   type Turn,
   type Verdict,
 } from '@unaga/core';
+import { randomInt } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { FoalPose } from '../components/foal/Foal';
 import type { SpokenLine } from '../i18n';
@@ -18,18 +20,13 @@ import { Guide } from './Guide';
 import { TrialView, type Answer } from './trial/TrialView';
 import { useTurnSpeech } from './useTurnSpeech';
 
-export interface Scored {
-  /** The items that this answer decided, often none in a stream. */
-  results: boolean[];
-  reactionMs: number | null;
-}
-
 interface Props {
   exercise: Exercise;
   /** Of the next trial. */
   level: number;
   purpose: 'practice' | 'placement';
-  nextSeed(): number;
+  /** Each trial takes the next seed. Left out, the first is drawn at random. */
+  firstSeed?: number;
   isTaught(lesson: SpokenLine): boolean;
   /** Once true, the trial on screen is the last. */
   closing: boolean;
@@ -67,7 +64,7 @@ export function ExerciseRun({
   exercise,
   level,
   purpose,
-  nextSeed,
+  firstSeed,
   isTaught,
   closing,
   onTaught,
@@ -77,17 +74,20 @@ export function ExerciseRun({
   const { paused, setIdleLimit } = usePlayer();
   const scene = sceneOf(exercise.id);
 
-  const roundFor = (turn: Turn): Round => ({
+  const roundFor = (turn: Turn, seed: number): Round => ({
     turn,
     trial: exercise.generate(
       level,
-      nextSeed(),
+      seed,
       turn.kind === 'scored' ? purpose : 'lesson',
     ),
     verdicts: [],
   });
   const [round, setRound] = useState(() =>
-    roundFor(firstTurn(purpose, isTaught(scene.linesAt(level).lesson))),
+    roundFor(
+      firstTurn(purpose, isTaught(scene.linesAt(level).lesson)),
+      firstSeed ?? randomInt(2 ** 30),
+    ),
   );
   const { turn, trial } = round;
   const lines = scene.linesAt(trial.level);
@@ -99,7 +99,7 @@ export function ExerciseRun({
     if (closing) {
       onDone();
     } else {
-      setRound(roundFor(following));
+      setRound(roundFor(following, trial.seed + 1));
     }
   }
 

@@ -1,6 +1,6 @@
 import type { AgeBand, Exercise, Size } from '@unaga/core';
-import type { ComponentType } from 'react';
-import type { SpokenLine } from '../i18n';
+import { memo, type ComponentType } from 'react';
+import type { SpokenLine, TextKey } from '../i18n';
 
 /**
  * `noted` ends a placement question and must look the same for a right and a wrong answer.
@@ -39,6 +39,7 @@ interface SceneParts<Question, Settings> {
 
 export interface SceneEntry {
   exerciseId: string;
+  name: Extract<TextKey, `exercises.${string}.name`>;
   Scene: ComponentType<SceneProps<unknown>>;
   showsDeadline: boolean;
   linesAt(level: number): Lines;
@@ -58,7 +59,8 @@ export function defineScene<Question, Settings>(
   } as Lines;
   return {
     exerciseId: exercise.id,
-    Scene: Scene as SceneEntry['Scene'],
+    name: `exercises.${exercise.id}.name` as SceneEntry['name'],
+    Scene: memo(Scene) as SceneEntry['Scene'],
     showsDeadline,
     linesAt: level => lines?.(exercise.settingsAt(level)) ?? usual,
   };

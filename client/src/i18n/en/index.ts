@@ -1,3 +1,4 @@
+import { errorMessages } from '@unaga/core';
 import child from './child.json';
 import common from './common.json';
 import errors from './errors.json';
@@ -12,7 +13,7 @@ import { exercises } from './exercises';
 export const en = {
   child,
   common,
-  errors,
+  errors: { ...errorMessages, ...errors },
   exercises,
   figures,
   parent,

@@ -1,0 +1,67 @@
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { colors, radius, space } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const tones = {
+  main: { fill: colors.parent, ink: 'onDark' },
+  soft: { fill: colors.parentTint, ink: 'parentDeep' },
+  plain: { fill: 'transparent', ink: 'text' },
+} as const;
+
+interface Props {
+  label: string;
+  onPress(): void;
+  tone?: keyof typeof tones;
+  icon?: IconName;
+  busy?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  tone = 'main',
+  icon,
+  busy = false,
+}: Props) {
+  const { fill, ink } = tones[tone];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={busy}
+      disabled={busy}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.button,
+        { backgroundColor: fill },
+        (pressed || busy) && styles.pressed,
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && <Icon name={icon} size={22} color={ink} />
+      )}
+      <Text variant="strong" color={ink} centered style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.small,
+    paddingVertical: space.small,
+    paddingHorizontal: space.inset,
+    borderRadius: radius.card,
+  },
+  pressed: { opacity: 0.7 },
+  label: { flexShrink: 1 },
+});

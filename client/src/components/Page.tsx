@@ -1,0 +1,113 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StatusBar,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, MAX_CONTENT_WIDTH, MIN_TOUCH, radius, space } from '../theme';
+import { Column } from './Column';
+import { RoundButton } from './RoundButton';
+import { Fill, Row } from './Row';
+import { Text } from './Text';
+
+interface Props extends Pick<ScrollViewProps, 'refreshControl'> {
+  owner: 'parent' | 'child';
+  title: string;
+  /** A small line above the title. */
+  kicker?: string;
+  onBack?(): void;
+  /** Buttons at the header's end. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** A coloured header over content that scrolls and stays above the keyboard. */
+export function Page({
+  owner,
+  title,
+  kicker,
+  onBack,
+  actions,
+  refreshControl,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const focused = useIsFocused();
+  const ink = owner === 'parent' ? 'onDark' : 'text';
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      {focused && owner === 'parent' && <StatusBar barStyle="light-content" />}
+      <View
+        style={[
+          styles.header,
+          { paddingTop: top, backgroundColor: colors[owner] },
+        ]}
+      >
+        <Row style={styles.bar}>
+          {onBack && (
+            <RoundButton
+              icon="arrow-left"
+              label={t('common.back')}
+              fill={owner === 'parent' ? 'parentDeep' : 'card'}
+              color={ink}
+              onPress={onBack}
+            />
+          )}
+          <Fill style={styles.titles}>
+            {kicker && (
+              <Text variant="caption" color={ink}>
+                {kicker}
+              </Text>
+            )}
+            <Text
+              role="heading"
+              variant={title.length > 14 ? 'heading' : 'title'}
+              color={ink}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.5}
+            >
+              {title}
+            </Text>
+          </Fill>
+          {actions}
+        </Row>
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        style={styles.scroller}
+        contentContainerStyle={styles.content}
+      >
+        <Column>{children}</Column>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  header: {
+    zIndex: 1,
+    alignItems: 'center',
+    borderBottomLeftRadius: radius.header,
+    borderBottomRightRadius: radius.header,
+  },
+  bar: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingVertical: space.inset,
+    paddingHorizontal: space.side,
+  },
+  titles: { minHeight: MIN_TOUCH, justifyContent: 'center' },
+  // The content slides under the header's round corners.
+  scroller: { marginTop: -radius.header },
+  content: { flexGrow: 1, paddingTop: radius.header },
+});

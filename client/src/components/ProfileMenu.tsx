@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../store/hooks';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { LanguageToggle } from './LanguageToggle';
+import { Fill, Row } from './Row';
+import { Text } from './Text';
+
+interface Props {
+  profileId: string;
+  title: string;
+  /** What it takes to come back. */
+  signOutWarning: string;
+  onClose(): void;
+}
+
+export function ProfileMenu({
+  profileId,
+  title,
+  signOutWarning,
+  onClose,
+}: Props) {
+  const { t } = useTranslation();
+  const { signOut } = useRuntime();
+  const [step, setStep] = useState<'menu' | 'confirming' | 'leaving'>('menu');
+
+  function leave() {
+    setStep('leaving');
+    void signOut(profileId);
+  }
+
+  return step === 'menu' ? (
+    <Dialog title={title} onClose={onClose}>
+      <Row>
+        <Fill>
+          <Text>{t('common.language')}</Text>
+        </Fill>
+        <LanguageToggle />
+      </Row>
+      <Button
+        tone="soft"
+        icon="logout"
+        label={t('common.signOut')}
+        onPress={() => setStep('confirming')}
+      />
+    </Dialog>
+  ) : (
+    <Dialog title={t('common.signOutQuestion')} onClose={onClose}>
+      <Text>{signOutWarning}</Text>
+      <Button label={t('common.staySignedIn')} onPress={onClose} />
+      <Button
+        tone="plain"
+        label={t('common.signOut')}
+        busy={step === 'leaving'}
+        onPress={leave}
+      />
+    </Dialog>
+  );
+}

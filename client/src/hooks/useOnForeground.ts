@@ -1,0 +1,14 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+export function useOnForeground(listener: () => void) {
+  const onForeground = useEffectEvent(listener);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener(
+      'change',
+      state => state === 'active' && onForeground(),
+    );
+    return () => subscription.remove();
+  }, []);
+}

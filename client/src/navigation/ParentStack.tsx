@@ -1,0 +1,25 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AddChildScreen } from '../screens/parent/AddChildScreen';
+import { FamilySetupScreen } from '../screens/parent/FamilySetupScreen';
+import { ShareCodeScreen } from '../screens/parent/ShareCodeScreen';
+import { DashboardScreen } from '../screens/parent/dashboard/DashboardScreen';
+import { useGuardianProfile } from '../store/hooks';
+import type { ParentRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<ParentRoutes>();
+
+export function ParentStack() {
+  const { family } = useGuardianProfile();
+
+  return (
+    <Stack.Navigator
+      initialRouteName={family ? 'Dashboard' : 'FamilySetup'}
+      screenOptions={{ headerShown: false }}
+    >
+      <Stack.Screen name="FamilySetup" component={FamilySetupScreen} />
+      <Stack.Screen name="Dashboard" component={DashboardScreen} />
+      <Stack.Screen name="AddChild" component={AddChildScreen} />
+      <Stack.Screen name="ShareCode" component={ShareCodeScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { dayTotal, MINUTE_MS, settleDay, streakOn } from '@unaga/core';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSpokenLine } from '../../../audio/useSpokenLine';
+import { Banner } from '../../../components/Banner';
+import { ScenicPage } from '../../../components/ScenicPage';
+import type { ChildProps } from '../../../navigation/routes';
+import { useAppSelector, useChildProfile } from '../../../store/hooks';
+import { usePractice } from '../usePractice';
+import { HomeBar } from './HomeBar';
+import { OwnSteppe } from './OwnSteppe';
+import { PracticeDay } from './PracticeDay';
+import { TestInvitation } from './TestInvitation';
+
+function Home({ navigation }: ChildProps<'Home'>) {
+  const { t } = useTranslation();
+  const { id } = useChildProfile();
+  const { practice, today, band, apply, sync } = usePractice();
+  const { saveFailed, uploadFailed } =
+    useAppSelector(state => state.practices[id]) ?? {};
+  const { skills, streak, sessions } = practice.progress;
+
+  const greeting = skills
+    ? dayTotal(sessions, today).completed
+      ? 'homeDone'
+      : 'homePractise'
+    : 'homeTest';
+  useSpokenLine(band === 'teen' ? null : `child.say.${greeting}`, band);
+
+  useEffect(() => {
+    apply(settleDay);
+    sync();
+    const timer = setInterval(sync, MINUTE_MS);
+    return () => clearInterval(timer);
+  }, [apply, sync, today]);
+
+  return (
+    <ScenicPage
+      contentHeight={skills ? 380 : 330}
+      renderScenery={size => (
+        <OwnSteppe {...size} band={band} completedDays={streak.completedDays} />
+      )}
+      bar={<HomeBar streak={streakOn(streak, today)} />}
+    >
+      {saveFailed && <Banner text={t('child.home.saveFailed')} />}
+      {skills ? (
+        <PracticeDay
+          skills={skills}
+          onPlay={() => navigation.navigate('Session')}
+        />
+      ) : (
+        <TestInvitation onStart={() => navigation.navigate('PlacementTest')} />
+      )}
+      {uploadFailed && !saveFailed && (
+        <Banner icon="cloud-off-outline" text={t('child.home.offline')} />
+      )}
+    </ScenicPage>
+  );
+}
+
+/** Drawn only while in front, so that it costs nothing behind a game. */
+export function HomeScreen(props: ChildProps<'Home'>) {
+  return useIsFocused() && <Home {...props} />;
+}

@@ -1,0 +1,46 @@
+import { currentBlock, skillKeys } from '@unaga/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BigKey } from '../../../components/BigKey';
+import { Card } from '../../../components/Card';
+import { Text } from '../../../components/Text';
+import { space } from '../../../theme';
+import { SkillTile } from '../SkillTile';
+import { usePractice } from '../usePractice';
+
+export function TestInvitation({ onStart }: { onStart(): void }) {
+  const { t } = useTranslation();
+  const { test } = usePractice().practice;
+  const blocksDone = test ? currentBlock(test.record) : 0;
+
+  return (
+    <>
+      <Card>
+        <Text variant="strong" centered>
+          {t(
+            test?.record.answers.length
+              ? 'child.home.testResumes'
+              : 'child.home.testAhead',
+          )}
+        </Text>
+        <View style={styles.skills}>
+          {skillKeys.map((skill, block) => (
+            <View key={skill} style={styles.skill}>
+              <SkillTile
+                skill={skill}
+                size={44}
+                badge={block < blocksDone ? 'check-bold' : null}
+              />
+            </View>
+          ))}
+        </View>
+      </Card>
+      <BigKey icon="play" label={t('child.home.startTest')} onPress={onStart} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  skills: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.small },
+  skill: { width: '20%', alignItems: 'center' },
+});

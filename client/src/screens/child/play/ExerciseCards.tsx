@@ -1,0 +1,65 @@
+import { pace, type ExerciseResult, type PlannedExercise } from '@unaga/core';
+import { useTranslation } from 'react-i18next';
+import { Medallion } from '../../../components/Medallion';
+import { Pop } from '../../../components/Pop';
+import { Stars } from '../../../components/Stars';
+import { useTimeout } from '../../../hooks/useTimeout';
+import { usePlayer } from '../../../player/context';
+import { Interlude } from '../../../player/Interlude';
+import { useAnnouncement } from '../../../player/useAnnouncement';
+import { skillPictures } from '../../../theme';
+import { sceneOf } from '../../exercises';
+
+export function TitleCard({
+  planned,
+  onDone,
+}: {
+  planned: PlannedExercise;
+  onDone(): void;
+}) {
+  const { t } = useTranslation();
+  const { paused } = usePlayer();
+  useTimeout(onDone, paused ? null : pace.TITLE_MS);
+
+  return (
+    <Interlude
+      pose="pointing"
+      emblem={
+        <Pop>
+          <Medallion picture={skillPictures[planned.skillKey]} size={112} />
+        </Pop>
+      }
+      title={t(sceneOf(planned.exerciseId).name)}
+      note={t(`skills.${planned.skillKey}`)}
+    />
+  );
+}
+
+export function StarsCard({
+  result,
+  onDone,
+}: {
+  result: ExerciseResult;
+  onDone(): void;
+}) {
+  const { t } = useTranslation();
+  const { band, paused } = usePlayer();
+  const { stars, levelBefore, levelAfter, personalBest } = result;
+  const praise =
+    `child.say.${stars === 3 ? 'praise' : 'encouragement'}.${band}` as const;
+  const rise =
+    personalBest && band === 'teen' ? 'child.personalBest' : 'child.levelUp';
+  useAnnouncement(praise, true);
+  useTimeout(onDone, paused ? null : pace.STARS_MS);
+
+  return (
+    <Interlude
+      pose="cheering"
+      emblem={<Stars count={stars} size={72} />}
+      title={t(praise)}
+      note={
+        levelAfter > levelBefore ? t(rise, { level: levelAfter }) : undefined
+      }
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import {
+  abandonTest,
+  answerTest,
+  bandForAge,
+  currentBlock,
+  ITEMS_PER_BLOCK,
+  placementBlock,
+  placementExerciseFor,
+  skillKeys,
+  startTest,
+} from '@unaga/core';
+import { noop } from 'es-toolkit';
+import { useEffect, useState } from 'react';
+import type { ChildProps } from '../../../navigation/routes';
+import { ExerciseRun } from '../../../player/ExerciseRun';
+import { PlayerFrame } from '../../../player/PlayerFrame';
+import { ProgressPips } from '../../../player/ProgressPips';
+import { sceneOf } from '../../exercises';
+import { usePractice } from '../usePractice';
+import { BlockIntro } from './BlockIntro';
+import { useSoundChoice } from './useSoundChoice';
+
+export function PlacementTestScreen({
+  navigation,
+}: ChildProps<'PlacementTest'>) {
+  const { practice, apply, age: ageToday } = usePractice();
+  const [age] = useState(practice.test?.record.age ?? ageToday);
+  const test = practice.test?.record ?? { age, answers: [] };
+  // The saved test moves on at the answer; the screen follows once the answer's feedback is over.
+  const [block, setBlock] = useState(currentBlock(test));
+  const [playing, setPlaying] = useState(false);
+  const [paused, setPaused] = useState(false);
+
+  const { skillKey, answered, nextLevel } = placementBlock(test, block);
+  const exercise = placementExerciseFor(skillKey, age);
+  const placed = practice.test === null && practice.progress.skills !== null;
+
+  useEffect(() => {
+    apply((before, moment) => startTest(before, age, moment));
+    return () => apply(abandonTest);
+  }, [apply, age]);
+
+  function endBlock() {
+    if (placed) {
+      navigation.replace('PlacementResult');
+    } else {
+      setBlock(block + 1);
+      setPlaying(false);
+    }
+  }
+
+  return (
+    <PlayerFrame
+      {...useSoundChoice()}
+      band={bandForAge(age)}
+      paused={paused}
+      progress={
+        playing ? (
+          <ProgressPips
+            done={placed ? ITEMS_PER_BLOCK : answered}
+            total={ITEMS_PER_BLOCK}
+          />
+        ) : (
+          <ProgressPips done={block} total={skillKeys.length} />
+        )
+      }
+      instruction={sceneOf(exercise.id).linesAt(nextLevel).lesson}
+      onPause={() => setPaused(true)}
+      onResume={() => setPaused(false)}
+      onLeave={navigation.goBack}
+    >
+      {playing ? (
+        <ExerciseRun
+          exercise={exercise}
+          level={nextLevel}
+          purpose="placement"
+          isTaught={() => false}
+          closing={placed || answered === ITEMS_PER_BLOCK}
+          onTaught={noop}
+          onScored={scored =>
+            apply((before, moment) => answerTest(before, scored, moment))
+          }
+          onDone={endBlock}
+        />
+      ) : (
+        <BlockIntro
+          block={block}
+          skill={skillKey}
+          onStart={() => setPlaying(true)}
+          onRest={navigation.goBack}
+        />
+      )}
+    </PlayerFrame>
+  );
+}

@@ -1,0 +1,118 @@
+import {
+  answerExercise,
+  bandForAge,
+  endExercise,
+  exerciseById,
+  exerciseClock,
+  noteTaught,
+  setRunning,
+  type BySkill,
+  type Practice,
+  type Scored,
+  type Session,
+  type SkillLevel,
+} from '@unaga/core';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { ExerciseRun } from '../../../player/ExerciseRun';
+import { PlayerFrame } from '../../../player/PlayerFrame';
+import { ProgressPips } from '../../../player/ProgressPips';
+import type { Rule } from '../../../sync/practiceKeeper';
+import { sceneOf } from '../../exercises';
+import { StarsCard, TitleCard } from './ExerciseCards';
+import { useSessionClock } from './useSessionClock';
+import { useSoundChoice } from './useSoundChoice';
+
+interface Props {
+  practice: Practice;
+  session: Session;
+  skills: BySkill<SkillLevel>;
+  apply(rule: Rule): void;
+  onLeave(): void;
+  onFinish(): void;
+}
+
+export function SessionPlayer({
+  practice,
+  session,
+  skills,
+  apply,
+  onLeave,
+  onFinish,
+}: Props) {
+  // The session moves on when an exercise ends; the screen follows after its stars.
+  const [place, setPlace] = useState(session.results.length);
+  const [titled, setTitled] = useState(false);
+  const { cut, closing, share, nextDeadlineMs } = exerciseClock(
+    practice,
+    session,
+  );
+  const catchUp = useSessionClock({ ...session, nextDeadlineMs }, apply);
+
+  const band = bandForAge(session.age);
+  const planned = session.plan[place];
+  const result = session.results.at(place);
+  const { level } = skills[planned.skillKey];
+
+  function applyNow(rule: Rule) {
+    catchUp();
+    apply(rule);
+  }
+  const pause = () => applyNow(before => setRunning(before, false));
+
+  function score(scored: Scored) {
+    apply((before, moment) => answerExercise(before, scored, moment));
+    catchUp();
+  }
+
+  function goOn() {
+    if (place + 1 < session.plan.length) {
+      setPlace(place + 1);
+      setTitled(false);
+    } else {
+      onFinish();
+    }
+  }
+
+  const leave = useEffectEvent(pause);
+  useEffect(() => () => leave(), []);
+
+  const stop = useEffectEvent(() => applyNow(endExercise));
+  useEffect(() => {
+    if (cut && !result) {
+      stop();
+    }
+  }, [cut, result]);
+
+  // A pip that filled with time would be a timer, which no child under 6 is shown.
+  const done = result ? place + 1 : place + (band === 'little' ? 0 : share);
+
+  return (
+    <PlayerFrame
+      {...useSoundChoice()}
+      band={band}
+      paused={!session.running && session.results.length < session.plan.length}
+      progress={<ProgressPips done={done} total={session.plan.length} />}
+      instruction={sceneOf(planned.exerciseId).linesAt(level).lesson}
+      onPause={pause}
+      onResume={() => applyNow(before => setRunning(before, true))}
+      onLeave={onLeave}
+    >
+      {result && <StarsCard result={result} onDone={goOn} />}
+      {!result && !titled && (
+        <TitleCard planned={planned} onDone={() => setTitled(true)} />
+      )}
+      {!result && titled && (
+        <ExerciseRun
+          exercise={exerciseById(planned.exerciseId)}
+          level={level}
+          purpose="practice"
+          isTaught={lesson => practice.taught.includes(lesson)}
+          closing={closing}
+          onTaught={lesson => apply(before => noteTaught(before, lesson))}
+          onScored={score}
+          onDone={() => applyNow(endExercise)}
+        />
+      )}
+    </PlayerFrame>
+  );
+}

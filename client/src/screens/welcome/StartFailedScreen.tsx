@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { FoalOnSteppe } from '../../components/FoalOnSteppe';
+import { ScenicPage } from '../../components/ScenicPage';
+import { Text } from '../../components/Text';
+
+/** For when the device's storage cannot be read. Starting empty would overwrite it. */
+export function StartFailedScreen({ onRetry }: { onRetry(): void }) {
+  const { t } = useTranslation();
+
+  return (
+    <ScenicPage
+      contentHeight={300}
+      renderScenery={size => <FoalOnSteppe {...size} pose="thinking" />}
+    >
+      <Text role="heading" variant="title" centered>
+        {t('welcome.startFailed')}
+      </Text>
+      <Text centered>{t('errors.device_fault')}</Text>
+      <Button label={t('common.retry')} onPress={onRetry} />
+    </ScenicPage>
+  );
+}

@@ -1,0 +1,41 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import type { Api } from '../api/api';
+import { familyData } from './familyData';
+import { practices } from './practices';
+import { profiles } from './profiles';
+
+const reducer = combineSlices(profiles, practices, familyData);
+
+export type State = ReturnType<typeof reducer>;
+
+export const createStore = (api: Api, preloadedState: Partial<State>) =>
+  configureStore({
+    reducer,
+    preloadedState,
+    devTools: false,
+    middleware: defaults =>
+      // The development checks walk the whole state on every answer, which stutters a game.
+      defaults({
+        thunk: { extraArgument: api },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(familyData.middleware),
+  });
+
+export type Store = ReturnType<typeof createStore>;
+
+/** Calls `onChange` whenever the selected value is another than before. */
+export function watch<Value>(
+  store: Store,
+  select: (state: State) => Value,
+  onChange: (value: Value) => void,
+) {
+  let last = select(store.getState());
+  return store.subscribe(() => {
+    const value = select(store.getState());
+    if (value !== last) {
+      last = value;
+      onChange(value);
+    }
+  });
+}

@@ -1,0 +1,87 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+import {
+  adoptProgress,
+  localDay,
+  reopened,
+  type Change,
+  type Moment,
+  type Practice,
+} from '@unaga/core';
+import type { Api } from '../api/api';
+import type { Device } from '../device/types';
+import { practices } from '../store/practices';
+import { profiles } from '../store/profiles';
+import { openArchive } from './archive';
+import { newId } from './newId';
+import { retrying } from './retrying';
+import { uploadAll } from './upload';
+
+export type Rule = (practice: Practice, moment: Moment) => Change;
+
+/** Every change to a child's practice passes through here: to the screen, to the device's storage, then to the server. */
+export async function keepPractice(
+  childId: string,
+  { storage, clock }: Pick<Device, 'storage' | 'clock'>,
+  api: Api,
+  dispatch: Dispatch,
+) {
+  const archive = await openArchive(storage, childId);
+  let practice = reopened(archive.current().practice);
+  let closed = false;
+  dispatch(practices.actions.opened({ childId, practice }));
+
+  const sync = retrying(async () => {
+    try {
+      const { progress, child, isCurrent } = await uploadAll(
+        api,
+        clock,
+        childId,
+        archive,
+      );
+      dispatch(profiles.actions.refreshed({ kind: 'child', child }));
+      dispatch(practices.actions.changed({ childId, uploadFailed: false }));
+      if (isCurrent()) {
+        apply(before => adoptProgress(before, progress));
+      }
+    } catch (error) {
+      dispatch(practices.actions.changed({ childId, uploadFailed: true }));
+      throw error;
+    }
+  });
+
+  function apply(rule: Rule) {
+    const now = clock.now();
+    const change = rule(practice, {
+      now: now.toISOString(),
+      today: localDay(now),
+      newId,
+    });
+    if (closed || change.practice === practice) {
+      return;
+    }
+    practice = change.practice;
+    dispatch(practices.actions.changed({ childId, practice }));
+
+    const noteSave = (saveFailed: boolean) => () =>
+      dispatch(practices.actions.changed({ childId, saveFailed }));
+    archive.save(change).then(noteSave(false), noteSave(true));
+    if (change.records.length > 0) {
+      sync.request();
+    }
+  }
+
+  return {
+    apply,
+    sync,
+    /** Unsent practice stays for the child's next sign-in, unless the child no longer exists. */
+    async close(wipe: boolean) {
+      closed = true;
+      sync.stop();
+      if (wipe) {
+        await archive.wipe();
+      }
+    },
+  };
+}
+
+export type PracticeKeeper = Awaited<ReturnType<typeof keepPractice>>;

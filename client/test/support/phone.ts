@@ -1,0 +1,51 @@
+import { startRuntime } from '../../src/runtime';
+
+/** Storage that outlives the app, and that a test can fill up or damage. */
+export function memoryStorage() {
+  const storage = {
+    entries: new Map(),
+    full: false,
+    keys: async () => [...storage.entries.keys()],
+    read: async keys =>
+      Object.fromEntries(
+        keys.map(key => [key, storage.entries.get(key) ?? null]),
+      ),
+    async write(entries) {
+      if (storage.full) {
+        throw new Error('database or disk is full');
+      }
+      Object.entries(entries).forEach(([key, value]) =>
+        storage.entries.set(key, value),
+      );
+    },
+    remove: async keys => keys.forEach(key => storage.entries.delete(key)),
+  };
+  return storage;
+}
+
+/** Runs the app without its screens. */
+export function testPhone(apiUrl, now) {
+  const secrets = new Map();
+  const phone = {
+    storage: memoryStorage(),
+    app: null,
+    /** Kills the app if it is running, and opens it. */
+    async launch() {
+      phone.app?.stop();
+      phone.app = await startRuntime({
+        apiUrl,
+        name: 'Test phone',
+        locale: 'en',
+        clock: { now, monotonic: () => performance.now() },
+        storage: phone.storage,
+        secrets: {
+          read: async name => secrets.get(name) ?? null,
+          write: async (name, secret) => secrets.set(name, secret),
+          remove: async name => secrets.delete(name),
+        },
+        network: { onChange: () => () => {} },
+      });
+    },
+  };
+  return phone;
+}
