@@ -5,7 +5,7 @@ import { browserSecrets, browserStorage } from './storage';
 /** Stands in for a phone, with the real thing wherever a browser has one. */
 export function browserDevice(phone: string): Device {
   return {
-    apiUrl: `${location.origin}/api`,
+    apiUrl: `${location.origin}/phones/${phone}/api`,
     name: 'Browser preview',
     locale: navigator.language.startsWith('mn') ? 'mn' : 'en',
     clock: { now: () => new Date(), monotonic: () => performance.now() },

@@ -28,8 +28,6 @@ const query = z
   })
   .parse(Object.fromEntries(new URLSearchParams(location.search)));
 
-let seed = query.seed;
-
 /** Plays one exercise in the real player, and notes each scored item on the page for whoever is checking. */
 function OneExercise({ exercise }: { exercise: Exercise }) {
   const [paused, setPaused] = useState(false);
@@ -51,7 +49,7 @@ function OneExercise({ exercise }: { exercise: Exercise }) {
         exercise={exercise}
         level={query.level}
         purpose={query.purpose}
-        nextSeed={() => seed++}
+        firstSeed={query.seed}
         isTaught={() => !query.lesson}
         closing={false}
         onTaught={() => (document.body.dataset.taught = 'yes')}

@@ -3,9 +3,10 @@ import { chromium } from '@playwright/test';
 import { exerciseById, exercises } from '@unaga/core';
 import { groupBy } from 'es-toolkit';
 import { launchOptions, screenSizes } from '../support/chromium';
+import startEverything from '../support/globalSetup';
 import { holdClock } from '../support/player';
-import { servePreview } from '../support/preview';
 import { shootExercise } from './exercises';
+import { startTour, tours } from './screens';
 import { saveSheet } from './sheet';
 
 const { values, positionals } = parseArgs({
@@ -19,19 +20,37 @@ const { values, positionals } = parseArgs({
   },
 });
 const { levels, size, ...options } = values;
-const chosen =
-  positionals.length > 0 ? positionals.map(exerciseById) : exercises;
+const isWanted = (...names: string[]) =>
+  positionals.length === 0 || names.some(name => positionals.includes(name));
+const viewport = screenSizes[size];
+const suffix = `${size}-${options.locale}`;
 
-const preview = await servePreview();
+const stop = await startEverything();
 const browser = await chromium.launch(launchOptions);
 try {
+  for (const [name, walks] of Object.entries(tours).filter(([tour]) =>
+    isWanted(tour, 'screens'),
+  )) {
+    const shots = [];
+    for (const walk of walks) {
+      const tour = await startTour(browser, viewport, options.locale);
+      await walk(tour);
+      await tour.page.close();
+      shots.push(...tour.shots);
+    }
+    await saveSheet(browser, `screens/${name}-${suffix}`, shots, 6);
+  }
+
+  const chosen = exercises.filter(({ id, skillKey }) =>
+    isWanted(id, skillKey, 'exercises'),
+  );
   const sheets = groupBy(chosen, exercise =>
     options.story ? exercise.id : exercise.skillKey,
   );
   for (const [name, onSheet] of Object.entries(sheets)) {
     const page = await browser.newPage({
-      baseURL: preview.url,
-      viewport: screenSizes[size],
+      baseURL: process.env.PREVIEW_URL,
+      viewport,
       hasTouch: true,
     });
     page.on('pageerror', error => console.error(error));
@@ -45,14 +64,9 @@ try {
       }
     }
     await page.close();
-    await saveSheet(
-      browser,
-      `exercises/${name}-${size}-${options.locale}`,
-      shots,
-      6,
-    );
+    await saveSheet(browser, `exercises/${name}-${suffix}`, shots, 6);
   }
 } finally {
   await browser.close();
-  await preview.stop();
+  await stop();
 }

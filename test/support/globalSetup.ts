@@ -1,7 +1,21 @@
+import { startTestBackend } from '../../backend/test/support/server';
+import { backendForPreview } from '../../dev/server/previewPlugin';
 import { servePreview } from './preview';
 
-export default async function globalSetup() {
-  const preview = await servePreview();
+/** Starts the real server and the preview, and returns the way to stop them. */
+export default async function startEverything() {
+  const backend = await startTestBackend();
+  const preview = await servePreview([backendForPreview(backend)]).catch(
+    async error => {
+      await backend.stop();
+      throw error;
+    },
+  );
+  process.env.API_URL = backend.url;
   process.env.PREVIEW_URL = preview.url;
-  return preview.stop;
+
+  return async () => {
+    await preview.stop();
+    await backend.stop();
+  };
 }

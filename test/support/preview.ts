@@ -9,7 +9,7 @@ const configFile = fileURLToPath(
 );
 
 /** Serves a production build of the browser preview on a free port. */
-export async function servePreview(proxy = {}) {
+export async function servePreview(plugins = []) {
   const outDir = await mkdtemp(join(tmpdir(), 'unaga-preview-'));
   const config = {
     configFile,
@@ -19,7 +19,8 @@ export async function servePreview(proxy = {}) {
   await build(config);
   const server = await preview({
     ...config,
-    preview: { host: '127.0.0.1', port: 0, proxy },
+    preview: { host: '127.0.0.1', port: 0 },
+    plugins,
   });
 
   return {

@@ -1,0 +1,38 @@
+import type { Connect, Plugin, ProxyOptions } from 'vite';
+import type { Backend } from './backend';
+
+const PHONE_API = /^\/phones\/[^/]+\/api/;
+
+/** Gives each phone of the preview its own line to the API, which a cookie can cut, and serves the inbox. */
+export function backendForPreview({
+  url,
+  inbox,
+}: Pick<Backend, 'url' | 'inbox'>): Plugin {
+  const line: ProxyOptions = {
+    target: url,
+    ws: true,
+    rewrite: path => path.replace(PHONE_API, ''),
+  };
+
+  const serve: Connect.NextHandleFunction = (request, response, next) => {
+    if (request.headers.cookie?.includes('unaga-offline=true')) {
+      request.socket.destroy();
+    } else if (request.url === '/inbox.json') {
+      response
+        .setHeader('Content-Type', 'application/json')
+        .end(JSON.stringify(inbox.mails));
+    } else {
+      next();
+    }
+  };
+  const install = ({ middlewares }: { middlewares: Connect.Server }) => {
+    middlewares.use(serve);
+  };
+
+  return {
+    name: 'backend-for-preview',
+    config: () => ({ server: { proxy: { [PHONE_API.source]: line } } }),
+    configureServer: install,
+    configurePreviewServer: install,
+  };
+}
