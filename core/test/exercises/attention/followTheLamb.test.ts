@@ -5,6 +5,7 @@ import {
 } from '@unaga/core/exercises/attention/followTheLamb';
 import { distance } from '@unaga/core/exercises/geometry';
 import { meanBy, minBy, range, sumBy, uniq } from 'es-toolkit';
+import { fitsApart } from '../../support/layout';
 import {
   everyQuestion,
   expectRisingDemand,
@@ -31,12 +32,13 @@ it('grows harder with each level', () => {
 });
 
 it('stops every lamb a whole touch area from the others', () => {
-  const crowded = cases.filter(({ question: { tracks, touchSize } }) =>
-    pairsOf(tracks.map(track => track.at(-1))).some(
-      ([one, other]) =>
-        Math.max(Math.abs(one.x - other.x), Math.abs(one.y - other.y)) <
+  const crowded = cases.filter(
+    ({ question: { tracks, touchSize } }) =>
+      !fitsApart(
+        tracks.map(track => track.at(-1)),
         touchSize,
-    ),
+        PASTURE,
+      ),
   );
   expect(crowded).toHaveLength(0);
 });

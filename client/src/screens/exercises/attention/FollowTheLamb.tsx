@@ -51,7 +51,7 @@ const Lamb = memo(
         transform: [
           { translateX: (from.x + (to.x - from.x) * share - stop.x) * scale },
           { translateY: (from.y + (to.y - from.y) * share - stop.y) * scale },
-          { rotate: `${(4 * Math.sin(steps * 0.4 * Math.PI)).toFixed(2)}deg` },
+          { rotate: `${(4 * Math.sin(steps * 0.5 * Math.PI)).toFixed(2)}deg` },
         ],
       };
     });
@@ -129,7 +129,10 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Flock>) {
             id={lamb}
             label={t('exercises.follow_the_lamb.lamb', { number: lamb + 1 })}
             ring={outcome === 'wrong' ? radius.round : null}
-            style={squareAt(track[track.length - 1], touchSize, scale)}
+            style={[
+              squareAt(track[track.length - 1], touchSize, scale),
+              wearing.includes(lamb) && styles.inFront,
+            ]}
           >
             <Lamb
               track={track}
@@ -156,6 +159,7 @@ const styles = StyleSheet.create({
     borderColor: colors.card,
     backgroundColor: colors.grass,
   },
+  inFront: { zIndex: 1 },
   halo: { borderColor: '#D98A12', backgroundColor: colors.sun },
   bell: {
     position: 'absolute',

@@ -12,13 +12,14 @@ import Svg, { Ellipse, Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
-import { fitGrid, Grid } from '../../../player/views/Grid';
+import { Grid } from '../../../player/views/Grid';
 import { useTaskClock } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
 import { space } from '../../../theme';
 import { Turf } from '../attention/Turf';
 
 const RISE_MS = 70;
+const LARGEST_BURROW = 240;
 
 interface BurrowProps {
   animal: Burrower | null;
@@ -66,13 +67,15 @@ const Burrow = memo(({ animal, out, size }: BurrowProps) => {
 
 function Scene({ question, phase, taps, outcome, stage }: SceneProps<Burrows>) {
   const { t } = useTranslation();
-  const { columns, cell } = fitGrid(
-    question.holes.length,
-    {
-      width: stage.width - 2 * space.gap,
-      height: stage.height - 2 * space.inset,
-    },
-    220,
+  // The same pattern on every screen, since its shape is part of the difficulty.
+  const columns = Math.round(Math.sqrt(question.holes.length));
+  const rows = Math.ceil(question.holes.length / columns);
+  const cell = Math.floor(
+    Math.min(
+      (stage.width - 2 * space.gap) / columns,
+      (stage.height - 2 * space.inset) / rows,
+      LARGEST_BURROW,
+    ),
   );
   const fed = outcome === 'right' || outcome === 'noted';
   const tooEarly = outcome === 'wrong' && phase !== ANSWER;
