@@ -1,4 +1,5 @@
 import type { Exercise } from '../types';
+import { findThemAll } from './findThemAll';
 import { followTheLamb } from './followTheLamb';
 
-export const attentionExercises: Exercise[] = [followTheLamb];
+export const attentionExercises: Exercise[] = [findThemAll, followTheLamb];

@@ -1,3 +1,4 @@
+import { findThemAllScene } from './FindThemAll';
 import { followTheLambScene } from './FollowTheLamb';
 
-export const attentionScenes = [followTheLambScene];
+export const attentionScenes = [findThemAllScene, followTheLambScene];
