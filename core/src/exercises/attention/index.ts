@@ -1,5 +1,10 @@
 import type { Exercise } from '../types';
 import { findThemAll } from './findThemAll';
 import { followTheLamb } from './followTheLamb';
+import { watchTheHorse } from './watchTheHorse';
 
-export const attentionExercises: Exercise[] = [findThemAll, followTheLamb];
+export const attentionExercises: Exercise[] = [
+  findThemAll,
+  followTheLamb,
+  watchTheHorse,
+];

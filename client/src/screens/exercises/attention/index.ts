@@ -1,4 +1,9 @@
 import { findThemAllScene } from './FindThemAll';
 import { followTheLambScene } from './FollowTheLamb';
+import { watchTheHorseScene } from './WatchTheHorse';
 
-export const attentionScenes = [findThemAllScene, followTheLambScene];
+export const attentionScenes = [
+  findThemAllScene,
+  followTheLambScene,
+  watchTheHorseScene,
+];
