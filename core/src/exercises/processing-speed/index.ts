@@ -1,4 +1,5 @@
 import type { Exercise } from '../types';
 import { marmot } from './marmot';
+import { quickTwin } from './quickTwin';
 
-export const processingSpeedExercises: Exercise[] = [marmot];
+export const processingSpeedExercises: Exercise[] = [marmot, quickTwin];

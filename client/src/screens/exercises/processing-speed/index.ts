@@ -1,3 +1,4 @@
 import { marmotScene } from './Marmot';
+import { quickTwinScene } from './QuickTwin';
 
-export const processingSpeedScenes = [marmotScene];
+export const processingSpeedScenes = [marmotScene, quickTwinScene];
