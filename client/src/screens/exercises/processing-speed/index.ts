@@ -1,4 +1,9 @@
+import { feedingKeyScene } from './FeedingKey';
 import { marmotScene } from './Marmot';
 import { quickTwinScene } from './QuickTwin';
 
-export const processingSpeedScenes = [marmotScene, quickTwinScene];
+export const processingSpeedScenes = [
+  marmotScene,
+  quickTwinScene,
+  feedingKeyScene,
+];
