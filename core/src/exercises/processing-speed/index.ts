@@ -1,5 +1,6 @@
 import type { Exercise } from '../types';
 import { feedingKey } from './feedingKey';
+import { glimpse } from './glimpse';
 import { marmot } from './marmot';
 import { quickTwin } from './quickTwin';
 
@@ -7,4 +8,5 @@ export const processingSpeedExercises: Exercise[] = [
   marmot,
   quickTwin,
   feedingKey,
+  glimpse,
 ];

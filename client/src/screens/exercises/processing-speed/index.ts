@@ -1,4 +1,5 @@
 import { feedingKeyScene } from './FeedingKey';
+import { glimpseScene } from './Glimpse';
 import { marmotScene } from './Marmot';
 import { quickTwinScene } from './QuickTwin';
 
@@ -6,4 +7,5 @@ export const processingSpeedScenes = [
   marmotScene,
   quickTwinScene,
   feedingKeyScene,
+  glimpseScene,
 ];
