@@ -1,5 +1,6 @@
 import { chunk, partition, range } from 'es-toolkit';
 import type { Random } from '../random';
+import type { Purpose } from './types';
 
 /** Scores a stream in runs of neighbours: 1 where a question has three or more answers, 2 where it has two. */
 export const itemsInRuns = (questionCount: number, run: number) =>
@@ -26,3 +27,11 @@ export function randomRuns(length: number, runs: number, random: Random) {
     .sort((first, second) => first - second);
   return [...cuts, length].map((end, run) => end - (cuts[run - 1] ?? 0));
 }
+
+const LESSON_WINDOW_MS = 2000;
+
+/** A child may first meet a rule at a fast level, so a lesson leaves time to follow it. */
+export const windowFor = (purpose: Purpose, windowMs: number | null) =>
+  purpose === 'lesson' && windowMs !== null
+    ? Math.max(windowMs, LESSON_WINDOW_MS)
+    : windowMs;

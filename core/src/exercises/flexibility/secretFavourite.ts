@@ -79,7 +79,7 @@ export const secretFavourite = defineStream<Meal, z.infer<typeof settings>>({
     const lengths = range(lesson || features > 1 ? 2 : 3).map(spell =>
       lesson
         ? Math.max(2, clues + run)
-        : Math.max(cluesIn(spell), 1) + random.int(2, 4),
+        : cluesIn(spell) + random.int(2, clues > 0 ? 3 : 4),
     );
     const remembered = lesson && features > 1 ? clues : level.reminders;
 
@@ -96,7 +96,7 @@ export const secretFavourite = defineStream<Meal, z.infer<typeof settings>>({
         ).map(({ treats, liked }) => treats[liked]),
         slip: lesson && clues > 0 && turn === 0 ? serving.former : null,
         serveMs: hint !== 'never' && turn === 0 ? NEW_HINT_MS : SERVE_MS,
-        windowMs,
+        windowMs: lesson ? null : windowMs,
       })),
     );
     const scored = placesOf(questions).filter(

@@ -5,7 +5,7 @@ import { answerPhase, pickOne, placesOf } from '../answers';
 import { defineStream } from '../define';
 import type { Ink, Shape } from '../figures';
 import { levelTable } from '../levelTable';
-import { itemsInRuns, randomRuns } from '../streams';
+import { itemsInRuns, randomRuns, windowFor } from '../streams';
 import type { Purpose } from '../types';
 
 export interface SortCard {
@@ -109,8 +109,8 @@ export const sortingGame = defineStream<Sorting, Settings>({
       ['behind', 2, true, 8, 1, 400, null],
       ['full', 2, true, 8, 1, 400, null],
       ['full', 2, true, 9, 2, 400, 5000],
-      ['full', 2, true, 10, 4, 400, 4000],
-      ['full', 2, false, 10, 3, 800, 4000],
+      ['full', 2, true, 8, 3, 400, 4000],
+      ['full', 2, false, 9, 3, 800, 4000],
       ['full', 2, false, 10, 4, 700, 3000],
       ['full', 2, false, 11, 5, 600, 2600],
       ['full', 2, false, 11, 5, 500, 2250],
@@ -145,7 +145,7 @@ export const sortingGame = defineStream<Sorting, Settings>({
           clash,
           announced: spelledOut && place === 0,
           cueMs,
-          windowMs,
+          windowMs: windowFor(purpose, windowMs),
         }));
       },
     );

@@ -10,7 +10,7 @@ export interface Shot {
   bird: boolean;
   /** From the target's start to the moment its centre meets the line. */
   travelMs: number;
-  /** How long before that moment a bird lands on it. */
+  /** How long before that moment a bird flies in. */
   warningMs: number;
   /** How long the target covers the line. */
   zoneMs: number;

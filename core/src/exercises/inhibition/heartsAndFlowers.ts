@@ -4,7 +4,7 @@ import type { Random } from '../../random';
 import { answerPhase, pickOne } from '../answers';
 import { defineStream } from '../define';
 import { levelTable } from '../levelTable';
-import { itemsInRuns, randomRuns } from '../streams';
+import { itemsInRuns, randomRuns, windowFor } from '../streams';
 
 export const banks = ['left', 'right'] as const;
 /** Easiest first. In `blocks`, all the hearts come before all the flowers. */
@@ -84,7 +84,7 @@ export const heartsAndFlowers = defineStream<
       ['flowers', 8, null],
       ['flowers', 8, 3500],
       ['flowers', 12, 2500],
-      ['mixed', 12, 3200],
+      ['mixed', 8, 3200],
       ['mixed', 12, 2400],
       ['mixed', 12, 1800],
       ['mixed', 12, 1550],
@@ -114,7 +114,7 @@ export const heartsAndFlowers = defineStream<
         rules: mix === 'mixed' ? tokens : [token],
         announced,
         waitMs: random.int(300, 500) + (announced ? ANNOUNCEMENT_MS : 0),
-        windowMs,
+        windowMs: windowFor(purpose, windowMs),
       };
     });
     return { questions, items: itemsInRuns(length, 2) };

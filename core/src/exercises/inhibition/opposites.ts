@@ -5,7 +5,7 @@ import type { Random } from '../../random';
 import { answerPhase, pickOne } from '../answers';
 import { defineStream } from '../define';
 import { levelTable } from '../levelTable';
-import { itemsInRuns } from '../streams';
+import { itemsInRuns, windowFor } from '../streams';
 
 const oppositePairs = [
   ['sun', 'crescent-moon'],
@@ -96,7 +96,7 @@ export const opposites = defineStream<Opposites, z.infer<typeof settings>>({
         options,
         readyMs: READY_MS + (place === 0 ? options.length * LOOK_AT_KEY_MS : 0),
         holdMs,
-        windowMs,
+        windowMs: windowFor(purpose, windowMs),
       })),
       items: itemsInRuns(turns.length, count === 1 ? 2 : 1),
     };

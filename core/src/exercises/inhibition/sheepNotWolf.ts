@@ -4,7 +4,7 @@ import type { Random } from '../../random';
 import { answerPhase, pickOne } from '../answers';
 import { defineStream } from '../define';
 import { levelTable } from '../levelTable';
-import { itemsOfRareAndCommon } from '../streams';
+import { itemsOfRareAndCommon, windowFor } from '../streams';
 
 export interface Visitor {
   wolf: boolean;
@@ -13,7 +13,7 @@ export interface Visitor {
   /** How many sheep came before it. */
   penned: number;
   waitMs: number;
-  windowMs: number;
+  windowMs: number | null;
 }
 
 export const GATE = 'gate';
@@ -84,7 +84,7 @@ export const sheepNotWolf = defineStream<Visitor, z.infer<typeof settings>>({
         disguise: wolf ? disguise : 0,
         penned: queue.slice(0, place).filter(earlier => !earlier).length,
         waitMs: place === 0 ? 800 : random.int(200, 450),
-        windowMs,
+        windowMs: windowFor(purpose, windowMs),
       }));
 
     if (purpose === 'lesson') {

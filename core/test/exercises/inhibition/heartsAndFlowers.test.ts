@@ -67,3 +67,12 @@ it('passes under a third of the items of a child who always follows the token', 
   );
   expect(meanBy(passed, Number)).toBeLessThan(1 / 3);
 });
+
+it('slows a lesson at a fast level, and leaves an untimed one untimed', () => {
+  expect(
+    [2, 4, 20].map(
+      level =>
+        heartsAndFlowers.generate(level, 1, 'lesson').questions[0].windowMs,
+    ),
+  ).toEqual([null, 3500, 2000]);
+});
