@@ -111,7 +111,9 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Meal>) {
           key={`wish-${favourite.look}`}
           style={squareAt(THOUGHT, 72, scale)}
         >
-          <Wish {...favourite} size={72 * scale} />
+          <View accessible role="img" aria-label={treatName(t, treats[liked])}>
+            <Wish {...favourite} size={72 * scale} />
+          </View>
         </Pop>
       )}
       {!revealed && fed && (

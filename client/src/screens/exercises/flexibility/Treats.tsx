@@ -13,7 +13,7 @@ import { figureName, Inked, shapePaths } from '../Figure';
 import { Cluster, Daub, Dots, Outline } from './features';
 
 const foods = ['carrot', 'red-apple', 'grapes', 'banana'] as const;
-const biscuits = ['circle', 'triangle', 'star', 'heart'] as const;
+const biscuits = ['moon', 'triangle', 'star', 'diamond'] as const;
 const plates = [
   {
     name: 'round',

@@ -54,11 +54,13 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Shot>) {
   }));
 
   const flown = useFlourish(loosed, 110);
+  const jammed = useFlourish(outcome === 'wrong' && !loosed);
   const flight =
     (hit ? MARK.y : MARK.y - 70) + (ARROW_SIZE * FLOWN_SCALE) / 2 - ARROW.y;
   const flying = useAnimatedStyle(() => ({
     transform: [
       { translateY: flight * scale * flown.value },
+      { rotate: `${14 * Math.sin(4 * Math.PI * jammed.value)}deg` },
       { scale: 1 - (1 - FLOWN_SCALE) * flown.value },
     ],
   }));

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon } from '../../../components/Icon';
 import { moods } from '../../../components/scenery/moods';
-import { Cloud } from '../../../components/scenery/parts';
+import { Cloud, MountainRange } from '../../../components/scenery/parts';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Key } from '../../../player/views/Key';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
@@ -30,6 +30,7 @@ const Hilltop = memo(({ width, height }: Size) => (
   >
     <Cloud x={58} y={236} scale={0.7} palette={moods.day} />
     <Cloud x={168} y={214} scale={0.5} palette={moods.day} />
+    <MountainRange x={0} y={332} scale={0.76} palette={moods.day} />
     <Path d="M0 330q70-26 150 0t154-8v80H0z" fill={moods.day.farHill} />
     <Path d="M0 368q152-40 304 0v32H0z" fill={colors.hill} />
     <Greenery at="40,390 74,386 262,388 232,390" />
@@ -54,7 +55,8 @@ function Scene({ question, phase, outcome }: SceneProps<Opposites>) {
   const { t } = useTranslation();
   const { pairs, shown, answer, options, holdMs } = question;
   const tray = useTray(options.length, 0.4);
-  const { width, height } = tray.above;
+  const { width } = tray.above;
+  const height = Math.min(tray.above.height, width * 0.86);
   const scale = Math.min(
     width / SEESAW.width,
     (height - 2 * space.small) / (SEESAW.height + LEGEND_HEIGHT),
@@ -84,13 +86,13 @@ function Scene({ question, phase, outcome }: SceneProps<Opposites>) {
         aria-label={t(
           rider ? `pictures.${rider}` : 'exercises.opposites.seesaw',
         )}
-        style={[styles.panel, tray.above]}
+        style={[styles.panel, { width, height }]}
       >
-        <Hilltop {...tray.above} />
+        <Hilltop width={width} height={height} />
         {pairs.length > 1 && (
           <Legend
             pairs={pairs}
-            size={Math.min(36 * scale, width / pairs.length / 2.9)}
+            size={Math.min(36 * scale, width / pairs.length / 3)}
           />
         )}
         <Seesaw
@@ -132,6 +134,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.round,
+    borderWidth: 1.5,
+    borderColor: colors.quiet,
     backgroundColor: colors.card,
   },
 });

@@ -85,6 +85,7 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Visitor>) {
   const moving = outcome === 'right' || outcome === 'noted';
   const entering = useFlourish(moving && opened, 360);
   const leaving = useFlourish(moving && !opened, 400);
+  const shaking = useFlourish(outcome === 'wrong');
   const home = placeInPen(FIRST_FLOCK + penned);
 
   const walking = useAnimatedStyle(() => ({
@@ -93,6 +94,7 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Visitor>) {
       { translateY: (home.y - VISITOR.y) * scale * entering.value },
       { translateX: (home.x - VISITOR.x) * scale * entering.value ** 5 },
       { translateX: 64 * scale * leaving.value },
+      { translateX: 8 * Math.sin(4 * Math.PI * shaking.value) },
       { scale: 1 - (1 - PENNED_SIZE / VISITOR_SIZE) * entering.value },
     ],
   }));
@@ -113,7 +115,7 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Visitor>) {
           />
         </Animated.View>
       )}
-      {wolf && (outcome === 'right' || outcome === 'shown') && (
+      {wolf && outcome !== null && outcome !== 'noted' && (
         <Pop style={squareAt({ x: 152, y: 128 }, 56, scale)}>
           <Picture name="locked" size={56 * scale} />
         </Pop>
