@@ -83,7 +83,6 @@ export function Page({
       <ScrollView
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        style={styles.scroller}
         contentContainerStyle={styles.content}
       >
         <Column>{children}</Column>
@@ -96,6 +95,8 @@ const styles = StyleSheet.create({
   page: { flex: 1 },
   header: {
     zIndex: 1,
+    // The content slides under the round corners.
+    marginBottom: -radius.header,
     alignItems: 'center',
     borderBottomLeftRadius: radius.header,
     borderBottomRightRadius: radius.header,
@@ -107,7 +108,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.side,
   },
   titles: { minHeight: MIN_TOUCH, justifyContent: 'center' },
-  // The content slides under the header's round corners.
-  scroller: { marginTop: -radius.header },
   content: { flexGrow: 1, paddingTop: radius.header },
 });
