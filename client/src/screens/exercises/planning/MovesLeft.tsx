@@ -11,12 +11,10 @@ const TOKEN = 24;
 /** The pill's margins, padding and number. */
 const BESIDE_TOKENS = 72;
 
-const discs = (places: number[]) =>
-  places
-    .map(place => `M${place * TOKEN + 2} 12a10 10 0 1 0 20 0a10 10 0 1 0-20 0z`)
+const discs = (count: number) =>
+  range(count)
+    .map(place => `M${place * TOKEN + 4} 12a8 8 0 1 0 16 0a8 8 0 1 0-16 0z`)
     .join('');
-const arrows = (places: number[]) =>
-  places.map(place => `M${place * TOKEN + 7} 12h10m-4-4l4 4-4 4`).join('');
 
 interface Props {
   left: number;
@@ -42,16 +40,15 @@ export const MovesLeft = memo(({ left, total, tokenSize }: Props) => {
         height={size}
         viewBox={`0 0 ${TOKEN * total} ${TOKEN}`}
       >
-        <Path d={discs(range(total))} fill={colors.line} />
-        <Path d={discs(range(left))} fill={colors.childDeep} />
-        <Path
-          d={arrows(range(left))}
-          fill="none"
-          stroke={colors.onDark}
-          strokeWidth={2.4}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
+        <Path d={discs(total)} fill={colors.line} />
+        {left > 0 && (
+          <Path
+            d={discs(left)}
+            fill={colors.sun}
+            stroke="#A97700"
+            strokeWidth={2}
+          />
+        )}
       </Svg>
       {band !== 'little' && (
         <Text

@@ -148,7 +148,7 @@ function Scene({ question, taps, outcome, stage }: SceneProps<Towers>) {
         <MovesLeft
           left={movesLeft}
           total={moves}
-          tokenSize={Math.min(chest * 0.4, (stage.width * 0.55) / moves)}
+          tokenSize={Math.min(chest * 0.4, (stage.width - 2.5 * chest) / moves)}
         />
       </View>
     </>
