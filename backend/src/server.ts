@@ -2,11 +2,13 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo, ListenOptions } from 'node:net';
 import { createApp } from './app';
+import { startJobs } from './jobs/runner';
 import { migrate } from './migrate';
 import type { Services } from './services';
 
 export async function startServer(services: Services, address: ListenOptions) {
   await migrate(services);
+  const jobs = await startJobs(services);
   const server = createServer(await createApp(services)).listen(address);
   await once(server, 'listening');
 
@@ -15,6 +17,7 @@ export async function startServer(services: Services, address: ListenOptions) {
     /** Lets the requests under way finish. */
     async stop() {
       await once(server.close(), 'close');
+      await jobs.stop();
     },
   };
 }

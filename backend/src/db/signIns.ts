@@ -1,6 +1,8 @@
 import type { Claims, Member } from '../auth/tokens';
 import { firstRow, rows, type Db } from './pool';
 
+const LIFETIME = `interval '180 days'`;
+
 export async function insertSignIn(
   db: Db,
   { kind, id }: Member,
@@ -44,7 +46,7 @@ export const rotateSignIn = (
     `UPDATE sign_ins SET generation = $2 + 1, refreshed_at = $3
      WHERE id = $1
        AND generation IN ($2::int, $2 + 1)
-       AND refreshed_at > $3::timestamptz - interval '180 days'
+       AND refreshed_at > $3::timestamptz - ${LIFETIME}
      RETURNING generation`,
     signInId,
     generation,
@@ -56,3 +58,10 @@ export const deleteSignIn = (db: Db, signInId: string) =>
 
 export const deleteChildSignIns = (db: Db, childId: string) =>
   rows(db, 'DELETE FROM sign_ins WHERE child_id = $1', childId);
+
+export const deleteLapsedSignIns = (db: Db, now: Date) =>
+  rows(
+    db,
+    `DELETE FROM sign_ins WHERE refreshed_at <= $1::timestamptz - ${LIFETIME}`,
+    now,
+  );
