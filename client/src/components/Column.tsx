@@ -1,10 +1,15 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, space } from '../theme';
 
 /** A page's content: within the side margins, clear of the home bar, and no wider than reads well. */
 export function Column({ style, ...rest }: ViewProps) {
-  const paddingBottom = useSafeAreaInsets().bottom + space.inset;
+  const { bottom } = useSafeAreaInsets();
+  // A tab bar already keeps the page off the home bar.
+  const paddingBottom =
+    (use(BottomTabBarHeightContext) ? 0 : bottom) + space.inset;
   return <View style={[styles.column, { paddingBottom }, style]} {...rest} />;
 }
 

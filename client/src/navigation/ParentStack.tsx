@@ -2,8 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AddChildScreen } from '../screens/parent/AddChildScreen';
 import { FamilySetupScreen } from '../screens/parent/FamilySetupScreen';
 import { ShareCodeScreen } from '../screens/parent/ShareCodeScreen';
-import { DashboardScreen } from '../screens/parent/dashboard/DashboardScreen';
 import { useGuardianProfile } from '../store/hooks';
+import { ParentTabs } from './ParentTabs';
 import type { ParentRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<ParentRoutes>();
@@ -13,11 +13,11 @@ export function ParentStack() {
 
   return (
     <Stack.Navigator
-      initialRouteName={family ? 'Dashboard' : 'FamilySetup'}
+      initialRouteName={family ? 'Tabs' : 'FamilySetup'}
       screenOptions={{ headerShown: false }}
     >
       <Stack.Screen name="FamilySetup" component={FamilySetupScreen} />
-      <Stack.Screen name="Dashboard" component={DashboardScreen} />
+      <Stack.Screen name="Tabs" component={ParentTabs} />
       <Stack.Screen name="AddChild" component={AddChildScreen} />
       <Stack.Screen name="ShareCode" component={ShareCodeScreen} />
     </Stack.Navigator>

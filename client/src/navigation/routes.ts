@@ -1,4 +1,13 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import {
+  useNavigation,
+  type CompositeScreenProps,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type { Child } from '@unaga/core';
 
 export type WelcomeRoutes = {
@@ -8,9 +17,14 @@ export type WelcomeRoutes = {
   ChildPin: { code: string };
 };
 
+export type ParentTabRoutes = {
+  Dashboard: undefined;
+  Settings: undefined;
+};
+
 export type ParentRoutes = {
   FamilySetup: undefined;
-  Dashboard: undefined;
+  Tabs: NavigatorScreenParams<ParentTabRoutes> | undefined;
   AddChild: undefined;
   ShareCode: { child: Pick<Child, 'nickname' | 'avatar' | 'code'> };
 };
@@ -27,7 +41,16 @@ export type WelcomeProps<Name extends keyof WelcomeRoutes> =
   NativeStackScreenProps<WelcomeRoutes, Name>;
 export type ParentProps<Name extends keyof ParentRoutes> =
   NativeStackScreenProps<ParentRoutes, Name>;
+export type ParentTabProps<Name extends keyof ParentTabRoutes> =
+  CompositeScreenProps<
+    BottomTabScreenProps<ParentTabRoutes, Name>,
+    NativeStackScreenProps<ParentRoutes>
+  >;
 export type ChildProps<Name extends keyof ChildRoutes> = NativeStackScreenProps<
   ChildRoutes,
   Name
 >;
+
+/** For a part of a parent's screen that leads to another screen. */
+export const useParentNavigation = () =>
+  useNavigation<NativeStackNavigationProp<ParentRoutes>>();

@@ -37,7 +37,7 @@ export function FamilySetupScreen({ navigation }: ParentProps<'FamilySetup'>) {
       }
     });
     dispatch(profiles.actions.refreshed(await api.sendAs(id, authApi.profile)));
-    navigation.reset({ routes: [{ name: 'Dashboard' }, { name: 'AddChild' }] });
+    navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'AddChild' }] });
   });
 
   return (

@@ -18,7 +18,7 @@ import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { formatDate } from '../../../i18n/dates';
 import { errorText } from '../../../i18n/errorText';
-import type { ParentProps } from '../../../navigation/routes';
+import type { ParentTabProps } from '../../../navigation/routes';
 import { familyData } from '../../../store/familyData';
 import { useGuardianProfile } from '../../../store/hooks';
 import { colors, radius, space } from '../../../theme';
@@ -27,7 +27,7 @@ import { ChildSummary } from './ChildSummary';
 
 const REFRESH_MS = 15_000;
 
-export function DashboardScreen({ navigation }: ParentProps<'Dashboard'>) {
+export function DashboardScreen({ navigation }: ParentTabProps<'Dashboard'>) {
   const { t, i18n } = useTranslation();
   const { family } = useGuardianProfile();
   const now = useNow(MINUTE_MS);
@@ -59,7 +59,7 @@ export function DashboardScreen({ navigation }: ParentProps<'Dashboard'>) {
       }
     >
       {error && data && (
-        <Banner icon="cloud-off-outline" text={t('parent.dashboard.stale')} />
+        <Banner icon="cloud-off-outline" text={t('common.stale')} />
       )}
       {error && !data && (
         <>

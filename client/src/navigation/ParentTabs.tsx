@@ -1,0 +1,63 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '../components/Icon';
+import { DashboardScreen } from '../screens/parent/dashboard/DashboardScreen';
+import { SettingsScreen } from '../screens/parent/settings/SettingsScreen';
+import { colors, fonts } from '../theme';
+import type { ParentTabRoutes } from './routes';
+
+const BAR_HEIGHT = 58;
+
+const Tabs = createBottomTabNavigator<ParentTabRoutes>();
+
+const tab = (title: string, icon: IconName): BottomTabNavigationOptions => ({
+  title,
+  tabBarIcon: ({ focused }) => (
+    <Icon name={icon} size={26} color={focused ? 'parent' : 'quiet'} />
+  ),
+});
+
+export function ParentTabs() {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarHideOnKeyboard: true,
+        tabBarActiveTintColor: colors.parent,
+        tabBarInactiveTintColor: colors.quiet,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+      }}
+    >
+      <Tabs.Screen
+        name="Dashboard"
+        component={DashboardScreen}
+        options={tab(t('parent.tabs.dashboard'), 'view-dashboard')}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tab(t('parent.tabs.settings'), 'cog')}
+      />
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderColor: colors.line },
+  label: {
+    fontFamily: fonts.bold,
+    fontWeight: 'normal',
+    fontSize: 12,
+    lineHeight: 16,
+  },
+});
