@@ -3,10 +3,11 @@ import { Provider } from 'react-redux';
 import { Toasts } from './components/Toasts';
 import type { Device } from './device/types';
 import { DeviceProviders } from './DeviceProviders';
+import { holdRuntime } from './holdRuntime';
 import { useOnForeground } from './hooks/useOnForeground';
 import { createTranslator } from './i18n';
 import { Navigation } from './navigation/Navigation';
-import { startRuntime, type Runtime } from './runtime';
+import type { Runtime } from './runtime';
 import { StartFailedScreen } from './screens/welcome/StartFailedScreen';
 import { RuntimeContext } from './store/hooks';
 
@@ -16,11 +17,9 @@ export function App({ device }: { device: Device }) {
 
   useEffect(() => {
     if (!failed) {
-      const starting = startRuntime(device).catch(() => setFailed(true));
-      void starting.then(started => setRuntime(started ?? null));
-      return () => {
-        void starting.then(started => started?.stop());
-      };
+      const { starting, release } = holdRuntime(device);
+      starting.then(setRuntime, () => setFailed(true));
+      return release;
     }
   }, [device, failed]);
 

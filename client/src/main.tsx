@@ -2,11 +2,13 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
 import { Platform } from 'react-native';
+import BackgroundFetch from 'react-native-background-fetch';
 import Config from 'react-native-config';
 import * as Keychain from 'react-native-keychain';
 import Sound from 'react-native-sound';
 import Tts from 'react-native-tts';
 import { App } from './App';
+import { createBackground } from './device/native/background';
 import { createClipPlayer } from './device/native/clips';
 import { createNetwork } from './device/native/network';
 import { createSecretStore } from './device/native/secrets';
@@ -14,6 +16,7 @@ import { apiUrlFrom, localeFrom } from './device/native/settings';
 import { createStorage } from './device/native/storage';
 import { createVoice } from './device/native/voice';
 import type { Device } from './device/types';
+import { holdRuntime } from './holdRuntime';
 
 // React Native has this global, but its types leave it out.
 declare const performance: { now(): number };
@@ -32,6 +35,7 @@ const device: Device = {
   clipboard: { copy: text => Clipboard.setString(text) },
   voice: createVoice(Tts, isAndroid),
   clips: createClipPlayer(Sound, isAndroid),
+  background: createBackground(BackgroundFetch, () => holdRuntime(device)),
 };
 
 export function Main() {

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@unaga/core';
+import { noop } from 'es-toolkit';
 import type { Device } from '../../client/src/device/types';
 import { browserClips, browserVoice } from './sound';
 import { browserSecrets, browserStorage } from './storage';
@@ -25,5 +27,11 @@ export function browserDevice(phone: string): Device {
     clipboard: { copy: text => navigator.clipboard.writeText(text) },
     voice: browserVoice,
     clips: browserClips,
+    background: {
+      onWake(task) {
+        const timer = setInterval(() => task().catch(noop), 15 * MINUTE_MS);
+        return () => clearInterval(timer);
+      },
+    },
   };
 }

@@ -50,6 +50,14 @@ export interface ClipPlayer {
   play(name: string): Playback;
 }
 
+export interface Background {
+  /**
+   * Runs the task about every 15 minutes, where the system allows it, and keeps the app awake until it settles.
+   * A closed Android app is started for it without screens, so listen from the runtime, and use no timers.
+   */
+  onWake(task: () => Promise<unknown>): () => void;
+}
+
 /** Everything that the app needs from the phone. The entry point hands it in. */
 export interface Device {
   apiUrl: string;
@@ -64,4 +72,5 @@ export interface Device {
   clipboard: Clipboard;
   voice: Voice;
   clips: ClipPlayer;
+  background: Background;
 }

@@ -26,9 +26,12 @@ export function memoryStorage() {
 /** Runs the app without its screens. */
 export function testPhone(apiUrl, now) {
   const secrets = new Map();
+  const wakeTasks = new Set();
   const phone = {
     storage: memoryStorage(),
     app: null,
+    /** What the system does every 15 minutes in the background. */
+    wake: () => Promise.allSettled([...wakeTasks].map(task => task())),
     /** Kills the app if it is running, and opens it. */
     async launch() {
       phone.app?.stop();
@@ -42,6 +45,12 @@ export function testPhone(apiUrl, now) {
           read: async name => secrets.get(name) ?? null,
           write: async (name, secret) => secrets.set(name, secret),
           remove: async name => secrets.delete(name),
+        },
+        background: {
+          onWake(task) {
+            wakeTasks.add(task);
+            return () => wakeTasks.delete(task);
+          },
         },
         network: { onChange: () => () => {} },
       });

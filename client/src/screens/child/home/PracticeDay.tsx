@@ -17,6 +17,7 @@ import { Text } from '../../../components/Text';
 import { useChildProfile } from '../../../store/hooks';
 import { space } from '../../../theme';
 import { usePractice } from '../usePractice';
+import { FamilyTiles } from './FamilyTiles';
 import { TodayCard } from './TodayCard';
 
 export function PracticeDay({
@@ -60,6 +61,7 @@ export function PracticeDay({
           onPress={start}
         />
       )}
+      <FamilyTiles />
       {gift && (
         <Card accessible style={styles.gift}>
           <Medallion picture={gift.picture} size={52} fill="tileGreen" />
