@@ -85,16 +85,18 @@ export function simulatedDevice(
       }
     },
 
+    /** True if the whole plan was played. */
     playDay(day: Day, mostExercises = Infinity) {
       beginDay(day);
       apply((before, moment) =>
         startPlaying(before, { age, targetMin: 15 }, moment),
       );
+      const planLength = practice.session?.plan.length;
       for (let played = 0; played < mostExercises; played++) {
         const { session, progress } = practice;
         const planned = session && currentExercise(session);
         if (!planned || !progress.skills) {
-          return;
+          break;
         }
         const { level } = progress.skills[planned.skillKey];
         const { results, ms } = performer.timeBox(
@@ -109,6 +111,7 @@ export function simulatedDevice(
         );
         apply(endExercise);
       }
+      return practice.session?.results.length === planLength;
     },
   };
 }

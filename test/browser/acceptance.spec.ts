@@ -148,8 +148,11 @@ test('check 6: a perfect exercise takes level 5 at 0.8 to level 6 at 0.86', asyn
 }) => {
   const { child } = await api.family(7);
   const tablet = await api.childDevice(child);
-  // Level 5 in spatial reasoning and 1 in the rest, so that the session opens on it.
-  const answers = Array.from({ length: 60 }, (_, item) => item === 18);
+  // Level 5 in spatial reasoning and 7 in the rest, so that it is the session's second exercise.
+  const answers = Array.from(
+    { length: 60 },
+    (_, item) => item % 6 < 2 && item !== 19,
+  );
   const spatial = (correct, total) =>
     attempt(lastWeek(), {
       skillKey: 'spatial',
@@ -172,7 +175,7 @@ test('check 6: a perfect exercise takes level 5 at 0.8 to level 6 at 0.86', asyn
   await signInChild(phone, child.code);
   await button(phone, 'Today’s practice').click();
   await playOn(phone, {
-    until: () => phone.getByRole('img', { name: '3 stars' }).isVisible(),
+    until: () => phone.getByText('Up to level').isVisible(),
     watch: pondering(phone, 20_000),
   });
 

@@ -48,15 +48,15 @@ function poseFor(
   if (turn.kind === 'demonstration') {
     return 'pointing';
   }
-  // A foal that leapt at every answer of a stream would draw the eye from it.
-  const [result] =
-    exercise.continuous && trial.purpose !== 'placement'
-      ? []
-      : itemResults(trial, verdicts);
+  // In a stream the foal would draw the eye, and in a test it would give the verdict away.
+  if (exercise.continuous || trial.purpose === 'placement') {
+    return 'waiting';
+  }
+  const result = itemResults(trial, verdicts).at(0);
   if (result === undefined) {
     return 'waiting';
   }
-  return result || trial.purpose === 'placement' ? 'cheering' : 'thinking';
+  return result ? 'cheering' : 'thinking';
 }
 
 /** One exercise from its lesson to its last trial, in a test or a session. */

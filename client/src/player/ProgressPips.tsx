@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     height: 12,
     overflow: 'hidden',
     borderRadius: radius.round,
-    backgroundColor: colors.card,
+    backgroundColor: colors.track,
   },
   fill: { height: '100%' },
 });

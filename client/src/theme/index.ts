@@ -9,6 +9,7 @@ export const colors = {
   quiet: '#5A667A',
   fieldEdge: '#8793A5',
   onDark: '#FFFFFF',
+  track: 'rgba(45, 55, 72, 0.14)',
   veil: 'rgba(45, 55, 72, 0.55)',
   parent: '#C92A64',
   parentDeep: '#A61E4D',

@@ -6,7 +6,7 @@ import Animated, {
 import { Picture } from '../../components/Picture';
 import { useFlourish } from './motion';
 
-export function RisingStar() {
+export function RisingStar({ picture }: { picture: 'star' | 'sparkles' }) {
   const progress = useFlourish(true, 320);
   const rising = useAnimatedStyle(() => ({
     transform: [
@@ -18,7 +18,7 @@ export function RisingStar() {
 
   return (
     <Animated.View style={[styles.star, rising]}>
-      <Picture name="star" size={36} />
+      <Picture name={picture} size={36} />
     </Animated.View>
   );
 }

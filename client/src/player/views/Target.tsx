@@ -103,7 +103,8 @@ export function Target({
           />
         )}
       </Animated.View>
-      {mark === 'right' && <RisingStar />}
+      {mark === 'right' && <RisingStar picture="star" />}
+      {mark === 'noted' && <RisingStar picture="sparkles" />}
     </View>
   );
 }
