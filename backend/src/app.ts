@@ -1,25 +1,18 @@
 import express from 'express';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
-import { createLimits } from './auth/limits';
-import { createTokens } from './auth/tokens';
 import { answerErrors, Refusal } from './http/errors';
+import type { Context } from './http/route';
 import { routes } from './routes';
-import type { Services } from './services';
 
-export async function createApp(services: Services) {
-  const context = {
-    ...services,
-    tokens: await createTokens(services),
-    limits: createLimits(services.pool),
-  };
+export function createApp(context: Context) {
   const app = express();
 
-  app.set('trust proxy', services.proxyHops);
+  app.set('trust proxy', context.proxyHops);
   app.set('etag', false);
   app.use(
     pinoHttp({
-      logger: services.log,
+      logger: context.log,
       // Headers and bodies hold tokens and PINs, so only these few fields are logged.
       serializers: {
         req: ({ method, url }) => ({ method, url }),

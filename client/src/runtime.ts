@@ -6,6 +6,7 @@ import { createTranslator } from './i18n';
 import { familyData } from './store/familyData';
 import { memberOf, profiles, selectOpenProfile } from './store/profiles';
 import { createStore, watch, type State } from './store/store';
+import { startLiveChannel } from './sync/liveChannel';
 import { keepPractice, type PracticeKeeper } from './sync/practiceKeeper';
 import { parseStored, storageKey } from './sync/stored';
 
@@ -70,6 +71,7 @@ export async function startRuntime(device: Device) {
 
   /** For whenever the server may have become reachable, or may have news. */
   function catchUp() {
+    live.wake();
     keepers.forEach(keeper => keeper.sync.request());
     store.dispatch(familyData.internalActions.onFocus());
   }
@@ -92,6 +94,10 @@ export async function startRuntime(device: Device) {
     Object.values(store.getState().profiles.held),
   ).filter(({ kind }) => kind === 'child');
   await Promise.all(children.map(({ id }) => keeperOf(id)));
+  const live = startLiveChannel(device, api, store);
+  live.onChange('children', () =>
+    keepers.forEach(keeper => keeper.sync.request()),
+  );
   const stopListening = device.network.onChange(
     connected => connected && catchUp(),
   );
@@ -99,6 +105,7 @@ export async function startRuntime(device: Device) {
 
   function stop() {
     stopListening();
+    live.stop();
     keepers.forEach(keeper => keeper.close(false));
   }
 
@@ -106,6 +113,7 @@ export async function startRuntime(device: Device) {
     api,
     store,
     translator,
+    live,
     keepers: keepers as ReadonlyMap<string, PracticeKeeper>,
     signIn,
     signOut,

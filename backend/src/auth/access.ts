@@ -45,16 +45,20 @@ export const anyone: Access<{ network: string }> = async ({ ip = '' }) => {
   };
 };
 
+export async function callerOf(db: Db, claims: Claims): Promise<Caller> {
+  const found = await findCaller(db, claims.signInId);
+  if (!found) {
+    throw await lapsed(db, claims);
+  }
+  return { ...claims, ...found };
+}
+
 export const signedIn: Access<Caller> = async (request, { tokens, pool }) => {
   const claims = await tokens.read(
     request.get('Authorization')?.replace(/^Bearer +/i, '') ?? '',
     'access',
   );
-  const found = await findCaller(pool, claims.signInId);
-  if (!found) {
-    throw await lapsed(pool, claims);
-  }
-  return { ...claims, ...found };
+  return callerOf(pool, claims);
 };
 
 export const guardian: Access<Caller> = async (request, context) => {

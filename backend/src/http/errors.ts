@@ -48,7 +48,7 @@ function invalidInput({ issues }: ZodError) {
   });
 }
 
-function refusalFor(error: Error & { status?: number }) {
+export function refusalFor(error: Error & { status?: number }) {
   if (error instanceof Refusal) {
     return error;
   }

@@ -2,11 +2,13 @@ import type { Endpoint, Received, Reply } from '@unaga/core';
 import type { Request, RequestHandler } from 'express';
 import type { Limits } from '../auth/limits';
 import type { TokenService } from '../auth/tokens';
+import type { Live } from '../live/live';
 import type { Services } from '../services';
 
 export interface Context extends Services {
   tokens: TokenService;
   limits: Limits;
+  live: Live;
 }
 
 /** Admits a request and says who made it, or throws a Refusal. */

@@ -40,7 +40,7 @@ export const childRoutes = [
   route(
     childrenApi.add,
     familyGuardian,
-    async ({ input: { pin, ...input }, caller }, { pool, now }) => {
+    async ({ input: { pin, ...input }, caller }, { pool, now, live }) => {
       if (caller.childIds.length >= MOST_CHILDREN) {
         throw new Refusal(409, 'family_full');
       }
@@ -55,12 +55,11 @@ export const childRoutes = [
       checkAge(details.birthDate, todayOf(details, now()));
 
       const pinHash = await hashSecret(pin);
-      return asChild(
-        await withUnusedCode(code =>
-          insertChild(pool, { ...details, pinHash, code }, now()),
-        ),
-        now(),
+      const child = await withUnusedCode(code =>
+        insertChild(pool, { ...details, pinHash, code }, now()),
       );
+      live.tellGuardians(caller.familyId, 'children');
+      return asChild(child, now());
     },
   ),
 
@@ -74,22 +73,29 @@ export const childRoutes = [
   route(
     childrenApi.change,
     guardianOfChild,
-    async ({ input: { pin, ...changes }, caller }, { pool, now }) => {
+    async ({ input: { pin, ...changes }, caller }, { pool, now, live }) => {
       const child = found(await findChild(pool, caller.childId));
       if (changes.birthDate && changes.birthDate !== child.birthDate) {
         checkAge(changes.birthDate, todayOf(child, now()));
       }
       const pinHash = pin && (await hashSecret(pin));
-      return asChild(
-        found(await updateChild(pool, child.id, changes, pinHash)),
-        now(),
+      const changed = found(
+        await updateChild(pool, child.id, changes, pinHash),
       );
+      live.tellGuardians(caller.familyId, 'children');
+      live.tellChild(child.id, 'children');
+      return asChild(changed, now());
     },
   ),
 
-  route(childrenApi.remove, guardianOfChild, async ({ caller }, { pool }) => {
-    await deleteChild(pool, caller.childId);
-  }),
+  route(
+    childrenApi.remove,
+    guardianOfChild,
+    async ({ caller }, { pool, live }) => {
+      await deleteChild(pool, caller.childId);
+      live.tellGuardians(caller.familyId, 'children');
+    },
+  ),
 
   route(childrenApi.regenerateCode, guardianOfChild, ({ caller }, { pool }) =>
     withUnusedCode(code =>

@@ -5,7 +5,19 @@ import { route } from '../http/route';
 import { takeUpload } from '../practice/upload';
 
 export const practiceRoutes = [
-  route(practiceApi.sync, theChild, ({ input, caller }, { pool, now }) =>
-    inTransaction(pool, db => takeUpload(db, caller.childId, input, now())),
+  route(
+    practiceApi.sync,
+    theChild,
+    async ({ input, caller }, { pool, now, live }) => {
+      const reply = await inTransaction(pool, db =>
+        takeUpload(db, caller.childId, input, now()),
+      );
+      live.tellGuardians(caller.familyId, 'children');
+      // A device that is told syncs too, so a sync with no records must tell none.
+      if (input.records.length > 0) {
+        live.tellChild(caller.childId, 'children', caller.signInId);
+      }
+      return reply;
+    },
   ),
 ];

@@ -68,14 +68,16 @@ export function createApi(
   return {
     send,
     keepTokens,
+    accessTokenOf: async (profileId: string) =>
+      (await tokensOf(profileId)).accessToken,
     async forgetTokens(profileId: string) {
       held.delete(profileId);
       await secrets.remove(secretName(profileId));
     },
-    async sendAs<Api extends Endpoint>(
+    async sendAs<Call extends Endpoint>(
       profileId: string,
-      endpoint: Api,
-      parts: CallParts<Api> = {},
+      endpoint: Call,
+      parts: CallParts<Call> = {},
     ) {
       const tokens = await tokensOf(profileId);
       try {

@@ -1,6 +1,7 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import {
   familiesApi,
+  liveTopics,
   type Endpoint,
   type ErrorDetail,
   type Reply,
@@ -35,7 +36,7 @@ const asOpenProfile: BaseQueryFn<
 export const familyData = createApi({
   reducerPath: 'familyData',
   baseQuery: asOpenProfile,
-  tagTypes: ['children'],
+  tagTypes: liveTopics,
   refetchOnFocus: true,
   endpoints: build => ({
     dashboard: build.query<Reply<typeof familiesApi.dashboard>, void>({

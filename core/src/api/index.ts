@@ -4,4 +4,5 @@ export type * from './endpoint';
 export * from './errors';
 export * from './families';
 export * as fields from './fields';
+export * from './live';
 export * from './practice';

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { dayTotal, MINUTE_MS, settleDay, streakOn } from '@unaga/core';
+import { dayTotal, settleDay, streakOn } from '@unaga/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSpokenLine } from '../../../audio/useSpokenLine';
@@ -31,8 +31,6 @@ function Home({ navigation }: ChildProps<'Home'>) {
   useEffect(() => {
     apply(settleDay);
     sync();
-    const timer = setInterval(sync, MINUTE_MS);
-    return () => clearInterval(timer);
   }, [apply, sync, today]);
 
   return (

@@ -1,0 +1,46 @@
+import { once } from 'node:events';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { DeviceEvents, LiveTopic, ServerEvents } from '@unaga/core';
+import { Server, type Socket } from 'socket.io';
+import type { Caller } from '../auth/access';
+import type { Services } from '../services';
+import { createListener } from './listener';
+
+export type LiveSocket = Socket<DeviceEvents, ServerEvents, {}, Caller>;
+
+export const rooms = {
+  /** Carries the chat and nothing else. */
+  family: (familyId: string) => `family:${familyId}`,
+  guardians: (familyId: string) => `guardians:${familyId}`,
+  child: (childId: string) => `child:${childId}`,
+};
+
+/** Reaches the devices that are connected to any of the servers. Tell them after the commit, since they read at once. */
+export async function createLive({ pool, log }: Services) {
+  const listener = createListener(pool);
+  const io = new Server<DeviceEvents, ServerEvents, {}, Caller>({
+    serveClient: false,
+    maxHttpBufferSize: 128 * 1024,
+    adapter: createAdapter(listener.adapterPool, {
+      errorHandler: ({ message }) =>
+        log.warn({ message }, 'other servers not reached'),
+    }),
+  });
+  await once(listener.events, 'listening');
+
+  return {
+    io,
+    listener,
+    tellGuardians(familyId: string, topic: LiveTopic) {
+      io.to(rooms.guardians(familyId)).emit('changed', { topic });
+    },
+    /** Leaves out the device whose sign-in is named, which made the change itself. */
+    tellChild(childId: string, topic: LiveTopic, bySignInId?: string) {
+      io.to(rooms.child(childId))
+        .except(bySignInId ?? [])
+        .emit('changed', { topic });
+    },
+  };
+}
+
+export type Live = Awaited<ReturnType<typeof createLive>>;

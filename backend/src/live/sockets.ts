@@ -1,0 +1,68 @@
+import { EventEmitter } from 'node:events';
+import type { Server } from 'node:http';
+import { callerOf } from '../auth/access';
+import { Refusal, refusalFor } from '../http/errors';
+import type { Context } from '../http/route';
+import { rooms, type LiveSocket } from './live';
+
+const EVERYONE = 'everyone';
+
+/** Admits sockets to their rooms, and closes each as soon as what admitted it may have changed. */
+export function serveSockets(server: Server, context: Context) {
+  const { io, listener } = context.live;
+  const closing = new EventEmitter().setMaxListeners(0);
+
+  async function admit(socket: LiveSocket) {
+    const claims = await context.tokens.read(
+      socket.handshake.auth.token,
+      'access',
+    );
+    if (!listener.isListening() || socket.conn.readyState !== 'open') {
+      throw new Refusal(503, 'server_fault');
+    }
+
+    // Watched before it is checked, so that no revocation falls between the two.
+    const close = () => socket.disconnect().conn.close();
+    for (const cause of [claims.signInId, claims.id, EVERYONE]) {
+      closing.on(cause, close);
+      socket.conn.once('close', () => closing.off(cause, close));
+    }
+    socket.data = await callerOf(context.pool, claims);
+
+    const { kind, id, familyId, signInId } = socket.data;
+    if (familyId) {
+      await socket.join([
+        signInId,
+        rooms.family(familyId),
+        kind === 'child' ? rooms.child(id) : rooms.guardians(familyId),
+      ]);
+    }
+  }
+
+  listener.events.on('notification', (channel, id) => {
+    if (channel === 'access_changed') {
+      closing.emit(id);
+    }
+  });
+  // Revocations and messages go unheard now. On coming back, each device is checked again and catches up.
+  listener.events.on('lost', () => closing.emit(EVERYONE));
+
+  io.use((socket, next) =>
+    admit(socket).then(
+      () => next(),
+      error => {
+        const { message, detail } = refusalFor(error);
+        next(Object.assign(new Error(message), { data: detail }));
+      },
+    ),
+  );
+  io.attach(server);
+
+  return {
+    /** Closes the HTTP server too, once the requests under way have finished. */
+    async stop() {
+      await io.close();
+      listener.stop();
+    },
+  };
+}
