@@ -34,7 +34,6 @@ CREATE TABLE children (
   locale text NOT NULL CHECK (locale IN ('mn', 'en')),
   reminder_time time,
   daily_target_min smallint NOT NULL CHECK (daily_target_min BETWEEN 15 AND 20),
-  sharing_on boolean NOT NULL DEFAULT false,
   -- As last reported by the child's device. It decides the child's "today".
   utc_offset_min smallint NOT NULL,
   created_at timestamptz NOT NULL

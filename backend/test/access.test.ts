@@ -28,6 +28,11 @@ const admitted = {
   'GET /children/:id': ['child', 'owner'],
   'PATCH /children/:id': ['owner'],
   'DELETE /children/:id': ['owner'],
+  'GET /children/:id/location': ['child', 'owner'],
+  'PUT /children/:id/location': ['child'],
+  'DELETE /children/:id/location': ['child'],
+  'GET /children/:id/sharing': ['child'],
+  'GET /locations': guardians,
   'POST /children/:id/code': ['owner'],
   'POST /children/:id/sync': ['child'],
 };
@@ -46,6 +51,7 @@ it.each(
     child: await api.childDevice(ours.child),
     owner: ours.parent,
   };
+  await callers.child.share();
 
   const gotIn = [];
   for (const who of everyone) {

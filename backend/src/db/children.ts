@@ -10,6 +10,7 @@ import {
 import { omit, retry } from 'es-toolkit';
 import { DatabaseError } from 'pg';
 import { randomCode } from '../auth/secrets';
+import { SHARING_ON } from './locations';
 import { firstRow, rows, type Db } from './pool';
 
 export interface ChildRow extends Omit<Child, 'age'> {
@@ -19,7 +20,7 @@ export interface ChildRow extends Omit<Child, 'age'> {
 
 export const CHILD = `id, family_id AS "familyId", nickname, birth_date AS "birthDate", avatar, code,
   locked_until AS "lockedUntil", locale, to_char(reminder_time, 'HH24:MI') AS "reminderTime",
-  daily_target_min AS "dailyTargetMin", sharing_on AS "sharingOn", utc_offset_min AS "utcOffsetMin",
+  daily_target_min AS "dailyTargetMin", ${SHARING_ON}, utc_offset_min AS "utcOffsetMin",
   json_build_object('lastDay', streak_last_day, 'length', streak_length, 'completedDays', completed_days) AS streak`;
 
 export const todayOf = (child: Pick<ChildRow, 'utcOffsetMin'>, now: Date) =>

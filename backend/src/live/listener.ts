@@ -39,7 +39,7 @@ export function createListener(pool: Pool) {
     );
 
     try {
-      await client.query('LISTEN access_changed');
+      await client.query('LISTEN access_changed; LISTEN sharing_ended');
     } catch (error) {
       discard();
       throw error;

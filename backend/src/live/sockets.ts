@@ -4,6 +4,7 @@ import { callerOf } from '../auth/access';
 import { Refusal, refusalFor } from '../http/errors';
 import type { Context } from '../http/route';
 import { rooms, type LiveSocket } from './live';
+import { relaySharingEnded } from './sharingEnded';
 
 const EVERYONE = 'everyone';
 
@@ -39,6 +40,7 @@ export function serveSockets(server: Server, context: Context) {
     }
   }
 
+  relaySharingEnded(context.live);
   listener.events.on('notification', (channel, id) => {
     if (channel === 'access_changed') {
       closing.emit(id);

@@ -2,6 +2,7 @@ import { authRoutes } from './auth';
 import { childRoutes } from './children';
 import { familyRoutes } from './families';
 import { healthRoutes } from './health';
+import { locationRoutes } from './location';
 import { practiceRoutes } from './practice';
 
 export const routes = [
@@ -9,5 +10,6 @@ export const routes = [
   ...authRoutes,
   ...familyRoutes,
   ...childRoutes,
+  ...locationRoutes,
   ...practiceRoutes,
 ];

@@ -4,6 +4,7 @@ import { addDays, dayAt } from '@unaga/core';
 export const PASSWORD = 'a long enough password';
 export const PIN = '2580';
 export const ULAANBAATAR = 480;
+export const CITY_SQUARE = { lat: 47.9189, lng: 106.9176, accuracyM: 20 };
 
 /** Only ever the text of a header. */
 export const ownNetwork = () => ({
@@ -96,7 +97,13 @@ export function apiClient(baseUrl: () => string, now = () => new Date()) {
         records,
         ...upload,
       });
-    return { ...device, deviceId, sync };
+    const share = (report = {}) =>
+      device.call(`PUT /children/${child.id}/location`, {
+        ...CITY_SQUARE,
+        recordedAt: now(),
+        ...report,
+      });
+    return { ...device, deviceId, sync, share };
   }
 
   return { call, signUp, signIn, addChild, family, childDevice };

@@ -32,6 +32,7 @@ export const errorMessages = {
   code_invalid: 'A child code is 6 letters and digits.',
   wrong_code_or_pin: 'The code or the PIN is not right.',
   locked: 'Too many wrong PINs. Sign-in is locked for 15 minutes.',
+  sharing_switched_off: 'Sharing has been switched off.',
   time_invalid: 'Enter a time like 18:00.',
   target_out_of_range: 'Choose from 15 to 20 minutes.',
 };

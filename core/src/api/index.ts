@@ -5,4 +5,5 @@ export * from './errors';
 export * from './families';
 export * as fields from './fields';
 export * from './live';
+export * from './location';
 export * from './practice';

@@ -1,0 +1,78 @@
+import { deviceClock, locationApi, type LocationReport } from '@unaga/core';
+import {
+  familyGuardian,
+  lapsed,
+  theChild,
+  theChildOrGuardian,
+} from '../auth/access';
+import {
+  findPoint,
+  findSharing,
+  listWhereabouts,
+  lockSwitch,
+  savePoint,
+  switchOff,
+  type SwitchOffs,
+} from '../db/locations';
+import { inTransaction } from '../db/pool';
+import { found, Refusal } from '../http/errors';
+import { route } from '../http/route';
+
+/** A point from the future would never turn grey, and would block every later one. */
+function onServerClock(report: LocationReport, now: Date): LocationReport {
+  const { sentAt = now.toISOString(), recordedAt } = report;
+  const ms = deviceClock(sentAt, 0, now.getTime()).playedAtMs(recordedAt, 0);
+  return { ...report, recordedAt: new Date(ms).toISOString() };
+}
+
+const isLate = (report: LocationReport, child: SwitchOffs) =>
+  report.switchOffs === undefined
+    ? child.switchedOffAt !== null && report.recordedAt < child.switchedOffAt
+    : report.switchOffs !== child.switchOffs;
+
+export const locationRoutes = [
+  route(locationApi.read, theChildOrGuardian, async ({ caller }, { pool }) =>
+    found(await findPoint(pool, caller.childId)),
+  ),
+
+  route(
+    locationApi.report,
+    theChild,
+    async ({ input, caller }, { pool, now, live }) => {
+      const { childId, familyId, signInId } = caller;
+      const report = onServerClock(input, now());
+      const point = await inTransaction(pool, async db => {
+        const child = await lockSwitch(db, signInId);
+        if (!child) {
+          throw await lapsed(db, caller);
+        }
+        if (isLate(report, child)) {
+          throw new Refusal(409, 'sharing_switched_off');
+        }
+        await savePoint(db, signInId, { ...report, childId });
+        return found(await findPoint(db, childId));
+      });
+      live.tellGuardians(familyId, 'location');
+      live.tellChild(childId, 'location', signInId);
+      return point;
+    },
+  ),
+
+  route(
+    locationApi.switchOff,
+    theChild,
+    async ({ caller }, { pool, now, live }) => {
+      await inTransaction(pool, db => switchOff(db, caller.childId, now()));
+      live.tellGuardians(caller.familyId, 'location');
+      live.tellChild(caller.childId, 'location', caller.signInId);
+    },
+  ),
+
+  route(locationApi.sharing, theChild, async ({ caller }, { pool }) =>
+    found(await findSharing(pool, caller.childId)),
+  ),
+
+  route(locationApi.map, familyGuardian, async ({ caller }, { pool }) => ({
+    children: await listWhereabouts(pool, caller.familyId),
+  })),
+];
