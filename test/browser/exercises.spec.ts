@@ -1,7 +1,9 @@
 import { exercises, leastTouchSize } from '@unaga/core';
+import { flattenObject } from 'es-toolkit';
 import { screenSizes } from '../support/chromium';
 import { holdClock, openExercise, playTrial } from '../support/player';
 import { expect, test } from '../support/test';
+import { translations } from '../support/words';
 
 // The smallest phone, less its status bar.
 const smallest = { width: 320, height: 568 - 24 };
@@ -86,3 +88,25 @@ for (const exercise of exercises) {
     }
   });
 }
+
+test('every prompt fits its bubble on the smallest phone', async ({ page }) => {
+  await holdClock(page);
+  await page.setViewportSize(smallest);
+  const prompts = Object.values(translations).flatMap(({ exercises: words }) =>
+    Object.entries(flattenObject(words)).flatMap(([key, text]) =>
+      /\.say\..*prompt/i.test(key) ? [text] : [],
+    ),
+  );
+  expect(prompts.length).toBeGreaterThanOrEqual(2 * exercises.length);
+
+  await openExercise(page, { exercise: exercises[0].id, band: 'middle' });
+  const clipped = await page.getByTestId('prompt').evaluate(
+    (line, texts) =>
+      texts.filter(text => {
+        line.textContent = text;
+        return line.scrollHeight > line.clientHeight + 4;
+      }),
+    prompts,
+  );
+  expect(clipped).toEqual([]);
+});

@@ -12,7 +12,11 @@ if (!executablePath) {
 
 export const launchOptions = {
   executablePath,
-  args: ['--disable-gpu', '--disable-quic'],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--autoplay-policy=no-user-gesture-required',
+  ],
 };
 
 export const screenSizes = {

@@ -71,7 +71,7 @@ export function ExerciseRun({
   onScored,
   onDone,
 }: Props) {
-  const { paused, setIdleLimit } = usePlayer();
+  const { paused, hush, setIdleLimit } = usePlayer();
   const scene = sceneOf(exercise.id);
 
   const roundFor = (turn: Turn, seed: number): Round => ({
@@ -93,6 +93,7 @@ export function ExerciseRun({
   const lines = scene.linesAt(trial.level);
 
   function moveOn(following: Turn) {
+    hush();
     if (turn.kind === 'try' && following.kind === 'scored') {
       onTaught(lines.lesson);
     }

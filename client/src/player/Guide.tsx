@@ -29,7 +29,7 @@ const fitted = {
 export function Guide({ turn, pose, prompt, skill, level }: Props) {
   const { t } = useTranslation();
   const { band, guideHeight, stage } = usePlayer();
-  const variant = stage.width < 380 ? 'strong' : 'heading';
+  const narrow = stage.width < 380;
 
   if (band === 'teen') {
     const skillName = t(`skills.${skill}`);
@@ -46,7 +46,12 @@ export function Guide({ turn, pose, prompt, skill, level }: Props) {
         >
           {turn === 'scored' ? standing : t(`player.turn.${turn}`)}
         </Text>
-        <Text variant={variant} centered {...fitted}>
+        <Text
+          testID="prompt"
+          variant={narrow ? 'strong' : 'heading'}
+          centered
+          {...fitted}
+        >
           {t(prompt)}
         </Text>
       </View>
@@ -58,7 +63,7 @@ export function Guide({ turn, pose, prompt, skill, level }: Props) {
       <View role="img" aria-label={t(`player.turn.${turn}`)}>
         <Picture
           name={turn === 'try' ? 'pointer' : 'eyes'}
-          size={band === 'little' ? 40 : 28}
+          size={band === 'little' ? 40 : 26}
         />
       </View>
     </Pop>
@@ -75,10 +80,15 @@ export function Guide({ turn, pose, prompt, skill, level }: Props) {
         sign && <View style={[styles.bubble, styles.tinted]}>{sign}</View>
       ) : (
         <View style={[styles.bubble, turn !== 'scored' && styles.tinted]}>
-          {sign}
-          <Text variant="strong" style={styles.line} {...fitted}>
+          <Text
+            testID="prompt"
+            variant="strong"
+            style={[styles.line, narrow && styles.smaller]}
+            {...fitted}
+          >
             {t(prompt)}
           </Text>
+          <View style={styles.corner}>{sign}</View>
         </View>
       )}
     </View>
@@ -114,4 +124,6 @@ const styles = StyleSheet.create({
   },
   tinted: { backgroundColor: colors.tileYellow },
   line: { flexShrink: 1 },
+  smaller: { fontSize: 15, lineHeight: 20 },
+  corner: { position: 'absolute', top: -14, right: -6 },
 });

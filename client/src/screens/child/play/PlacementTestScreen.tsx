@@ -18,6 +18,7 @@ import { ProgressPips } from '../../../player/ProgressPips';
 import { sceneOf } from '../../exercises';
 import { usePractice } from '../usePractice';
 import { BlockIntro } from './BlockIntro';
+import { usePauseOnBack } from './usePauseOnBack';
 import { useSoundChoice } from './useSoundChoice';
 
 export function PlacementTestScreen({
@@ -35,6 +36,7 @@ export function PlacementTestScreen({
   const exercise = placementExerciseFor(skillKey, age);
   const placed = practice.test === null && practice.progress.skills !== null;
 
+  usePauseOnBack(playing && !paused, () => setPaused(true));
   useEffect(() => {
     apply((before, moment) => startTest(before, age, moment));
     return () => apply(abandonTest);

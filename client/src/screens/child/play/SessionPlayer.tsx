@@ -19,6 +19,7 @@ import { ProgressPips } from '../../../player/ProgressPips';
 import type { Rule } from '../../../sync/practiceKeeper';
 import { sceneOf } from '../../exercises';
 import { StarsCard, TitleCard } from './ExerciseCards';
+import { usePauseOnBack } from './usePauseOnBack';
 import { useSessionClock } from './useSessionClock';
 import { useSoundChoice } from './useSoundChoice';
 
@@ -73,6 +74,7 @@ export function SessionPlayer({
     }
   }
 
+  usePauseOnBack(session.running, pause);
   const leave = useEffectEvent(pause);
   useEffect(() => () => leave(), []);
 

@@ -1,0 +1,27 @@
+import {
+  exercises,
+  exercisesFor,
+  placementExerciseFor,
+  skillKeys,
+} from '@unaga/core';
+import { uniq } from 'es-toolkit';
+
+it('has forty exercises with their own ids', () => {
+  expect(uniq(exercises.map(({ id }) => id))).toHaveLength(40);
+});
+
+it.each(skillKeys)(
+  'has four for %s, two or more of them and a test from age 3',
+  skill => {
+    expect(exercisesFor(skill, 6)).toHaveLength(4);
+    expect(exercisesFor(skill, 3).length).toBeGreaterThanOrEqual(2);
+    expect(placementExerciseFor(skill, 3).pictureOnly).toBe(true);
+  },
+);
+
+it('tests logic by oddity under 6 and by matrices from 6', () => {
+  expect([5, 6].map(age => placementExerciseFor('logic', age).id)).toEqual([
+    'odd_one_out',
+    'missing_tile',
+  ]);
+});
