@@ -3,7 +3,7 @@ const project = name => ({
   testMatch: [`<rootDir>/${name}/test/**/*.test.ts`],
   transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   // These ship as ES modules only.
-  transformIgnorePatterns: ['/node_modules/(?!(jose|node-pg-migrate)/)'],
+  transformIgnorePatterns: ['/node_modules/(?!(@noble|jose|node-pg-migrate)/)'],
   // Looking a global up through Jest's sandbox is slow, and the solvers lean on Math.
   sandboxInjectedGlobals: ['Math'],
 });
