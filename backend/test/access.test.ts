@@ -24,6 +24,8 @@ const admitted = {
   'GET /me': signedIn,
   'POST /families': guardians,
   'GET /dashboard': guardians,
+  'GET /messages': signedIn,
+  'PUT /messages/read': signedIn,
   'POST /children': guardians,
   'GET /children/:id': ['child', 'owner'],
   'PATCH /children/:id': ['owner'],

@@ -66,13 +66,17 @@ export const guardian: Access<Caller> = async (request, context) => {
   return allow(caller, caller.kind === 'guardian');
 };
 
-export const familyGuardian: Access<InFamily> = async (request, context) => {
-  const { familyId, ...caller } = await guardian(request, context);
+export function inFamily({ familyId, ...caller }: Caller): InFamily {
   if (!familyId) {
     throw new Refusal(409, 'family_missing');
   }
   return { ...caller, familyId };
-};
+}
+
+export const familyMember: Access<InFamily> = async (request, context) =>
+  inFamily(await signedIn(request, context));
+export const familyGuardian: Access<InFamily> = async (request, context) =>
+  inFamily(await guardian(request, context));
 
 /** For paths that name a child. Another family's child looks like no child at all. */
 const aboutChild =

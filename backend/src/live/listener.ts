@@ -13,7 +13,8 @@ export function createListener(pool: Pool) {
   const events = new EventEmitter<{
     listening: [];
     lost: [];
-    notification: [channel: string, payload: string];
+    access_changed: [signInOrGuardianId: string];
+    members_changed: [familyId: string];
   }>();
   let hangUp: (() => void) | null = null;
 
@@ -35,7 +36,7 @@ export function createListener(pool: Pool) {
     client.release = discard;
     client.on('end', discard);
     client.on('notification', ({ channel, payload = '' }) =>
-      events.emit('notification', channel, payload),
+      events.emit(channel as 'access_changed' | 'members_changed', payload),
     );
 
     try {

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import type { Server } from 'node:http';
 import { callerOf } from '../auth/access';
+import { serveChat } from '../chat/serveChat';
 import { Refusal, refusalFor } from '../http/errors';
 import type { Context } from '../http/route';
 import { rooms, type LiveSocket } from './live';
@@ -41,11 +42,7 @@ export function serveSockets(server: Server, context: Context) {
   }
 
   relaySharingEnded(context.live);
-  listener.events.on('notification', (channel, id) => {
-    if (channel === 'access_changed') {
-      closing.emit(id);
-    }
-  });
+  listener.events.on('access_changed', id => closing.emit(id));
   // Revocations and messages go unheard now. On coming back, each device is checked again and catches up.
   listener.events.on('lost', () => closing.emit(EVERYONE));
 
@@ -58,6 +55,7 @@ export function serveSockets(server: Server, context: Context) {
       },
     ),
   );
+  serveChat(context);
   io.attach(server);
 
   return {

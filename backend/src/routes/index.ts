@@ -1,4 +1,5 @@
 import { authRoutes } from './auth';
+import { chatRoutes } from './chat';
 import { childRoutes } from './children';
 import { familyRoutes } from './families';
 import { healthRoutes } from './health';
@@ -9,6 +10,7 @@ export const routes = [
   ...healthRoutes,
   ...authRoutes,
   ...familyRoutes,
+  ...chatRoutes,
   ...childRoutes,
   ...locationRoutes,
   ...practiceRoutes,

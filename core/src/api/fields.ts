@@ -22,6 +22,17 @@ const nameOf = (longest: number, tooLong: ErrorCode) =>
 export const name = nameOf(40, 'name_long');
 export const nickname = nameOf(20, 'nickname_long');
 
+export const MESSAGE_LENGTH = 500;
+export const messageBody = z
+  .string(coded('message_empty'))
+  .overwrite(text => text.replace(/\r\n?/g, '\n').trim())
+  .refine(text => text.replace(INVISIBLE, '') !== '', coded('message_empty'))
+  .refine(text => codePoints(text) <= MESSAGE_LENGTH, coded('message_long'))
+  .refine(
+    text => !UNPRINTABLE.test(text.replace(/[\n\t]/g, '')),
+    coded('text_unprintable'),
+  );
+
 export const email = z
   .string(coded('email_invalid'))
   .trim()

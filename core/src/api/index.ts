@@ -1,4 +1,5 @@
 export * from './auth';
+export * from './chat';
 export * from './children';
 export type * from './endpoint';
 export * from './errors';

@@ -1,0 +1,68 @@
+import { outgoingMessage, type SendOutcome } from '@unaga/core';
+import { isFunction, limitAsync } from 'es-toolkit';
+import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
+import { Refusal, refusalFor } from '../http/errors';
+import type { Context } from '../http/route';
+import { rooms, type LiveSocket } from '../live/live';
+import { postMessage } from './posting';
+
+const SENDS_PER_MINUTE = 60;
+
+const justId = outgoingMessage.pick({ id: true });
+
+export function serveChat(context: Context) {
+  const { io, listener } = context.live;
+  // In memory, so that turning a flood away costs the database nothing.
+  const pace = new RateLimiterMemory({
+    points: SENDS_PER_MINUTE,
+    duration: 60,
+  });
+  const keepPace = (memberId: string) =>
+    pace.consume(memberId).catch(({ msBeforeNext }: RateLimiterRes) => {
+      throw new Refusal(429, 'message_flood', {}, msBeforeNext);
+    });
+
+  function listenTo(socket: LiveSocket) {
+    // One at a time keeps a device's messages in order, and its share of the pool to one connection.
+    const post = limitAsync(postMessage, 1);
+
+    async function accept(payload: unknown): Promise<SendOutcome> {
+      await keepPace(socket.data.id);
+      const { message, isNew } = await post(
+        socket.data,
+        outgoingMessage.parse(payload),
+        context,
+      );
+      socket.emit('message:ack', { id: message.id });
+      if (isNew) {
+        io.to(rooms.family(message.familyId)).emit('message:new', message);
+      }
+      return { message };
+    }
+
+    function refuse(payload: unknown, cause: Error): SendOutcome {
+      const { status, detail: error, retryAfterMs } = refusalFor(cause);
+      if (status >= 500) {
+        context.log.error({ stack: cause.stack }, 'message not stored');
+      }
+      const id = justId.safeParse(payload).data?.id ?? null;
+      socket.emit('message:refused', { id, error, retryAfterMs });
+      return { error, retryAfterMs };
+    }
+
+    socket.on('message:send', async (payload, answer) => {
+      const outcome = await accept(payload).catch(cause =>
+        refuse(payload, cause),
+      );
+      if (isFunction(answer)) {
+        answer(outcome);
+      }
+    });
+  }
+
+  io.on('connection', listenTo);
+  listener.events.on('members_changed', familyId =>
+    // Every server hears the trigger.
+    io.local.to(rooms.family(familyId)).emit('members:changed'),
+  );
+}
