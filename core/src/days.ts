@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 /** A calendar date as `YYYY-MM-DD`, never an instant. Such strings sort in time order. */
 export type Day = string;
 
@@ -17,6 +19,16 @@ export const addDays = (day: Day, days: number) =>
 
 export const mondayOf = (day: Day) =>
   addDays(day, -((new Date(day).getUTCDay() + 6) % 7));
+
+/** Both ends included. */
+export const daysFrom = (first: Day, last: Day) =>
+  range(Date.parse(first), Date.parse(last) + DAY_MS, DAY_MS).map(ms => dayAt(ms, 0));
+
+export function monthOf(day: Day) {
+  const firstOf = (inMonth: Day) => `${inMonth.slice(0, 8)}01`;
+  const first = firstOf(day);
+  return { first, last: addDays(firstOf(addDays(first, 31)), -1) };
+}
 
 export function ageOn(birthDate: Day, day: Day) {
   const years = Number(day.slice(0, 4)) - Number(birthDate.slice(0, 4));

@@ -2,6 +2,7 @@ import {
   placementResults,
   type BySkill,
   type DatedSkillLevel,
+  type LevelStep,
   type MergedAttempt,
   type TestRecord,
 } from '@unaga/core';
@@ -14,6 +15,17 @@ interface Known {
   finalIds: string[];
 }
 
+const SKILLS = `(SELECT json_object_agg(skill_key, json_build_object(
+    'level', level, 'rollingAccuracy', rolling_accuracy, 'startLevel', start_level, 'bestLevel', best_level,
+    'practisedOn', practised_on, 'recentExercises', recent_exercises,
+    'updatedAtMs', (extract(epoch FROM updated_at) * 1000)::bigint))
+  FROM skill_levels WHERE child_id = $1)`;
+
+export async function readSkills(db: Db, childId: string) {
+  const [{ skills }] = await rows<Pick<Known, 'skills'>>(db, `SELECT ${SKILLS} AS skills`, childId);
+  return skills;
+}
+
 export async function readKnown(
   db: Db,
   childId: string,
@@ -23,11 +35,7 @@ export async function readKnown(
   const [known] = await rows<Known>(
     db,
     `SELECT
-       (SELECT json_object_agg(skill_key, json_build_object(
-          'level', level, 'rollingAccuracy', rolling_accuracy, 'startLevel', start_level, 'bestLevel', best_level,
-          'practisedOn', practised_on, 'recentExercises', recent_exercises,
-          'updatedAtMs', (extract(epoch FROM updated_at) * 1000)::bigint))
-        FROM skill_levels WHERE child_id = $1) AS skills,
+       ${SKILLS} AS skills,
        coalesce((SELECT (extract(epoch FROM last_played_at) * 1000)::bigint
                  FROM practice_devices WHERE child_id = $1 AND id = $2), 0) AS "lastPlayedMs",
        ARRAY(SELECT id FROM attempts WHERE child_id = $1 AND id = ANY ($3)
@@ -43,6 +51,7 @@ export async function readKnown(
 interface Merged {
   attempts: MergedAttempt[];
   tests: TestRecord[];
+  steps: LevelStep[];
   changedSkills: (DatedSkillLevel & { skillKey: string })[];
   lastPlayedMs: number;
 }
@@ -52,15 +61,15 @@ export const saveMerged = (
   db: Db,
   childId: string,
   deviceId: string,
-  { attempts, tests, changedSkills, lastPlayedMs }: Merged,
+  { attempts, tests, steps, changedSkills, lastPlayedMs }: Merged,
 ) =>
   rows(
     db,
     `WITH new_attempts AS (
-       INSERT INTO attempts (child_id, id, session_id, test_id, exercise_id, skill_key, level, level_after,
+       INSERT INTO attempts (child_id, id, session_id, test_id, exercise_id, skill_key, level,
                              correct, total, reaction_ms_avg, played_on, created_at)
        SELECT $1, * FROM json_to_recordset($4)
-         AS sent (id uuid, "sessionId" uuid, "testId" uuid, "exerciseId" text, "skillKey" text, level int, "levelAfter" int,
+         AS sent (id uuid, "sessionId" uuid, "testId" uuid, "exerciseId" text, "skillKey" text, level int,
                   correct int, total int, "reactionMsAvg" int, "playedOn" date, "createdAt" timestamptz)
      ), new_tests AS (
        INSERT INTO placement_tests AS kept (child_id, id, state, age, answers, results, started_at, completed_at)
@@ -69,6 +78,11 @@ export const saveMerged = (
        ON CONFLICT (child_id, id) DO UPDATE SET
          (state, answers, results, completed_at) = (excluded.state, excluded.answers, excluded.results, excluded.completed_at)
        WHERE cardinality(excluded.answers) >= cardinality(kept.answers)
+     ), new_steps AS (
+       INSERT INTO level_steps (child_id, skill_key, played_on, played_at, level, rolling_accuracy)
+       SELECT $1, "skillKey", "playedOn", to_timestamp("playedAtMs" / 1000.0), level, "rollingAccuracy"
+       FROM json_to_recordset($7)
+         AS sent ("skillKey" text, "playedOn" date, "playedAtMs" bigint, level int, "rollingAccuracy" float8)
      ), new_levels AS (
        INSERT INTO skill_levels (child_id, skill_key, level, rolling_accuracy, start_level, best_level,
                                  practised_on, recent_exercises, updated_at)
@@ -95,4 +109,5 @@ export const saveMerged = (
       })),
     ),
     JSON.stringify(changedSkills),
+    JSON.stringify(steps),
   );

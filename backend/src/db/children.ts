@@ -3,6 +3,7 @@ import {
   dayAt,
   type Child,
   type ChildChanges,
+  type Day,
   type NewChild,
   type pinLock,
   type Streak,
@@ -142,9 +143,10 @@ export const noteUpload = (
   utcOffsetMin: number,
   now: Date,
 ) =>
-  firstRow<ChildRow>(
+  firstRow<ChildRow & { reportedUntil: Day | null }>(
     db,
-    `UPDATE children SET utc_offset_min = $2, synced_at = $3 WHERE id = $1 RETURNING ${CHILD}`,
+    `UPDATE children SET utc_offset_min = $2, synced_at = $3 WHERE id = $1
+     RETURNING ${CHILD}, reported_until AS "reportedUntil"`,
     id,
     utcOffsetMin,
     now,

@@ -1,5 +1,5 @@
-import type { Day, SessionRecord, SessionTime, Streak } from '@unaga/core';
-import { rows, type Db } from './pool';
+import type { Day, PlannedSkill, SessionRecord, SessionTime, Streak } from '@unaga/core';
+import { firstRow, rows, type Db } from './pool';
 
 export const SESSION_TIMES = `coalesce(json_agg(json_build_object(
   'id', id, 'date', date, 'targetMin', target_min, 'activeSeconds', active_seconds) ORDER BY date), '[]')`;
@@ -23,6 +23,22 @@ export async function readSessionsAround(
   return sessions;
 }
 
+export const readSessionsBetween = (db: Db, childId: string, first: Day, last: Day) =>
+  rows<SessionTime>(
+    db,
+    `SELECT id, date, target_min AS "targetMin", active_seconds AS "activeSeconds"
+     FROM sessions WHERE child_id = $1 AND date BETWEEN $2 AND $3`,
+    childId, first, last,
+  );
+
+export const readPlanInPlay = (db: Db, childId: string, today: Day) =>
+  firstRow<{ plan: PlannedSkill[] }>(
+    db,
+    `SELECT plan FROM sessions WHERE child_id = $1 AND date = $2 AND plan <> '[]'
+     ORDER BY grew_at DESC LIMIT 1`,
+    childId, today,
+  );
+
 /** A session only grows, and one that has ended stays so. */
 export const saveSessions = (
   db: Db,
@@ -31,11 +47,13 @@ export const saveSessions = (
 ) =>
   rows(
     db,
-    `INSERT INTO sessions AS kept (child_id, id, date, state, target_min, active_seconds)
+    `INSERT INTO sessions AS kept (child_id, id, date, state, target_min, active_seconds, plan)
      SELECT $1, * FROM json_to_recordset($2)
-       AS sent (id uuid, date date, state text, "targetMin" int, "activeSeconds" int)
+       AS sent (id uuid, date date, state text, "targetMin" int, "activeSeconds" int, plan jsonb)
      ON CONFLICT (child_id, id) DO UPDATE SET
        active_seconds = excluded.active_seconds,
+       plan = excluded.plan,
+       grew_at = CASE WHEN excluded.active_seconds > kept.active_seconds THEN excluded.grew_at ELSE kept.grew_at END,
        state = CASE WHEN kept.state IN ('completed', 'expired') THEN kept.state ELSE excluded.state END
      WHERE excluded.active_seconds >= kept.active_seconds`,
     childId,

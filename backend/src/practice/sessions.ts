@@ -33,7 +33,7 @@ async function completeDays(
   return streak;
 }
 
-/** Stores the sessions and the days that they complete. Returns today's sessions and the streak. */
+/** Stores the sessions and the days that they complete. Returns today's sessions, the streak and the dates that were played on. */
 export async function takeSessions(
   db: Db,
   child: ChildRow,
@@ -65,6 +65,7 @@ export async function takeSessions(
     await saveSessions(db, child.id, sent);
   }
   return {
+    dates: after.filter(kept => sent.some(({ id }) => id === kept.id)).map(({ date }) => date),
     sessions: after.filter(({ date }) => date === clock.today),
     streak:
       completed.length > 0

@@ -1,5 +1,6 @@
 import {
   deviceClock,
+  lateSteps,
   mergeRecords,
   practiceRecord,
   skillKeys,
@@ -12,7 +13,9 @@ import {
 import { mapValues, omit, uniqBy } from 'es-toolkit';
 import { readKnown, saveMerged } from '../db/attempts';
 import { asChild, noteUpload } from '../db/children';
+import { readStepsBefore } from '../db/levelSteps';
 import type { Db } from '../db/pool';
+import { correctReports } from '../db/reports';
 import { found } from '../http/errors';
 import { takeSessions } from './sessions';
 
@@ -47,12 +50,16 @@ async function takeAttemptsAndTests(
   const fresh = withoutRepeats(records).filter(
     record => !known.finalIds.includes(record.id),
   );
-  const { skills, ...merged } = mergeRecords(
+  const { skills, late, ...merged } = mergeRecords(
     known,
     fresh,
     clock,
     upload.utcOffsetMin,
   );
+  if (late.length > 0) {
+    const stored = await readStepsBefore(db, childId, late);
+    merged.steps.push(...lateSteps(late, [...stored, ...merged.steps]));
+  }
 
   if (fresh.length > 0) {
     const changedSkills = skillKeys.flatMap(skillKey =>
@@ -65,7 +72,8 @@ async function takeAttemptsAndTests(
       changedSkills,
     });
   }
-  return skills && mapValues(skills, skill => omit(skill, ['updatedAtMs']));
+  return {
+ skills: skills && mapValues(skills, skill => omit(skill, ['updatedAtMs'])), steps: merged.steps };
 }
 
 function sortOut(sent: Upload['records']) {
@@ -94,21 +102,26 @@ export async function takeUpload(
 ) {
   const { records, accepted, rejected } = sortOut(upload.records);
   const clock = deviceClock(upload.sentAt, upload.utcOffsetMin, now.getTime());
-  const child = found(await noteUpload(db, childId, upload.utcOffsetMin, now));
+  const { reportedUntil, ...child } = found(await noteUpload(db, childId, upload.utcOffsetMin, now));
 
-  const skills = await takeAttemptsAndTests(
+  const { skills, steps } = await takeAttemptsAndTests(
     db,
     childId,
     upload,
     records.filter(record => record.kind !== 'session'),
     clock,
   );
-  const { sessions, streak } = await takeSessions(
+  const { sessions, streak, dates } = await takeSessions(
     db,
     child,
     records.filter(record => record.kind === 'session'),
     clock,
   );
+
+  const [earliest] = [...dates, ...steps.map(step => step.playedOn)].sort();
+  if (earliest && reportedUntil && earliest < reportedUntil) {
+    await correctReports(db, childId, earliest, now);
+  }
 
   return {
     accepted,

@@ -1,4 +1,4 @@
-import { dayTotal, familiesApi, streakOn } from '@unaga/core';
+import { DAY_MS, dayTotal, familiesApi, MINUTE_MS, streakOn } from '@unaga/core';
 import { familyGuardian, guardian } from '../auth/access';
 import { asChild, todayOf } from '../db/children';
 import { readDashboard } from '../db/dashboard';
@@ -37,7 +37,8 @@ export const familyRoutes = [
           ...asChild(child, now),
           streak: streakOn(child.streak, date),
           today: {
-            date,
+          date,
+ endsAt: new Date(Date.parse(date) + DAY_MS - child.utcOffsetMin * MINUTE_MS).toISOString(),
             activeSeconds: seconds,
             targetMin: targetMin ?? child.dailyTargetMin,
             completed,

@@ -5,6 +5,7 @@ import { familyRoutes } from './families';
 import { healthRoutes } from './health';
 import { locationRoutes } from './location';
 import { practiceRoutes } from './practice';
+import { progressRoutes } from './progress';
 
 export const routes = [
   ...healthRoutes,
@@ -14,4 +15,5 @@ export const routes = [
   ...childRoutes,
   ...locationRoutes,
   ...practiceRoutes,
+  ...progressRoutes,
 ];

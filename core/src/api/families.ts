@@ -18,6 +18,7 @@ const childCard = childReply.extend({
   /** The child's own date, wherever the reader is. */
   today: z.object({
     date: fields.day,
+    endsAt: fields.instant,
     activeSeconds: z.int(),
     targetMin: fields.targetMin,
     completed: z.boolean(),

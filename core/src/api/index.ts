@@ -8,3 +8,4 @@ export * as fields from './fields';
 export * from './live';
 export * from './location';
 export * from './practice';
+export * from './progress';

@@ -3,6 +3,7 @@ import { AGE_MIN } from '../bands';
 import { DAY_MS } from '../days';
 import { TARGET_MIN } from '../practice/dayTotals';
 import { PLACEMENT_ITEMS } from '../practice/placement';
+import { planReasons } from '../practice/planning';
 import { LEVEL_MAX, LEVEL_MIN, skillKeys } from '../skills';
 import { childReply } from './children';
 import type { Endpoint } from './endpoint';
@@ -46,9 +47,17 @@ const sessionTime = z.object({
     .max(TARGET_MIN.most * 60),
 });
 
+export const plannedSkill = z.object({
+  skillKey: z.enum(skillKeys),
+  reason: z.enum(planReasons),
+  played: z.boolean(),
+});
+
 const session = sessionTime.extend({
   kind: z.literal('session'),
   state: z.enum(['planned', 'active', 'paused', 'completed', 'expired']),
+  /** Sent while the session is open. One that cannot be read must not cost the child the minutes. */
+  plan: z.array(plannedSkill).max(skillKeys.length).optional().catch(undefined),
 });
 
 /** Carries the answers, not the levels: the server works those out itself. */
@@ -124,6 +133,7 @@ export const practiceApi = {
 
 export type Attempt = z.infer<typeof attempt>;
 export type SessionTime = z.infer<typeof sessionTime>;
+export type PlannedSkill = z.infer<typeof plannedSkill>;
 export type SessionRecord = z.infer<typeof session>;
 export type TestRecord = z.infer<typeof test>;
 export type PracticeRecord = z.infer<typeof practiceRecord>;

@@ -1,13 +1,20 @@
-import { compact } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 import type { PracticeRecord, Progress } from '../api/practice';
 import { currentExercise } from './session';
 import { sessionRecord, setRunning, withSession } from './sessionClock';
-import { changed, type Practice } from './state';
+import { changed, type Practice, type Session } from './state';
 import { abandonTest } from './takingTest';
+
+/** For guardians to follow: each skill once, with the reason that it was first picked for. */
+const planOf = ({ plan, results }: Session) =>
+  uniqBy(
+    plan.map(({ skillKey, reason }, place) => ({ skillKey, reason, played: place < results.length })),
+    ({ skillKey }) => skillKey,
+  );
 
 /** The records that are still changing. They go with every upload, and are queued only once final. */
 export const openRecords = ({ test, session }: Practice): PracticeRecord[] =>
-  compact([test?.record, session && sessionRecord(session)]);
+  compact([test?.record, session && { ...sessionRecord(session), plan: planOf(session) }]);
 
 /** What a killed app reopens to. */
 export const reopened = (practice: Practice) =>

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import type { SessionTime } from '../api/practice';
-import type { Day } from '../days';
+import { daysFrom, type Day } from '../days';
 
 export const TARGET_MIN = { least: 15, most: 20 };
 
@@ -19,6 +19,13 @@ export function dayTotal(sessions: readonly SessionTime[], day: Day) {
     completed: targetMin !== null && seconds >= targetMin * 60,
   };
 }
+
+/** The dates from `first` to `last` on which there was any practice. */
+export const practiceDays = (sessions: readonly SessionTime[], first: Day, last: Day) =>
+  daysFrom(first, last).flatMap(date => {
+    const { seconds, targetMin, completed } = dayTotal(sessions, date);
+    return targetMin && seconds > 0 ? [{ date, activeSeconds: seconds, targetMin, completed }] : [];
+  });
 
 /** A session may be reported many times as it grows. It keeps its first date and its largest time. */
 export function withSessionTime(

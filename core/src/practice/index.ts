@@ -3,6 +3,7 @@ export * from './adopting';
 export * from './dayTotals';
 export * from './deviceClock';
 export * from './interruptions';
+export * from './levelHistory';
 export * from './merging';
 export * from './placement';
 export * from './planning';

@@ -1,8 +1,9 @@
 import { mapValues } from 'es-toolkit';
 import type { Attempt, SkillLevel, TestRecord } from '../api/practice';
 import { dayAt, type Day } from '../days';
-import type { BySkill } from '../skills';
+import { skillKeys, type BySkill, type SkillKey } from '../skills';
 import type { DeviceClock } from './deviceClock';
+import type { LatePlay, LevelStep } from './levelHistory';
 import { placementResults } from './placement';
 import { afterAttempt, placedAt } from './skillLevels';
 
@@ -13,7 +14,6 @@ export interface DatedSkillLevel extends SkillLevel {
 
 export interface MergedAttempt extends Attempt {
   playedOn: Day;
-  levelAfter: number;
 }
 
 interface Known {
@@ -24,7 +24,7 @@ interface Known {
 
 /**
  * Folds one device's new records, in the order they were played, into what the server knows.
- * Between devices the time of play decides: a late record adds history and leaves a newer level alone.
+ * Between devices the time of play decides: a late record leaves a newer level alone, and is handed back for the history.
  */
 export function mergeRecords(
   known: Known,
@@ -35,6 +35,20 @@ export function mergeRecords(
   let { skills, lastPlayedMs } = known;
   const attempts: MergedAttempt[] = [];
   const tests: TestRecord[] = [];
+  const steps: LevelStep[] = [];
+  const late: LatePlay[] = [];
+
+  const justPlayed = (skillKey: SkillKey) => ({
+    skillKey,
+    playedOn: dayAt(lastPlayedMs, utcOffsetMin),
+    playedAtMs: lastPlayedMs,
+  });
+
+  function stepTo(skillKey: SkillKey, skill: SkillLevel): DatedSkillLevel {
+    const { level, rollingAccuracy } = skill;
+    steps.push({ ...justPlayed(skillKey), level, rollingAccuracy });
+    return { ...skill, updatedAtMs: lastPlayedMs };
+  }
 
   function nextStamp(deviceStamp: string) {
     lastPlayedMs = clock.playedAtMs(deviceStamp, lastPlayedMs);
@@ -48,31 +62,31 @@ export function mergeRecords(
       startedAt: new Date(clock.playedAtMs(test.startedAt, 0)).toISOString(),
       completedAt,
     });
-    if (completedAt) {
-      skills ??= mapValues(placementResults(test), level => ({
-        ...placedAt(level),
-        updatedAtMs: lastPlayedMs,
-      }));
+    if (!completedAt) {
+      return;
+    }
+    const levels = placementResults(test);
+    if (skills) {
+      late.push(...skillKeys.map(key => ({ ...justPlayed(key), level: levels[key], score: null })));
+    } else {
+      skills = mapValues(levels, (level, key) => stepTo(key, placedAt(level)));
     }
   }
 
   function mergeAttempt(attempt: Attempt) {
+    const { skillKey, level, correct, total } = attempt;
     const createdAt = nextStamp(attempt.createdAt);
-    const playedOn = dayAt(lastPlayedMs, utcOffsetMin);
-    let levelAfter = attempt.level;
-    if (
-      skills &&
-      attempt.sessionId &&
-      lastPlayedMs >= skills[attempt.skillKey].updatedAtMs
-    ) {
-      const after = afterAttempt(skills[attempt.skillKey], attempt, playedOn);
-      skills = {
-        ...skills,
-        [attempt.skillKey]: { ...after, updatedAtMs: lastPlayedMs },
-      };
-      levelAfter = after.level;
+    const played = justPlayed(skillKey);
+    attempts.push({ ...attempt, createdAt, playedOn: played.playedOn });
+    if (!attempt.sessionId) {
+      return;
     }
-    attempts.push({ ...attempt, createdAt, playedOn, levelAfter });
+    if (skills && lastPlayedMs >= skills[skillKey].updatedAtMs) {
+      const after = afterAttempt(skills[skillKey], attempt, played.playedOn);
+      skills = { ...skills, [skillKey]: stepTo(skillKey, after) };
+    } else {
+      late.push({ ...played, level, score: { correct, total } });
+    }
   }
 
   for (const record of records) {
@@ -82,5 +96,5 @@ export function mergeRecords(
       mergeAttempt(record);
     }
   }
-  return { skills, lastPlayedMs, attempts, tests };
+  return { skills, lastPlayedMs, attempts, tests, steps, late };
 }

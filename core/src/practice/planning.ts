@@ -5,10 +5,12 @@ import { mondayOf, type Day } from '../days';
 import { exercisesFor } from '../exercises';
 import { skillKeys, type BySkill, type SkillKey } from '../skills';
 
+export const planReasons = ['lowestLevel', 'notThisWeek', 'longestAgo', 'extraRound'] as const;
+
 export interface PlannedExercise {
   skillKey: SkillKey;
   exerciseId: string;
-  reason: 'lowestLevel' | 'notThisWeek' | 'longestAgo' | 'extraRound';
+  reason: (typeof planReasons)[number];
 }
 
 type Skills = BySkill<SkillLevel>;
