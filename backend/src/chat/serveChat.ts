@@ -61,8 +61,9 @@ export function serveChat(context: Context) {
   }
 
   io.on('connection', listenTo);
-  listener.events.on('members_changed', familyId =>
-    // Every server hears the trigger.
-    io.local.to(rooms.family(familyId)).emit('members:changed'),
-  );
+  listener.events.on('notification', (channel, familyId) => {
+    if (channel === 'members_changed') {
+      io.local.to(rooms.family(familyId)).emit('members:changed');
+    }
+  });
 }

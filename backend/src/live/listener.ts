@@ -13,8 +13,7 @@ export function createListener(pool: Pool) {
   const events = new EventEmitter<{
     listening: [];
     lost: [];
-    access_changed: [signInOrGuardianId: string];
-    members_changed: [familyId: string];
+    notification: [channel: string, payload: string];
   }>();
   let hangUp: (() => void) | null = null;
 
@@ -36,11 +35,13 @@ export function createListener(pool: Pool) {
     client.release = discard;
     client.on('end', discard);
     client.on('notification', ({ channel, payload = '' }) =>
-      events.emit(channel as 'access_changed' | 'members_changed', payload),
+      events.emit('notification', channel, payload),
     );
 
     try {
-      await client.query('LISTEN access_changed; LISTEN sharing_ended');
+      await client.query(
+        'LISTEN access_changed; LISTEN members_changed; LISTEN sharing_ended',
+      );
     } catch (error) {
       discard();
       throw error;

@@ -42,7 +42,11 @@ export function serveSockets(server: Server, context: Context) {
   }
 
   relaySharingEnded(context.live);
-  listener.events.on('access_changed', id => closing.emit(id));
+  listener.events.on('notification', (channel, id) => {
+    if (channel === 'access_changed') {
+      closing.emit(id);
+    }
+  });
   // Revocations and messages go unheard now. On coming back, each device is checked again and catches up.
   listener.events.on('lost', () => closing.emit(EVERYONE));
 
