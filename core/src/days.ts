@@ -22,7 +22,9 @@ export const mondayOf = (day: Day) =>
 
 /** Both ends included. */
 export const daysFrom = (first: Day, last: Day) =>
-  range(Date.parse(first), Date.parse(last) + DAY_MS, DAY_MS).map(ms => dayAt(ms, 0));
+  range(Date.parse(first), Date.parse(last) + DAY_MS, DAY_MS).map(ms =>
+    dayAt(ms, 0),
+  );
 
 export function monthOf(day: Day) {
   const firstOf = (inMonth: Day) => `${inMonth.slice(0, 8)}01`;

@@ -22,7 +22,11 @@ const SKILLS = `(SELECT json_object_agg(skill_key, json_build_object(
   FROM skill_levels WHERE child_id = $1)`;
 
 export async function readSkills(db: Db, childId: string) {
-  const [{ skills }] = await rows<Pick<Known, 'skills'>>(db, `SELECT ${SKILLS} AS skills`, childId);
+  const [{ skills }] = await rows<Pick<Known, 'skills'>>(
+    db,
+    `SELECT ${SKILLS} AS skills`,
+    childId,
+  );
   return skills;
 }
 

@@ -1,4 +1,10 @@
-import type { Day, PlannedSkill, SessionRecord, SessionTime, Streak } from '@unaga/core';
+import type {
+  Day,
+  PlannedSkill,
+  SessionRecord,
+  SessionTime,
+  Streak,
+} from '@unaga/core';
 import { firstRow, rows, type Db } from './pool';
 
 export const SESSION_TIMES = `coalesce(json_agg(json_build_object(
@@ -23,12 +29,19 @@ export async function readSessionsAround(
   return sessions;
 }
 
-export const readSessionsBetween = (db: Db, childId: string, first: Day, last: Day) =>
+export const readSessionsBetween = (
+  db: Db,
+  childId: string,
+  first: Day,
+  last: Day,
+) =>
   rows<SessionTime>(
     db,
     `SELECT id, date, target_min AS "targetMin", active_seconds AS "activeSeconds"
      FROM sessions WHERE child_id = $1 AND date BETWEEN $2 AND $3`,
-    childId, first, last,
+    childId,
+    first,
+    last,
   );
 
 export const readPlanInPlay = (db: Db, childId: string, today: Day) =>
@@ -36,7 +49,8 @@ export const readPlanInPlay = (db: Db, childId: string, today: Day) =>
     db,
     `SELECT plan FROM sessions WHERE child_id = $1 AND date = $2 AND plan <> '[]'
      ORDER BY grew_at DESC LIMIT 1`,
-    childId, today,
+    childId,
+    today,
   );
 
 /** A session only grows, and one that has ended stays so. */

@@ -65,7 +65,9 @@ export async function takeSessions(
     await saveSessions(db, child.id, sent);
   }
   return {
-    dates: after.filter(kept => sent.some(({ id }) => id === kept.id)).map(({ date }) => date),
+    dates: after
+      .filter(kept => sent.some(({ id }) => id === kept.id))
+      .map(({ date }) => date),
     sessions: after.filter(({ date }) => date === clock.today),
     streak:
       completed.length > 0

@@ -73,7 +73,9 @@ async function takeAttemptsAndTests(
     });
   }
   return {
- skills: skills && mapValues(skills, skill => omit(skill, ['updatedAtMs'])), steps: merged.steps };
+    skills: skills && mapValues(skills, skill => omit(skill, ['updatedAtMs'])),
+    steps: merged.steps,
+  };
 }
 
 function sortOut(sent: Upload['records']) {
@@ -102,7 +104,9 @@ export async function takeUpload(
 ) {
   const { records, accepted, rejected } = sortOut(upload.records);
   const clock = deviceClock(upload.sentAt, upload.utcOffsetMin, now.getTime());
-  const { reportedUntil, ...child } = found(await noteUpload(db, childId, upload.utcOffsetMin, now));
+  const { reportedUntil, ...child } = found(
+    await noteUpload(db, childId, upload.utcOffsetMin, now),
+  );
 
   const { skills, steps } = await takeAttemptsAndTests(
     db,

@@ -1,4 +1,10 @@
-import { DAY_MS, dayTotal, familiesApi, MINUTE_MS, streakOn } from '@unaga/core';
+import {
+  DAY_MS,
+  dayTotal,
+  familiesApi,
+  MINUTE_MS,
+  streakOn,
+} from '@unaga/core';
 import { familyGuardian, guardian } from '../auth/access';
 import { asChild, todayOf } from '../db/children';
 import { readDashboard } from '../db/dashboard';
@@ -37,8 +43,10 @@ export const familyRoutes = [
           ...asChild(child, now),
           streak: streakOn(child.streak, date),
           today: {
-          date,
- endsAt: new Date(Date.parse(date) + DAY_MS - child.utcOffsetMin * MINUTE_MS).toISOString(),
+            date,
+            endsAt: new Date(
+              Date.parse(date) + DAY_MS - child.utcOffsetMin * MINUTE_MS,
+            ).toISOString(),
             activeSeconds: seconds,
             targetMin: targetMin ?? child.dailyTargetMin,
             completed,

@@ -30,7 +30,10 @@ export const progressRoutes = [
     progressApi.levels,
     guardianOfChild,
     async ({ input, caller }, context) => {
-      const { id, birthDate, today } = await childToday(context, caller.childId);
+      const { id, birthDate, today } = await childToday(
+        context,
+        caller.childId,
+      );
       const start = periodStart(input.period, birthDate, today);
       const steps = await readStepsSince(context.pool, id, start);
       return {
@@ -74,17 +77,31 @@ export const progressRoutes = [
     progressApi.reports,
     guardianOfChild,
     async ({ input, caller: { childId } }, { pool }) => {
-      const read = await readReports(pool, childId, REPORTS_PER_PAGE + 1, input.before);
+      const read = await readReports(
+        pool,
+        childId,
+        REPORTS_PER_PAGE + 1,
+        input.before,
+      );
       const reports = read.slice(0, REPORTS_PER_PAGE);
       const oldest = reports.at(-1)?.weekStart;
       if (!oldest) {
         return { reports: [], next: null };
       }
-      const sessions = await readSessionsBetween(pool, childId, oldest, addDays(reports[0].weekStart, 6));
+      const sessions = await readSessionsBetween(
+        pool,
+        childId,
+        oldest,
+        addDays(reports[0].weekStart, 6),
+      );
       return {
         reports: reports.map(report => ({
           ...report,
-          days: practiceDays(sessions, report.weekStart, addDays(report.weekStart, 6)),
+          days: practiceDays(
+            sessions,
+            report.weekStart,
+            addDays(report.weekStart, 6),
+          ),
         })),
         next: read.length > reports.length ? oldest : null,
       };

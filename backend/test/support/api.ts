@@ -22,6 +22,7 @@ export function testApi() {
   return {
     ...apiClient(() => backend.url, now),
     url: () => backend.url,
+    backend: () => backend,
     now,
     wait: ms => (time = new Date(time.getTime() + ms)),
     sql: async (text, ...values) =>

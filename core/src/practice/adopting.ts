@@ -8,13 +8,20 @@ import { abandonTest } from './takingTest';
 /** For guardians to follow: each skill once, with the reason that it was first picked for. */
 const planOf = ({ plan, results }: Session) =>
   uniqBy(
-    plan.map(({ skillKey, reason }, place) => ({ skillKey, reason, played: place < results.length })),
+    plan.map(({ skillKey, reason }, place) => ({
+      skillKey,
+      reason,
+      played: place < results.length,
+    })),
     ({ skillKey }) => skillKey,
   );
 
 /** The records that are still changing. They go with every upload, and are queued only once final. */
 export const openRecords = ({ test, session }: Practice): PracticeRecord[] =>
-  compact([test?.record, session && { ...sessionRecord(session), plan: planOf(session) }]);
+  compact([
+    test?.record,
+    session && { ...sessionRecord(session), plan: planOf(session) },
+  ]);
 
 /** What a killed app reopens to. */
 export const reopened = (practice: Practice) =>

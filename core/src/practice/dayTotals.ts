@@ -21,10 +21,16 @@ export function dayTotal(sessions: readonly SessionTime[], day: Day) {
 }
 
 /** The dates from `first` to `last` on which there was any practice. */
-export const practiceDays = (sessions: readonly SessionTime[], first: Day, last: Day) =>
+export const practiceDays = (
+  sessions: readonly SessionTime[],
+  first: Day,
+  last: Day,
+) =>
   daysFrom(first, last).flatMap(date => {
     const { seconds, targetMin, completed } = dayTotal(sessions, date);
-    return targetMin && seconds > 0 ? [{ date, activeSeconds: seconds, targetMin, completed }] : [];
+    return targetMin && seconds > 0
+      ? [{ date, activeSeconds: seconds, targetMin, completed }]
+      : [];
   });
 
 /** A session may be reported many times as it grows. It keeps its first date and its largest time. */

@@ -67,7 +67,13 @@ export function mergeRecords(
     }
     const levels = placementResults(test);
     if (skills) {
-      late.push(...skillKeys.map(key => ({ ...justPlayed(key), level: levels[key], score: null })));
+      late.push(
+        ...skillKeys.map(key => ({
+          ...justPlayed(key),
+          level: levels[key],
+          score: null,
+        })),
+      );
     } else {
       skills = mapValues(levels, (level, key) => stepTo(key, placedAt(level)));
     }

@@ -5,7 +5,12 @@ import { mondayOf, type Day } from '../days';
 import { exercisesFor } from '../exercises';
 import { skillKeys, type BySkill, type SkillKey } from '../skills';
 
-export const planReasons = ['lowestLevel', 'notThisWeek', 'longestAgo', 'extraRound'] as const;
+export const planReasons = [
+  'lowestLevel',
+  'notThisWeek',
+  'longestAgo',
+  'extraRound',
+] as const;
 
 export interface PlannedExercise {
   skillKey: SkillKey;
