@@ -1,6 +1,7 @@
 import { authApi, type Tokens } from '@unaga/core';
 import { compact, noop } from 'es-toolkit';
 import { createApi } from './api/api';
+import { createFamilyChat } from './chat/familyChat';
 import type { Device } from './device/types';
 import { createTranslator } from './i18n';
 import { familyData } from './store/familyData';
@@ -22,6 +23,7 @@ export async function startRuntime(device: Device) {
     forget(id, because).catch(noop),
   );
   const store = createStore(api, stored ? { profiles: stored } : {});
+  const chat = createFamilyChat(storage, api, store);
   const keepers = new Map<string, PracticeKeeper>();
 
   const selectLocale = (state: State) =>
@@ -42,8 +44,9 @@ export async function startRuntime(device: Device) {
     const keeper = keepers.get(id);
     keepers.delete(id);
     const closing = keeper?.close(because === 'child_removed');
+    const leavingChat = chat.forget(id, because === 'child_removed');
     store.dispatch(profiles.actions.signedOut({ id, because }));
-    await Promise.all([closing, api.forgetTokens(id)]);
+    await Promise.all([closing, leavingChat, api.forgetTokens(id)]);
   }
 
   async function signIn(tokens: Tokens) {
@@ -72,6 +75,7 @@ export async function startRuntime(device: Device) {
   /** For whenever the server may have become reachable, or may have news. */
   function catchUp() {
     live.wake();
+    chat.catchUp();
     keepers.forEach(keeper => keeper.sync.request());
     store.dispatch(familyData.internalActions.onFocus());
   }
@@ -94,7 +98,7 @@ export async function startRuntime(device: Device) {
     Object.values(store.getState().profiles.held),
   ).filter(({ kind }) => kind === 'child');
   await Promise.all(children.map(({ id }) => keeperOf(id)));
-  const live = startLiveChannel(device, api, store);
+  const live = startLiveChannel(device, api, store, chat.follow);
   live.onChange('children', () =>
     keepers.forEach(keeper => keeper.sync.request()),
   );
@@ -114,6 +118,7 @@ export async function startRuntime(device: Device) {
     store,
     translator,
     live,
+    chat,
     keepers: keepers as ReadonlyMap<string, PracticeKeeper>,
     signIn,
     signOut,

@@ -3,7 +3,7 @@ import { io, type Socket } from 'socket.io-client';
 import { retrying } from '../sync/retrying';
 import type { Api } from './api';
 
-export type LiveSocket = Socket<ServerEvents, DeviceEvents>;
+type LiveSocket = Socket<ServerEvents, DeviceEvents>;
 
 /** One profile's socket, which keeps coming back until it is closed. */
 export function openLive(profileId: string, apiUrl: string, api: Api) {
@@ -63,3 +63,5 @@ export function openLive(profileId: string, apiUrl: string, api: Api) {
     },
   };
 }
+
+export type LiveLine = ReturnType<typeof openLive>;

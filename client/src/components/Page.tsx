@@ -16,7 +16,7 @@ import { RoundButton } from './RoundButton';
 import { Fill, Row } from './Row';
 import { Text } from './Text';
 
-interface Props extends Pick<ScrollViewProps, 'refreshControl'> {
+interface Props {
   owner: 'parent' | 'child';
   title: string;
   /** A small line above the title. */
@@ -27,14 +27,13 @@ interface Props extends Pick<ScrollViewProps, 'refreshControl'> {
   children: ReactNode;
 }
 
-/** A coloured header over content that scrolls and stays above the keyboard. */
-export function Page({
+/** A coloured header over content that stays above the keyboard, and does its own scrolling. */
+export function PageFrame({
   owner,
   title,
   kicker,
   onBack,
   actions,
-  refreshControl,
   children,
 }: Props) {
   const { t } = useTranslation();
@@ -80,6 +79,19 @@ export function Page({
           {actions}
         </Row>
       </View>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The frame around a column that scrolls. */
+export function Page({
+  refreshControl,
+  children,
+  ...frame
+}: Props & Pick<ScrollViewProps, 'refreshControl'>) {
+  return (
+    <PageFrame {...frame}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
@@ -87,7 +99,7 @@ export function Page({
       >
         <Column>{children}</Column>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </PageFrame>
   );
 }
 

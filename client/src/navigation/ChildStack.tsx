@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ChildChatScreen } from '../screens/chat/ChildChatScreen';
 import { HomeScreen } from '../screens/child/home/HomeScreen';
 import { PlacementResultScreen } from '../screens/child/play/PlacementResultScreen';
 import { PlacementTestScreen } from '../screens/child/play/PlacementTestScreen';
@@ -19,6 +20,7 @@ export function ChildStack() {
       }}
     >
       <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen name="Chat" component={ChildChatScreen} />
       <Stack.Screen name="PlacementTest" component={PlacementTestScreen} />
       <Stack.Screen name="PlacementResult" component={PlacementResultScreen} />
       <Stack.Screen name="Session" component={SessionScreen} />

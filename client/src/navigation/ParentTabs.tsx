@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
+import { ParentChatScreen } from '../screens/chat/ParentChatScreen';
+import { useUnread } from '../screens/chat/useUnread';
 import { DashboardScreen } from '../screens/parent/dashboard/DashboardScreen';
 import { SettingsScreen } from '../screens/parent/settings/SettingsScreen';
 import { colors, fonts } from '../theme';
@@ -25,6 +27,7 @@ const tab = (title: string, icon: IconName): BottomTabNavigationOptions => ({
 export function ParentTabs() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const unread = useUnread();
 
   return (
     <Tabs.Navigator
@@ -44,6 +47,18 @@ export function ParentTabs() {
         options={tab(t('parent.tabs.dashboard'), 'view-dashboard')}
       />
       <Tabs.Screen
+        name="Chat"
+        component={ParentChatScreen}
+        options={{
+          ...tab(t('chat.name'), 'chat'),
+          ...(unread && {
+            tabBarBadge: unread.figure,
+            tabBarAccessibilityLabel: `${t('chat.name')}, ${unread.label}`,
+          }),
+          tabBarBadgeStyle: styles.badge,
+        }}
+      />
+      <Tabs.Screen
         name="Settings"
         component={SettingsScreen}
         options={tab(t('parent.tabs.settings'), 'cog')}
@@ -54,6 +69,11 @@ export function ParentTabs() {
 
 const styles = StyleSheet.create({
   bar: { borderColor: colors.line },
+  badge: {
+    backgroundColor: colors.parent,
+    fontFamily: fonts.bold,
+    fontWeight: 'normal',
+  },
   label: {
     fontFamily: fonts.bold,
     fontWeight: 'normal',

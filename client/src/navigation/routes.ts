@@ -19,6 +19,7 @@ export type WelcomeRoutes = {
 
 export type ParentTabRoutes = {
   Dashboard: undefined;
+  Chat: undefined;
   Settings: undefined;
 };
 
@@ -31,6 +32,7 @@ export type ParentRoutes = {
 
 export type ChildRoutes = {
   Home: undefined;
+  Chat: undefined;
   PlacementTest: undefined;
   PlacementResult: undefined;
   Session: undefined;

@@ -1,10 +1,11 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import type { Api } from '../api/api';
+import { chat } from './chat';
 import { familyData } from './familyData';
 import { practices } from './practices';
 import { profiles } from './profiles';
 
-const reducer = combineSlices(profiles, practices, familyData);
+const reducer = combineSlices(profiles, practices, chat, familyData);
 
 export type State = ReturnType<typeof reducer>;
 

@@ -1,34 +1,52 @@
 import { liveTopics, type LiveTopic } from '@unaga/core';
 import type { Api } from '../api/api';
-import { openLive } from '../api/live';
+import { openLive, type LiveLine } from '../api/live';
 import type { Device } from '../device/types';
 import { familyData } from '../store/familyData';
-import { watch, type Store } from '../store/store';
+import {
+  memberOf,
+  selectOpenProfile,
+  type HeldProfile,
+} from '../store/profiles';
+import { watch, type State, type Store } from '../store/store';
 
 type Listener = (topics: readonly LiveTopic[]) => void;
 
+/** Another profile, or the same guardian in a new family, needs another socket. */
+function selectCaller(state: State) {
+  const profile = selectOpenProfile(state);
+  return profile && `${profile.id} ${memberOf(profile).familyId}`;
+}
+
 /** Keeps one socket, for whichever profile is open. A query that provides a topic as its tag is read again by itself. */
-export function startLiveChannel(device: Device, api: Api, store: Store) {
+export function startLiveChannel(
+  device: Device,
+  api: Api,
+  store: Store,
+  onLine: (profile: HeldProfile | undefined, line: LiveLine | null) => void,
+) {
   const listeners = new Set<Listener>();
-  let live: ReturnType<typeof openLive> | null = null;
+  let live: LiveLine | null = null;
 
   function announce(topics: readonly LiveTopic[]) {
     store.dispatch(familyData.util.invalidateTags([...topics]));
     listeners.forEach(listener => listener(topics));
   }
 
-  function follow(profileId: string | null) {
+  function follow(profile?: HeldProfile) {
     live?.close();
-    live = profileId ? openLive(profileId, device.apiUrl, api) : null;
+    live = profile ? openLive(profile.id, device.apiUrl, api) : null;
     live?.socket
       .on('changed', ({ topic }) => announce([topic]))
       // Anything may have changed while there was no connection.
       .on('connect', () => announce(liveTopics));
+    onLine(profile, live);
   }
 
-  follow(store.getState().profiles.openId);
+  const followOpenProfile = () => follow(selectOpenProfile(store.getState()));
+  followOpenProfile();
   const subscriptions = [
-    watch(store, state => state.profiles.openId, follow),
+    watch(store, selectCaller, followOpenProfile),
     device.network.onChange(connected => connected || live?.drop()),
   ];
 
@@ -44,7 +62,7 @@ export function startLiveChannel(device: Device, api: Api, store: Store) {
     wake: () => live?.wake(),
     stop() {
       subscriptions.forEach(unsubscribe => unsubscribe());
-      follow(null);
+      follow();
     },
   };
 }

@@ -1,4 +1,5 @@
 import { errorMessages } from '@unaga/core';
+import chat from './chat.json';
 import child from './child.json';
 import common from './common.json';
 import errors from './errors.json';
@@ -11,6 +12,7 @@ import welcome from './welcome.json';
 import { exercises } from './exercises';
 
 export const en = {
+  chat,
   child,
   common,
   errors: { ...errorMessages, ...errors },

@@ -1,3 +1,4 @@
+import chat from './chat.json';
 import child from './child.json';
 import common from './common.json';
 import errors from './errors.json';
@@ -10,6 +11,7 @@ import welcome from './welcome.json';
 import { exercises } from './exercises';
 
 export const mn = {
+  chat,
   child,
   common,
   errors,

@@ -1,0 +1,8 @@
+import { chat } from '../../store/chat';
+import { useAppDispatch } from '../../store/hooks';
+import { newId } from '../../sync/newId';
+
+export function useSend() {
+  const dispatch = useAppDispatch();
+  return (body: string) => dispatch(chat.actions.queued({ id: newId(), body }));
+}
