@@ -1,6 +1,7 @@
 import { config } from 'dotenv';
 import { pino } from 'pino';
 import { createPool } from './db/pool';
+import { createSmtpMailer } from './mail/mailer';
 import { startServer } from './server';
 import { readSettings } from './settings';
 
@@ -13,6 +14,7 @@ const server = await startServer(
   {
     pool,
     log,
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     now: () => new Date(),
     tokenSecret: settings.TOKEN_SECRET,
     proxyHops: settings.PROXY_HOPS,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { saveCode } from '@unaga/backend/db/children';
-import { findCredentials } from '@unaga/backend/db/guardians';
+import { findAccountsAt } from '@unaga/backend/db/guardians';
 import {
   addDays,
   authApi,
@@ -108,7 +108,7 @@ export async function ensureSampleFamily(backend: Backend) {
   );
   if (
     rowCount === 0 &&
-    !(await findCredentials(backend.pool, sampleParent.email))
+    (await findAccountsAt(backend.pool, sampleParent.email)).length === 0
   ) {
     await createSampleFamily(backend);
   }

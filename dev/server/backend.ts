@@ -1,4 +1,5 @@
 import { createPool } from '@unaga/backend/db/pool';
+import { createSmtpMailer } from '@unaga/backend/mail/mailer';
 import { startServer } from '@unaga/backend/server';
 import type { Services } from '@unaga/backend/services';
 import { pino } from 'pino';
@@ -19,6 +20,7 @@ export async function startBackend(
     {
       pool,
       log,
+      mailer: createSmtpMailer(inbox.url, 'Unaga <unaga@example.com>'),
       now: () => new Date(),
       tokenSecret: 'for development only, never for a real server',
       proxyHops: 0,

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { invariant, retry } from 'es-toolkit';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
@@ -39,3 +40,22 @@ export async function startInbox() {
     stop: () => new Promise<void>(resolve => smtp.close(resolve)),
   };
 }
+
+/** Waits for the `nth` mail to an address whose subject fits, and reads its code. */
+export const codeFrom = (
+  readMails: () => Mail[] | Promise<Mail[]>,
+  address: string,
+  subject: RegExp,
+  nth = 1,
+) =>
+  retry(
+    async () => {
+      const code = (await readMails())
+        .filter(mail => mail.to === address && subject.test(mail.subject))
+        .at(-nth)
+        ?.text.match(/^\d{4} \d{4}$/m);
+      invariant(code, `No mail ${subject} has come for ${address}`);
+      return code[0];
+    },
+    { retries: 1000, delay: 30 },
+  );

@@ -1,7 +1,11 @@
 import { test as base, expect } from '@playwright/test';
 import { apiClient, ownNetwork } from '../../backend/test/support/client';
 
-export const api = apiClient(() => process.env.API_URL);
+export const api = apiClient(
+  () => process.env.API_URL,
+  () => new Date(),
+  async () => (await fetch(`${process.env.PREVIEW_URL}inbox.json`)).json(),
+);
 
 /** A zone in which it is now about noon, so that no journey meets midnight by chance. */
 export function zoneAtNoon() {

@@ -1,9 +1,10 @@
-import { fields } from '@unaga/core';
+import type { Guardian } from '@unaga/core';
 import ipaddr from 'ipaddr.js';
 import { childExists } from '../db/children';
+import { findGuardian } from '../db/guardians';
 import type { Db } from '../db/pool';
 import { findCaller } from '../db/signIns';
-import { Refusal } from '../http/errors';
+import { idIn, Refusal } from '../http/errors';
 import type { Access } from '../http/route';
 import type { Claims } from './tokens';
 
@@ -78,13 +79,22 @@ export const familyMember: Access<InFamily> = async (request, context) =>
 export const familyGuardian: Access<InFamily> = async (request, context) =>
   inFamily(await guardian(request, context));
 
+export const requireOwner = (who?: Pick<Guardian, 'role'>) =>
+  allow(who, who?.role === 'owner');
+
+export const owner: Access<InFamily> = async (request, context) => {
+  const caller = await familyGuardian(request, context);
+  requireOwner(await findGuardian(context.pool, caller.id));
+  return caller;
+};
+
 /** For paths that name a child. Another family's child looks like no child at all. */
 const aboutChild =
   (mayAct: (caller: Caller, childId: string) => boolean): Access<WithChild> =>
   async (request, context) => {
     const caller = await signedIn(request, context);
-    const childId = fields.id.safeParse(request.params.id).data;
-    if (!childId || !caller.familyId || !caller.childIds.includes(childId)) {
+    const childId = idIn(request);
+    if (!caller.familyId || !caller.childIds.includes(childId)) {
       throw new Refusal(404, 'not_found');
     }
     return allow(

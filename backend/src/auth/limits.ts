@@ -1,9 +1,16 @@
 import { hash } from 'node:crypto';
+import type { ErrorCode } from '@unaga/core';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal } from '../http/errors';
 
-function limit(pool: Pool, keyPrefix: string, points: number, minutes: number) {
+function limit(
+  pool: Pool,
+  keyPrefix: string,
+  points: number,
+  minutes: number,
+  code: ErrorCode = 'too_many_tries',
+) {
   const limiter = new RateLimiterPostgres({
     storeClient: pool,
     storeType: 'pool',
@@ -21,7 +28,7 @@ function limit(pool: Pool, keyPrefix: string, points: number, minutes: number) {
       await limiter.consume(keyOf(who));
     } catch (error) {
       throw error instanceof RateLimiterRes
-        ? new Refusal(429, 'too_many_tries', {}, error.msBeforeNext)
+        ? new Refusal(429, code, {}, error.msBeforeNext)
         : error;
     }
   }
@@ -41,6 +48,10 @@ function limit(pool: Pool, keyPrefix: string, points: number, minutes: number) {
 /** Those by network are wide, because many families share a mobile network's address. */
 export const createLimits = (pool: Pool) => ({
   signUpsByNetwork: limit(pool, 'sign-up', 200, 60),
+  resetsByNetwork: limit(pool, 'reset-network', 60, 60, 'too_many_mails'),
+  mailsBySender: limit(pool, 'mail-sender', 20, 24 * 60, 'too_many_mails'),
+  mailsByReaderHourly: limit(pool, 'mail-hour', 4, 60, 'too_many_mails'),
+  mailsByReaderDaily: limit(pool, 'mail-day', 8, 24 * 60, 'too_many_mails'),
   passwordsByNetwork: limit(pool, 'password-network', 100, 15),
   passwordsByAccount: limit(pool, 'password-account', 15, 15),
   pinsByNetwork: limit(pool, 'pin-network', 60, 15),

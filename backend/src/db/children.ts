@@ -109,6 +109,15 @@ export const updateChild = (
     pinHash,
   );
 
+export const listChildIds = async (db: Db, familyId: string) =>
+  (
+    await rows<{ id: string }>(
+      db,
+      'SELECT id FROM children WHERE family_id = $1',
+      familyId,
+    )
+  ).map(({ id }) => id);
+
 export const saveCode = (db: Db, id: string, code: string) =>
   rows(db, 'UPDATE children SET code = $2 WHERE id = $1', id, code);
 
@@ -116,9 +125,11 @@ export const deleteChild = (db: Db, id: string) =>
   rows(db, 'DELETE FROM children WHERE id = $1', id);
 
 export const lockChildByCode = (db: Db, code: string) =>
-  firstRow<pinLock.PinMisses & { id: string; pinHash: string }>(
+  firstRow<
+    pinLock.PinMisses & { id: string; familyId: string; pinHash: string }
+  >(
     db,
-    `SELECT id, pin_hash AS "pinHash", failed_pins AS "failedPins", locked_until AS "lockedUntil"
+    `SELECT id, family_id AS "familyId", pin_hash AS "pinHash", failed_pins AS "failedPins", locked_until AS "lockedUntil"
      FROM children WHERE code = $1 FOR UPDATE`,
     code,
   );

@@ -1,5 +1,5 @@
 import type { Family } from '@unaga/core';
-import { firstRow, type Db } from './pool';
+import { firstRow, rows, type Db } from './pool';
 
 const FAMILY = `id, name, owner_id AS "ownerId", created_at AS "createdAt",
   disclaimer_accepted_at AS "disclaimerAcceptedAt"`;
@@ -31,3 +31,13 @@ export const insertFamily = (
 
 export const findFamily = (db: Db, id: string | null) =>
   firstRow<Family>(db, `SELECT ${FAMILY} FROM families WHERE id = $1`, id);
+
+export const lockFamily = (db: Db, id: string) =>
+  rows(db, 'SELECT FROM families WHERE id = $1 FOR NO KEY UPDATE', id);
+
+export const saveOwner = (db: Db, id: string, ownerId: string) =>
+  rows(db, 'UPDATE families SET owner_id = $2 WHERE id = $1', id, ownerId);
+
+/** Every record of the family follows by foreign key, the guardians' accounts too. */
+export const deleteFamily = (db: Db, id: string) =>
+  rows(db, 'DELETE FROM families WHERE id = $1', id);

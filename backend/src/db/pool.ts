@@ -69,3 +69,12 @@ export async function inTransaction<Result>(
     client.release();
   }
 }
+
+/** Inside a transaction, lets `work` fail without failing the rest. */
+export async function inSavepoint(db: Db, work: () => Promise<unknown>) {
+  await db.query('SAVEPOINT work');
+  await work().catch(async error => {
+    await db.query('ROLLBACK TO SAVEPOINT work');
+    throw error;
+  });
+}

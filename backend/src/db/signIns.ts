@@ -59,6 +59,18 @@ export const deleteSignIn = (db: Db, signInId: string) =>
 export const deleteChildSignIns = (db: Db, childId: string) =>
   rows(db, 'DELETE FROM sign_ins WHERE child_id = $1', childId);
 
+export const deleteGuardianSignIns = (
+  db: Db,
+  guardianId: string,
+  exceptId?: string,
+) =>
+  rows(
+    db,
+    'DELETE FROM sign_ins WHERE guardian_id = $1 AND id IS DISTINCT FROM $2',
+    guardianId,
+    exceptId,
+  );
+
 export const deleteLapsedSignIns = (db: Db, now: Date) =>
   rows(
     db,

@@ -1,10 +1,11 @@
 import {
   errorMessages,
+  fields as rules,
   isErrorCode,
   type ErrorCode,
   type ErrorDetail,
 } from '@unaga/core';
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Request } from 'express';
 import { ZodError } from 'zod';
 
 /** A request that is turned down, with the reason that the caller is told. */
@@ -89,3 +90,7 @@ export function found<Row>(row: Row | undefined): Row {
   }
   return row;
 }
+
+/** A path whose `:id` is no id leads nowhere. */
+export const idIn = ({ params }: Request) =>
+  found(rules.id.safeParse(params.id).data);

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { invariant, mapValues } from 'es-toolkit';
 import { Logger, parseCronItems, run } from 'graphile-worker';
 import type { Services } from '../services';
 import { schedule, tasks } from './tasks';
@@ -9,6 +9,8 @@ export async function startJobs(services: Services) {
     pgPool: services.pool,
     concurrency: 3,
     noHandleSignals: true,
+    // Only when batched is a job's outcome stored before `stop` returns.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(
       () => (level, message) =>
         services.log[level === 'warning' ? 'warn' : level](message),
@@ -23,5 +25,17 @@ export async function startJobs(services: Services) {
   for (const { task } of schedule) {
     await runner.addJob(task, {}, { jobKey: task });
   }
-  return runner;
+
+  let stopping = false;
+  // The runner gives up after a long loss of the database. A server that went on without it would silently send no mail.
+  void runner.promise.then(() =>
+    invariant(stopping, 'The job runner has stopped.'),
+  );
+
+  return {
+    stop() {
+      stopping = true;
+      return runner.stop();
+    },
+  };
 }

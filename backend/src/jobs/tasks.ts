@@ -2,6 +2,7 @@ import type { CronItem } from 'graphile-worker';
 import type { Services } from '../services';
 import { cleanUp } from './cleanUp';
 import { makeReports } from './makeReports';
+import { mailCode } from './mailCode';
 
 /** One that throws is tried again later, so it must be safe to repeat. */
 type Task = (services: Services, payload: unknown) => Promise<unknown>;
@@ -9,6 +10,7 @@ type Task = (services: Services, payload: unknown) => Promise<unknown>;
 export const tasks: Record<string, Task> = {
   clean_up: cleanUp,
   make_reports: makeReports,
+  mail_code: mailCode,
 };
 
 /** Times are UTC. Each of these also runs when a server starts. */

@@ -1,10 +1,12 @@
 import { authApi } from '@unaga/core';
 import { anyone, lapsed, signedIn } from '../auth/access';
-import { hashSecret, secretMatches } from '../auth/secrets';
+import { askToConfirm } from '../auth/addresses';
+import { accountWith } from '../auth/passwords';
+import { hashSecret } from '../auth/secrets';
 import { openSignIn, signInChild } from '../auth/signingIn';
 import { asChild, findChild } from '../db/children';
 import { findFamily } from '../db/families';
-import { findCredentials, findGuardian, insertGuardian } from '../db/guardians';
+import { findGuardian, insertGuardian } from '../db/guardians';
 import { deleteSignIn, rotateSignIn } from '../db/signIns';
 import { fieldRefusal, found, Refusal } from '../http/errors';
 import { route } from '../http/route';
@@ -23,6 +25,13 @@ export const authRoutes = [
     if (!created) {
       throw fieldRefusal(409, 'email', 'email_taken');
     }
+    const account = { ...created, locale: input.locale, emailConfirmed: false };
+    await askToConfirm(context, account, input.email).catch(error => {
+      // A limit holds back the mail, which can be asked for later, and not the sign-up.
+      if (!(error instanceof Refusal)) {
+        throw error;
+      }
+    });
     return openSignIn(
       pool,
       context,
@@ -35,12 +44,8 @@ export const authRoutes = [
     const { pool, limits } = context;
     return limits.passwordsByNetwork.countFailure(caller.network, () =>
       limits.passwordsByAccount.countFailure(input.email, async () => {
-        const account = await findCredentials(pool, input.email);
-        const matches = await secretMatches(
-          account?.passwordHash,
-          input.password,
-        );
-        if (!account || !matches) {
+        const account = await accountWith(pool, input.email, input.password);
+        if (!account) {
           throw new Refusal(401, 'wrong_password');
         }
         return openSignIn(

@@ -1,16 +1,26 @@
+import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { chatRoutes } from './chat';
 import { childRoutes } from './children';
+import { deviceRoutes } from './devices';
 import { familyRoutes } from './families';
+import { guardianRoutes } from './guardians';
 import { healthRoutes } from './health';
+import { invitationRoutes } from './invitations';
 import { locationRoutes } from './location';
 import { practiceRoutes } from './practice';
 import { progressRoutes } from './progress';
+import { recoveryRoutes } from './recovery';
 
 export const routes = [
   ...healthRoutes,
   ...authRoutes,
+  ...recoveryRoutes,
+  ...accountRoutes,
+  ...deviceRoutes,
   ...familyRoutes,
+  ...guardianRoutes,
+  ...invitationRoutes,
   ...chatRoutes,
   ...childRoutes,
   ...locationRoutes,

@@ -20,7 +20,12 @@ export function testApi() {
   afterAll(() => backend.stop());
 
   return {
-    ...apiClient(() => backend.url, now),
+    ...apiClient(
+      () => backend.url,
+      now,
+      () => backend.inbox.mails,
+    ),
+    inbox: () => backend.inbox,
     url: () => backend.url,
     backend: () => backend,
     now,

@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { addDays, dayAt } from '@unaga/core';
+import { codeFrom } from '../../../dev/server/inbox';
 
 export const PASSWORD = 'a long enough password';
 export const PIN = '2580';
@@ -11,11 +12,17 @@ export const ownNetwork = () => ({
   'X-Forwarded-For': `2001:db8:${randomInt(9999)}:${randomInt(9999)}::1`,
 });
 
+export const newAddress = () => `${randomUUID()}@example.com`;
+
 export const birthDateAt = (age, now = new Date()) =>
   addDays(dayAt(now.getTime(), ULAANBAATAR), -(age * 365 + 100));
 
 /** Talks to the API over plain HTTP, as any client would. */
-export function apiClient(baseUrl: () => string, now = () => new Date()) {
+export function apiClient(
+  baseUrl: () => string,
+  now = () => new Date(),
+  readMails = () => [],
+) {
   async function call(request, { body, token, headers = ownNetwork() } = {}) {
     const [method, path] = request.split(' ');
     const response = await fetch(baseUrl() + path, {
@@ -54,8 +61,7 @@ export function apiClient(baseUrl: () => string, now = () => new Date()) {
       await must('POST /auth/login', { body: { email, password: PASSWORD } }),
     );
 
-  async function signUp() {
-    const email = `${randomUUID()}@example.com`;
+  async function signUp(email = newAddress()) {
     return {
       email,
       ...signedIn(
@@ -85,6 +91,30 @@ export function apiClient(baseUrl: () => string, now = () => new Date()) {
     return { parent, child: await addChild(parent, age, details) };
   }
 
+  const mailedCode = (address, subject, nth?) =>
+    codeFrom(readMails, address, subject, nth);
+
+  const confirmAddress = async ({ email, must: send }) =>
+    send('POST /me/email/confirm', {
+      email,
+      code: await mailedCode(email, /^Confirm/),
+    });
+
+  async function addGuardian(
+    parent,
+    displayName = 'Dad',
+    email = newAddress(),
+  ) {
+    await parent.must('POST /invitations', { email, locale: 'en' });
+    const guardian = await signUp(email);
+    await guardian.must('POST /families/join', {
+      code: await mailedCode(email, /invited/),
+      displayName,
+      disclaimerAccepted: true,
+    });
+    return { ...guardian, id: (await guardian.must('GET /me')).guardian.id };
+  }
+
   async function childDevice(child, deviceId = randomUUID()) {
     const device = signedIn(
       await must('POST /auth/child', { body: { code: child.code, pin: PIN } }),
@@ -106,5 +136,16 @@ export function apiClient(baseUrl: () => string, now = () => new Date()) {
     return { ...device, deviceId, sync, share };
   }
 
-  return { call, signUp, signIn, addChild, family, childDevice };
+  return {
+    call,
+    signedIn,
+    signUp,
+    signIn,
+    mailedCode,
+    confirmAddress,
+    addGuardian,
+    addChild,
+    family,
+    childDevice,
+  };
 }

@@ -10,8 +10,11 @@ const deviceName = fields.name.optional();
 const guardian = z.object({
   id: fields.id,
   familyId: fields.id.nullable(),
-  role: z.enum(['owner', 'guardian']),
+  role: fields.role,
   email: z.string(),
+  emailConfirmed: z.boolean(),
+  /** Takes the place of `email` once its code is entered. */
+  pendingEmail: z.string().nullable(),
   displayName: z.string().nullable(),
   locale: fields.locale,
 });
@@ -58,6 +61,25 @@ export const authApi = {
     method: 'post',
     path: '/auth/refresh',
     input: z.object({ refreshToken: z.string() }),
+    reply: tokens,
+  },
+  forgotPassword: {
+    method: 'post',
+    path: '/auth/forgot',
+    input: z.object({
+      email: fields.email,
+      locale: fields.locale.default('mn'),
+    }),
+  },
+  resetPassword: {
+    method: 'post',
+    path: '/auth/reset',
+    input: z.object({
+      email: fields.email,
+      code: fields.mailedCode,
+      password: fields.newPassword,
+      deviceName,
+    }),
     reply: tokens,
   },
   signOut: { method: 'post', path: '/auth/logout' },

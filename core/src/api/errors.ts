@@ -16,6 +16,17 @@ export const errorMessages = {
   password_short: 'Use at least 8 characters.',
   password_long: 'Use at most 128 characters.',
   wrong_password: 'The address or the password is not right.',
+  password_incorrect: 'That is not your password.',
+  email_in_use: 'Another account has this address.',
+  mailed_code_invalid: 'The code in the mail is 8 digits.',
+  mailed_code_wrong:
+    'This code is wrong or no longer works. Check it, or ask for a new one.',
+  too_many_mails:
+    'Too many mails have been asked for. Look in the spam folder, or try again later.',
+  already_guardian: 'This person is already a guardian in your family.',
+  guardians_full:
+    'A family can have at most 10 guardians, counting invitations.',
+  owner_stays: 'The owner stays until the family is handed over or deleted.',
   name_missing: 'Enter a name.',
   name_long: 'Use at most 40 characters.',
   nickname_long: 'Use at most 20 characters.',

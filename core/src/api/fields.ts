@@ -78,6 +78,12 @@ export const childCode = z
   .overwrite(foldCode)
   .regex(/^[A-Z0-9]{6}$/, coded('code_invalid'));
 
+export const MAILED_CODE_LENGTH = 8;
+export const mailedCode = z
+  .string(coded('mailed_code_invalid'))
+  .overwrite(foldCode)
+  .regex(/^\d{8}$/, coded('mailed_code_invalid'));
+
 const twoDigits = (digits: string) => digits.padStart(2, '0');
 
 /** Year first, with any usual separator. Day-first and month-first spellings are ambiguous, so they are refused. */
@@ -114,6 +120,7 @@ export const avatar = z
   .toLowerCase()
   .pipe(z.enum(avatars, coded('avatar_unknown')));
 export const locale = z.enum(locales);
+export const role = z.enum(['owner', 'guardian']);
 export const utcOffsetMin = z
   .int()
   .min(-12 * 60)

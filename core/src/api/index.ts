@@ -1,10 +1,13 @@
+export * from './account';
 export * from './auth';
 export * from './chat';
 export * from './children';
+export * from './devices';
 export type * from './endpoint';
 export * from './errors';
 export * from './families';
 export * as fields from './fields';
+export * from './guardians';
 export * from './live';
 export * from './location';
 export * from './practice';

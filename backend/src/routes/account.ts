@@ -1,0 +1,86 @@
+import { accountApi } from '@unaga/core';
+import { guardian } from '../auth/access';
+import { askToConfirm, confirmAddress } from '../auth/addresses';
+import { checkCode, spendCode, wrongCode } from '../auth/mailedCodes';
+import { changeMembers, depart } from '../auth/membership';
+import { requirePassword } from '../auth/passwords';
+import { hashSecret } from '../auth/secrets';
+import { deleteCodesOf } from '../db/emailCodes';
+import { deleteGuardian, findGuardian, updateGuardian } from '../db/guardians';
+import { inTransaction } from '../db/pool';
+import { deleteGuardianSignIns } from '../db/signIns';
+import { found } from '../http/errors';
+import { route } from '../http/route';
+
+export const accountRoutes = [
+  route(
+    accountApi.change,
+    guardian,
+    async ({ input, caller }, { pool, live }) => {
+      await updateGuardian(pool, caller.id, input);
+      if (caller.familyId) {
+        live.tellGuardians(caller.familyId, 'family');
+      }
+    },
+  ),
+
+  route(
+    accountApi.changeEmail,
+    guardian,
+    async ({ input, caller }, context) => {
+      await requirePassword(context, caller.id, input.password);
+      const account = found(await findGuardian(context.pool, caller.id));
+      await askToConfirm(context, account, input.email);
+    },
+  ),
+
+  route(accountApi.resendEmailCode, guardian, async ({ caller }, context) => {
+    const account = found(await findGuardian(context.pool, caller.id));
+    await askToConfirm(context, account, account.pendingEmail ?? account.email);
+  }),
+
+  route(
+    accountApi.confirmEmail,
+    guardian,
+    async ({ input, caller }, context) => {
+      const code = await checkCode(context, 'confirm', input);
+      if (code.guardianId !== caller.id) {
+        throw wrongCode();
+      }
+      await inTransaction(context.pool, async db => {
+        await spendCode(db, code);
+        await confirmAddress(db, caller.id, input.email);
+      });
+    },
+  ),
+
+  route(
+    accountApi.changePassword,
+    guardian,
+    async ({ input, caller }, context) => {
+      await requirePassword(context, caller.id, input.password);
+      const passwordHash = await hashSecret(input.newPassword);
+      await inTransaction(context.pool, async db => {
+        await deleteCodesOf(db, caller.id, ['reset']);
+        await updateGuardian(db, caller.id, { passwordHash });
+        await deleteGuardianSignIns(db, caller.id, caller.signInId);
+      });
+    },
+  ),
+
+  route(
+    accountApi.remove,
+    guardian,
+    async ({ input, caller: { id, familyId } }, context) => {
+      await requirePassword(context, id, input.password);
+      if (familyId) {
+        await changeMembers(context, { id, familyId }, async (db, { self }) => {
+          await depart(db, familyId, self, context.now());
+          await deleteGuardian(db, id);
+        });
+      } else {
+        await deleteGuardian(context.pool, id);
+      }
+    },
+  ),
+];
