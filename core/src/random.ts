@@ -1,6 +1,6 @@
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+import { xoroshiro128plusFromState } from 'pure-rand/generator/xoroshiro128plus';
 
 export interface Random {
   /** Both ends included. */
@@ -15,12 +15,30 @@ export interface Random {
   seed(): number;
 }
 
-export function createRandom(seed: number): Random {
-  const generator = xoroshiro128plus(seed);
-  // Neighbouring seeds open with nearly the same numbers until the state is mixed.
-  generator.jump();
+/**
+ * One word of the generator's state, by SplitMix32. The generator is linear,
+ * so without this scrambling its low bits would follow a pattern from one seed to the next.
+ */
+function stateWord(seed: number, place: number) {
+  /* eslint-disable no-bitwise */
+  let word = (seed + Math.imul(place, 0x9e3779b9)) | 0;
+  word = Math.imul(word ^ (word >>> 16), 0x21f0aaad);
+  word = Math.imul(word ^ (word >>> 15), 0x735a2d97);
+  return word ^ (word >>> 15);
+  /* eslint-enable no-bitwise */
+}
 
-  const int = (min: number, max: number) => uniformInt(generator, min, max);
+export function createRandom(seed: number): Random {
+  const generator = xoroshiro128plusFromState(
+    [1, 2, 3, 4].map(place => stateWord(seed, place)),
+  );
+
+  function int(min: number, max: number) {
+    if (max < min) {
+      throw new RangeError(`No number lies from ${min} to ${max}`);
+    }
+    return uniformInt(generator, min, max);
+  }
 
   function sample<Item>(items: readonly Item[], count: number) {
     if (count > items.length) {

@@ -178,10 +178,9 @@ export const quickTwin = defineExercise<TwinRugs, z.infer<typeof settings>>({
     });
     // From the top down, which is the order that a screen reader follows.
     const patches = sortBy(laid, ['y', 'x']);
-    const [upper, lower] = placesOf(patches).filter(
-      patch => patches[patch].picture === twin,
+    const twins = random.shuffle(
+      placesOf(patches).filter(patch => patches[patch].picture === twin),
     );
-    const twins = random.chance(0.5) ? [upper, lower] : [lower, upper];
     return { patches, patchSize, twins, windowMs };
   },
   phases: ({ windowMs }) => [{ name: 'ready', ms: 500 }, answerPhase(windowMs)],
