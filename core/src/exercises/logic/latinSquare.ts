@@ -26,7 +26,7 @@ interface Digging {
   side: number;
   blanks: number;
   depth: number;
-  /** How many of the first steps are to be of that depth. */
+  /** How many steps are to be of that depth. They are sought where the square is emptiest. */
   deepSteps: number;
 }
 

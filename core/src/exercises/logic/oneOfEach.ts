@@ -70,11 +70,14 @@ export const oneOfEach = defineExercise<OneOfEach, z.infer<typeof settings>>({
     const options = random.sample(plants, side);
     const square = latinSquare(side, random);
     const steps = bestOf(
-      20,
+      50,
       () => digGaps(square, level, random),
       dug =>
         (blanks - dug.length) * blanks +
-        dug.slice(0, deepSteps).filter(step => step.depth < depth).length,
+        Math.max(
+          0,
+          deepSteps - dug.filter(step => step.depth === depth).length,
+        ),
     );
     return {
       options,
