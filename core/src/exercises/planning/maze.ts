@@ -1,6 +1,6 @@
-import { range } from 'es-toolkit';
+import { memoize, range } from 'es-toolkit';
 import type { Random } from '../../random';
-import type { Point } from '../geometry';
+import { cellsBeside } from '../cells';
 
 /** Cells are numbered row by row. */
 export interface Maze {
@@ -11,11 +11,6 @@ export interface Maze {
   start: number;
   home: number;
 }
-
-export const cellPoint = (cell: number, columns: number): Point => ({
-  x: cell % columns,
-  y: Math.floor(cell / columns),
-});
 
 /** Where a trail can go on without touching itself. */
 export function exitsOf({ paths, home }: Maze, trail: readonly number[]) {
@@ -32,62 +27,22 @@ export function walkOn(maze: Maze, trail: readonly number[], exit: number) {
   return longer;
 }
 
-export interface Route {
-  trail: number[];
-  /** For each cell, whether the trail crosses it. */
-  walked: boolean[];
-  /** The exit taken at each fork. */
-  choices: number[];
-}
+type Plan = Record<'columns' | 'rows' | 'loops', number>;
 
-/** Every trail from the start to home. */
-export function routesOf({ paths, start, home }: Maze) {
-  const routes: Route[] = [];
-  const trail: number[] = [];
-  const choices: number[] = [];
-  const walked = paths.map(() => false);
-  const isUnwalked = (cell: number) => !walked[cell];
-
-  function enter(cell: number, steps: number, forks: number) {
-    trail[steps] = cell;
-    walked[cell] = true;
-    if (cell === home) {
-      routes.push({
-        trail: trail.slice(0, steps + 1),
-        walked: [...walked],
-        choices: choices.slice(0, forks),
-      });
-    }
-    const exits = paths[cell].filter(isUnwalked);
-    for (let place = 0; place < exits.length; place++) {
-      choices[forks] = exits[place];
-      enter(exits[place], steps + 1, exits.length > 1 ? forks + 1 : forks);
-    }
-    walked[cell] = false;
-  }
-
-  enter(start, 0, 0);
-  return routes;
-}
+const neighboursIn = memoize(({ columns, rows }: Plan) =>
+  cellsBeside(columns, rows),
+);
 
 /** How often digging goes on from its newest cell. Less makes more forks and shorter dead ends. */
 const WINDING = 0.6;
 
 /** Home is at the end of a path and the start is at a fork. Each loop adds ways between them. */
-export function drawMaze(
-  { columns, rows, loops }: Record<'columns' | 'rows' | 'loops', number>,
-  random: Random,
-): Maze {
+export function drawMaze(plan: Plan, random: Random): Maze {
+  const { columns, rows, loops } = plan;
   const cells = range(columns * rows);
   const paths = cells.map((): number[] => []);
-  const neighbours = cells.map(cell =>
-    [
-      cell - columns,
-      cell % columns > 0 ? cell - 1 : -1,
-      cell % columns < columns - 1 ? cell + 1 : -1,
-      cell + columns,
-    ].filter(other => other >= 0 && other < cells.length),
-  );
+  const neighbours = neighboursIn(plan);
+  const isUndug = (cell: number) => paths[cell].length === 0;
   function join(one: number, other: number) {
     paths[one].push(other);
     paths[other].push(one);
@@ -99,9 +54,7 @@ export function drawMaze(
   while (digging.length > 0) {
     const newest = digging.length - 1;
     const place = random.chance(WINDING) ? newest : random.int(0, newest);
-    const undug = neighbours[digging[place]].filter(
-      cell => paths[cell].length === 0,
-    );
+    const undug = neighbours[digging[place]].filter(isUndug);
     if (undug.length === 0) {
       digging.splice(place, 1);
     } else {
@@ -116,10 +69,13 @@ export function drawMaze(
   );
   let loopsLeft = loops;
   for (const cell of loops > 0 ? [...deadEnds, ...random.shuffle(cells)] : []) {
+    if (loopsLeft === 0) {
+      break;
+    }
     const walled = neighbours[cell].filter(
       other => other !== home && !paths[cell].includes(other),
     );
-    if (loopsLeft > 0 && cell !== home && walled.length > 0) {
+    if (cell !== home && walled.length > 0) {
       join(cell, random.pick(walled));
       loopsLeft--;
     }

@@ -1,20 +1,14 @@
-import { difference, minBy, range } from 'es-toolkit';
+import { difference, minBy, range, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import type { Random } from '../../random';
+import { cellPoint } from '../cells';
 import { defineExercise } from '../define';
 import { distance } from '../geometry';
 import { levelTable } from '../levelTable';
 import { bestOf } from '../search';
 import { playOnBoard } from './board';
-import {
-  cellPoint,
-  drawMaze,
-  exitsOf,
-  routesOf,
-  walkOn,
-  type Maze,
-  type Route,
-} from './maze';
+import { drawMaze, exitsOf, walkOn, type Maze } from './maze';
+import { routesOf, type Route } from './routes';
 
 export interface WayHome extends Maze {
   /** All must be picked up on the way, and no cell is walked twice, so their order has to be planned. */
@@ -54,6 +48,9 @@ function beeline(maze: WayHome, trail = [maze.start]): number[] {
   return exit === undefined ? trail : beeline(maze, walkOn(maze, trail, exit));
 }
 
+const crossing = (routes: Route[], cell: number) =>
+  routes.filter(route => route.trail.includes(cell));
+
 /** Puts a key in each equal stretch of a route, where it rules out the most other routes. */
 function placeKeys(
   { trail }: Route,
@@ -73,31 +70,34 @@ function placeKeys(
       random.shuffle(
         inner.slice(edge(stretch), edge(stretch + 1)).slice(0, -1),
       ),
-      cell => rivals.filter(route => route.walked[cell]).length,
+      cell => crossing(rivals, cell).length,
     );
     if (key !== undefined) {
       keys.push(key);
-      ways = rivals.filter(route => route.walked[key]);
+      ways = crossing(rivals, key);
     }
   }
   return { keys, ways: ways.length };
 }
 
-/** A dead end of one cell needs no looking ahead. One is let pass, but not at the start. */
-function hasObviousForks({ paths, start, home }: Maze, { trail }: Route) {
-  const obvious = trail.filter(cell =>
-    paths[cell].some(exit => exit !== home && paths[exit].length === 1),
+/** The forks with a dead end of one cell, which needs no looking ahead. */
+const obviousForksOf = ({ paths, home }: Maze) =>
+  uniq(
+    paths.filter((joined, cell) => joined.length === 1 && cell !== home).flat(),
   );
-  return obvious.length > 1 || obvious.includes(start);
-}
 
 function drawQuestion(level: Settings, random: Random) {
   const maze = drawMaze(level, random);
   const routes = routesOf(maze);
+  const obvious = obviousForksOf(maze);
+  // One obvious fork is let pass, but not at the start.
+  const isPlain = ({ trail }: Route) =>
+    obvious.includes(maze.start) ||
+    obvious.filter(fork => trail.includes(fork)).length > 1;
   const misfits = routes.map(
     route =>
       2 * Math.abs(route.choices.length - level.forks) ||
-      Number(level.misleading && hasObviousForks(maze, route)),
+      Number(level.misleading && isPlain(route)),
   );
   const misfit = Math.min(...misfits);
   // The longest has the fewest rivals through its cells, so keys single it out best.

@@ -1,5 +1,6 @@
 import type { PictureName, Point } from '@unaga/core';
-import { cellPoint, type Maze } from '@unaga/core/exercises/planning/maze';
+import { cellPoint } from '@unaga/core/exercises/cells';
+import type { Maze } from '@unaga/core/exercises/planning/maze';
 import { range } from 'es-toolkit';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
