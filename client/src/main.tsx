@@ -1,15 +1,20 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import Config from 'react-native-config';
+import Geolocation from 'react-native-geolocation-service';
 import * as Keychain from 'react-native-keychain';
+import * as Maps from 'react-native-maps';
+import Permissions from 'react-native-permissions';
 import Sound from 'react-native-sound';
 import Tts from 'react-native-tts';
 import { App } from './App';
 import { createBackground } from './device/native/background';
 import { createClipPlayer } from './device/native/clips';
+import { createLocator } from './device/native/locator';
+import { createMapView } from './device/native/map';
 import { createNetwork } from './device/native/network';
 import { createSecretStore } from './device/native/secrets';
 import { apiUrlFrom, localeFrom } from './device/native/settings';
@@ -35,7 +40,14 @@ const device: Device = {
   clipboard: { copy: text => Clipboard.setString(text) },
   voice: createVoice(Tts, isAndroid),
   clips: createClipPlayer(Sound, isAndroid),
-  background: createBackground(BackgroundFetch, () => holdRuntime(device)),
+  background: createBackground(BackgroundFetch, AppState, () =>
+    holdRuntime(device),
+  ),
+  locator: createLocator(Geolocation, Permissions, isAndroid),
+  MapView: createMapView(
+    Maps,
+    isAndroid ? Config.MAPS_KEY_ANDROID : Config.MAPS_KEY_IOS,
+  ),
 };
 
 export function Main() {

@@ -4,6 +4,7 @@ import { createApi } from './api/api';
 import { createFamilyChat } from './chat/familyChat';
 import type { Device } from './device/types';
 import { createTranslator } from './i18n';
+import { keepSharing } from './sharing/sharingKeeper';
 import { familyData } from './store/familyData';
 import { memberOf, profiles, selectOpenProfile } from './store/profiles';
 import { createStore, watch, type State } from './store/store';
@@ -74,6 +75,7 @@ export async function startRuntime(device: Device) {
 
   /** For whenever the server may have become reachable, or may have news. */
   function catchUp() {
+    sharing.catchUp();
     live.wake();
     chat.catchUp();
     keepers.forEach(keeper => keeper.sync.request());
@@ -98,7 +100,9 @@ export async function startRuntime(device: Device) {
     Object.values(store.getState().profiles.held),
   ).filter(({ kind }) => kind === 'child');
   await Promise.all(children.map(({ id }) => keeperOf(id)));
+  const sharing = await keepSharing(device, api, store);
   const live = startLiveChannel(device, api, store, chat.follow);
+  live.onChange('location', sharing.refresh);
   live.onChange('children', () =>
     keepers.forEach(keeper => keeper.sync.request()),
   );
@@ -110,6 +114,7 @@ export async function startRuntime(device: Device) {
   function stop() {
     stopListening();
     live.stop();
+    sharing.stop();
     keepers.forEach(keeper => keeper.close(false));
   }
 
@@ -119,6 +124,7 @@ export async function startRuntime(device: Device) {
     translator,
     live,
     chat,
+    sharing,
     keepers: keepers as ReadonlyMap<string, PracticeKeeper>,
     signIn,
     signOut,

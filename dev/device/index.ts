@@ -1,6 +1,8 @@
 import { MINUTE_MS } from '@unaga/core';
 import { noop } from 'es-toolkit';
 import type { Device } from '../../client/src/device/types';
+import { browserLocator } from './locator';
+import { browserMap } from './SchematicMap';
 import { browserClips, browserVoice } from './sound';
 import { browserSecrets, browserStorage } from './storage';
 
@@ -27,7 +29,10 @@ export function browserDevice(phone: string): Device {
     clipboard: { copy: text => navigator.clipboard.writeText(text) },
     voice: browserVoice,
     clips: browserClips,
+    locator: browserLocator,
+    MapView: browserMap(),
     background: {
+      isInFront: () => !document.hidden,
       onWake(task) {
         const timer = setInterval(() => task().catch(noop), 15 * MINUTE_MS);
         return () => clearInterval(timer);

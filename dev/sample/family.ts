@@ -7,6 +7,7 @@ import {
   childrenApi,
   familiesApi,
   localDay,
+  locationApi,
   practiceApi,
   RECORDS_PER_UPLOAD,
   utcOffsetOf,
@@ -16,6 +17,7 @@ import { createHttp } from '../../client/src/api/http';
 import type { Backend } from '../server/backend';
 import { learner } from './learner';
 import { SAMPLE_PIN, sampleChildren, sampleParent } from './logins';
+import { samplePlace } from './places';
 import { simulatedDevice } from './simulatedDevice';
 
 /** The test, then a session on most days up to `now`, and part of today's. */
@@ -77,6 +79,11 @@ async function createSampleFamily({ url, pool }: Backend) {
       const asChild = await send(authApi.signInChild, {
         input: { code, pin: SAMPLE_PIN, deviceName: 'Sample tablet' },
       });
+      await send(
+        locationApi.report,
+        { id, input: samplePlace(sample.age, now) },
+        asChild.accessToken,
+      );
       const deviceId = randomUUID();
       for (const records of chunk(
         playedHistory(sample, now),

@@ -17,6 +17,7 @@ import {
 } from '../support/app';
 import { holdClock, look } from '../support/player';
 import { api } from '../support/test';
+import { locationTours } from './location';
 import type { Shot } from './sheet';
 
 export type Tour = Awaited<ReturnType<typeof startTour>>;
@@ -213,6 +214,7 @@ const sessionTour = (age: number) => async (tour: Tour) => {
 export const tours = {
   parent: [parentTour],
   signIn: [signInTour],
+  ...locationTours,
   test: [4, 12].map(testTour),
   session: [4, 7, 13].map(sessionTour),
 };

@@ -36,7 +36,7 @@ export async function listWhereabouts(
 }
 
 export const findSharing = (db: Db, childId: string) =>
-  firstRow<Sharing>(
+  firstRow<Omit<Sharing, 'now'>>(
     db,
     `SELECT ${SHARING_ON}, switch_offs AS "switchOffs",
             ARRAY(SELECT display_name FROM guardians g

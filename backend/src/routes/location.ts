@@ -1,4 +1,4 @@
-import { deviceClock, locationApi, type LocationReport } from '@unaga/core';
+import { locationApi, type LocationReport } from '@unaga/core';
 import {
   familyGuardian,
   lapsed,
@@ -19,9 +19,8 @@ import { found, Refusal } from '../http/errors';
 import { route } from '../http/route';
 
 /** A point from the future would never turn grey, and would block every later one. */
-function onServerClock(report: LocationReport, now: Date): LocationReport {
-  const { sentAt = now.toISOString(), recordedAt } = report;
-  const ms = deviceClock(sentAt, 0, now.getTime()).playedAtMs(recordedAt, 0);
+function notAfter(report: LocationReport, now: Date): LocationReport {
+  const ms = Math.min(Date.parse(report.recordedAt), now.getTime());
   return { ...report, recordedAt: new Date(ms).toISOString() };
 }
 
@@ -40,7 +39,7 @@ export const locationRoutes = [
     theChild,
     async ({ input, caller }, { pool, now, live }) => {
       const { childId, familyId, signInId } = caller;
-      const report = onServerClock(input, now());
+      const report = notAfter(input, now());
       const point = await inTransaction(pool, async db => {
         const child = await lockSwitch(db, signInId);
         if (!child) {
@@ -68,9 +67,10 @@ export const locationRoutes = [
     },
   ),
 
-  route(locationApi.sharing, theChild, async ({ caller }, { pool }) =>
-    found(await findSharing(pool, caller.childId)),
-  ),
+  route(locationApi.sharing, theChild, async ({ caller }, { pool, now }) => ({
+    ...found(await findSharing(pool, caller.childId)),
+    now: now().toISOString(),
+  })),
 
   route(locationApi.map, familyGuardian, async ({ caller }, { pool }) => ({
     children: await listWhereabouts(pool, caller.familyId),

@@ -1,4 +1,6 @@
 import type { Locale } from '@unaga/core';
+import type { ComponentType } from 'react';
+import type { Locator, MapProps } from './location';
 
 export interface KeyValueStorage {
   keys(): Promise<string[]>;
@@ -51,6 +53,7 @@ export interface ClipPlayer {
 }
 
 export interface Background {
+  isInFront(): boolean;
   /**
    * Runs the task about every 15 minutes, where the system allows it, and keeps the app awake until it settles.
    * A closed Android app is started for it without screens, so listen from the runtime, and use no timers.
@@ -73,4 +76,7 @@ export interface Device {
   voice: Voice;
   clips: ClipPlayer;
   background: Background;
+  locator: Locator;
+  /** Null in a build without a map key. */
+  MapView: ComponentType<MapProps> | null;
 }

@@ -5,6 +5,7 @@ import { PlacementResultScreen } from '../screens/child/play/PlacementResultScre
 import { PlacementTestScreen } from '../screens/child/play/PlacementTestScreen';
 import { SessionScreen } from '../screens/child/play/SessionScreen';
 import { SummaryScreen } from '../screens/child/play/SummaryScreen';
+import { SharingScreen } from '../screens/child/sharing/SharingScreen';
 import type { ChildRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<ChildRoutes>();
@@ -24,6 +25,7 @@ export function ChildStack() {
       <Stack.Screen name="PlacementTest" component={PlacementTestScreen} />
       <Stack.Screen name="PlacementResult" component={PlacementResultScreen} />
       <Stack.Screen name="Session" component={SessionScreen} />
+      <Stack.Screen name="Sharing" component={SharingScreen} />
       <Stack.Screen name="Summary" component={SummaryScreen} />
     </Stack.Navigator>
   );

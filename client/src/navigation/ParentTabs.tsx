@@ -9,6 +9,7 @@ import { Icon, type IconName } from '../components/Icon';
 import { ParentChatScreen } from '../screens/chat/ParentChatScreen';
 import { useUnread } from '../screens/chat/useUnread';
 import { DashboardScreen } from '../screens/parent/dashboard/DashboardScreen';
+import { MapScreen } from '../screens/parent/map/MapScreen';
 import { SettingsScreen } from '../screens/parent/settings/SettingsScreen';
 import { colors, fonts } from '../theme';
 import type { ParentTabRoutes } from './routes';
@@ -57,6 +58,11 @@ export function ParentTabs() {
           }),
           tabBarBadgeStyle: styles.badge,
         }}
+      />
+      <Tabs.Screen
+        name="Map"
+        component={MapScreen}
+        options={tab(t('location.map.tab'), 'map-marker')}
       />
       <Tabs.Screen
         name="Settings"

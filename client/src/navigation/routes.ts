@@ -20,6 +20,7 @@ export type WelcomeRoutes = {
 export type ParentTabRoutes = {
   Dashboard: undefined;
   Chat: undefined;
+  Map: undefined;
   Settings: undefined;
 };
 
@@ -36,6 +37,7 @@ export type ChildRoutes = {
   PlacementTest: undefined;
   PlacementResult: undefined;
   Session: undefined;
+  Sharing: undefined;
   Summary: undefined;
 };
 

@@ -4,8 +4,9 @@ import { chat } from './chat';
 import { familyData } from './familyData';
 import { practices } from './practices';
 import { profiles } from './profiles';
+import { sharing } from './sharing';
 
-const reducer = combineSlices(profiles, practices, chat, familyData);
+const reducer = combineSlices(profiles, practices, chat, sharing, familyData);
 
 export type State = ReturnType<typeof reducer>;
 

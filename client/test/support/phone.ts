@@ -1,4 +1,5 @@
 import { startRuntime } from '../../src/runtime';
+import { testLocator } from './locator';
 
 /** Storage that outlives the app, and that a test can fill up or damage. */
 export function memoryStorage() {
@@ -30,6 +31,8 @@ export function testPhone(apiUrl, now) {
   const phone = {
     storage: memoryStorage(),
     app: null,
+    locator: testLocator(now),
+    inFront: true,
     /** What the system does every 15 minutes in the background. */
     wake: () => Promise.allSettled([...wakeTasks].map(task => task())),
     /** Kills the app if it is running, and opens it. */
@@ -46,7 +49,9 @@ export function testPhone(apiUrl, now) {
           write: async (name, secret) => secrets.set(name, secret),
           remove: async name => secrets.delete(name),
         },
+        locator: phone.locator,
         background: {
+          isInFront: () => phone.inFront,
           onWake(task) {
             wakeTasks.add(task);
             return () => wakeTasks.delete(task);

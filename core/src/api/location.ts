@@ -18,8 +18,6 @@ const switchOffs = z.int().nonnegative();
 const report = fix.extend({
   /** As the device read it when the child switched on. */
   switchOffs: switchOffs.optional(),
-  /** The device's own time, by which the server corrects a wrong clock. */
-  sentAt: fields.instant.optional(),
 });
 
 const sharing = z.object({
@@ -27,6 +25,8 @@ const sharing = z.object({
   switchOffs,
   /** The names of the guardians, who alone see the place. */
   viewers: z.array(z.string()),
+  /** The server's time, by which a device corrects the time of its points. */
+  now: fields.instant,
 });
 
 const whereabouts = childReply

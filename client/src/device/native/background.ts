@@ -1,9 +1,11 @@
 import { noop } from 'es-toolkit';
+import type { AppState } from 'react-native';
 import type BackgroundFetch from 'react-native-background-fetch';
 import type { Background } from '../types';
 
 export function createBackground(
   backgroundFetch: typeof BackgroundFetch,
+  appState: AppState,
   /** Starts the app without its screens, which is when its tasks begin to listen. */
   holdApp: () => { starting: Promise<unknown>; release(): void },
 ): Background {
@@ -36,6 +38,7 @@ export function createBackground(
     .catch(noop);
 
   return {
+    isInFront: () => appState.currentState === 'active',
     onWake(task) {
       tasks.add(task);
       return () => tasks.delete(task);

@@ -3,6 +3,7 @@ import child from './child.json';
 import common from './common.json';
 import errors from './errors.json';
 import figures from './figures.json';
+import location from './location.json';
 import parent from './parent.json';
 import pictures from './pictures.json';
 import player from './player.json';
@@ -17,6 +18,7 @@ export const mn = {
   errors,
   exercises,
   figures,
+  location,
   parent,
   pictures,
   player,

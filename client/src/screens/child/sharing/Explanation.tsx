@@ -1,0 +1,37 @@
+import type { PictureName } from '@unaga/core';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card';
+import { Medallion } from '../../../components/Medallion';
+import { Fill, Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+
+const points = [
+  { topic: 'who', picture: 'ger' },
+  { topic: 'what', picture: 'round-pushpin' },
+  { topic: 'choice', picture: 'raised-hand' },
+] as const satisfies { topic: string; picture: PictureName }[];
+
+export function Explanation({ viewers }: { viewers: string[] }) {
+  const { t } = useTranslation();
+  const [last = t('location.grownUps'), ...others] = [...viewers].reverse();
+  const names =
+    others.length > 0
+      ? t('location.and', { others: others.reverse().join(', '), last })
+      : last;
+
+  return (
+    <Card>
+      {points.map(({ topic, picture }) => (
+        <Row key={topic} accessible>
+          <Medallion picture={picture} size={48} fill="tileBlue" />
+          <Fill>
+            <Text variant="strong">
+              {t(`location.explain.${topic}.title`, { names })}
+            </Text>
+            <Text color="quiet">{t(`location.explain.${topic}.text`)}</Text>
+          </Fill>
+        </Row>
+      ))}
+    </Card>
+  );
+}

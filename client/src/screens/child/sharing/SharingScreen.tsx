@@ -1,0 +1,124 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAudio } from '../../../audio/context';
+import { useSpokenLine } from '../../../audio/useSpokenLine';
+import { BigKey } from '../../../components/BigKey';
+import { Card } from '../../../components/Card';
+import { Icon, type IconName } from '../../../components/Icon';
+import { RoundButton } from '../../../components/RoundButton';
+import { Fill, Row } from '../../../components/Row';
+import { ScenicPage } from '../../../components/ScenicPage';
+import { Text } from '../../../components/Text';
+import { useDevice } from '../../../device/context';
+import type { ChildProps } from '../../../navigation/routes';
+import { useChildProfile } from '../../../store/hooks';
+import { colors, space } from '../../../theme';
+import { usePractice } from '../usePractice';
+import { BigSwitch } from './BigSwitch';
+import { Explanation } from './Explanation';
+import { SharingScene } from './SharingScene';
+import { useSharing, type SharingStatus } from './useSharing';
+
+const hitchIcons: Partial<Record<SharingStatus, IconName>> = {
+  refused: 'map-marker-off',
+  noFix: 'map-marker-question',
+  unsent: 'wifi-off',
+  offline: 'wifi-off',
+  offOwed: 'wifi-off',
+};
+
+export function SharingScreen({ navigation }: ChildProps<'Sharing'>) {
+  const { t } = useTranslation();
+  const audio = useAudio();
+  const { locator } = useDevice();
+  const { child, muted } = useChildProfile();
+  const { band } = usePractice();
+  const { on, status, viewers, onlyInFront, flip, askForAlways } = useSharing();
+  const line = `location.say.${status}` as const;
+  const hitch = hitchIcons[status];
+
+  useSpokenLine(muted ? null : line, band);
+
+  return (
+    <ScenicPage
+      contentHeight={560}
+      renderScenery={size => (
+        <SharingScene
+          {...size}
+          avatar={child.avatar}
+          seen={on}
+          dusk={band === 'teen'}
+        />
+      )}
+      bar={
+        <>
+          <RoundButton
+            icon="arrow-left"
+            label={t('common.back')}
+            onPress={navigation.goBack}
+          />
+          <Fill>
+            <Text
+              role="heading"
+              variant="heading"
+              centered
+              maxFontSizeMultiplier={1.3}
+            >
+              {t('location.sharing')}
+            </Text>
+          </Fill>
+          <RoundButton
+            icon="volume-high"
+            label={t('player.sayAgain')}
+            onPress={() => audio.say(line, band)}
+          />
+        </>
+      }
+    >
+      <Card style={[styles.control, hitch && styles.hitch]}>
+        <BigSwitch
+          label={t('location.switch')}
+          on={on}
+          height={band === 'little' ? 96 : 68}
+          onPress={flip}
+        />
+        <View role="status" aria-live="polite" style={styles.status}>
+          <Row gap="small">
+            {hitch && <Icon name={hitch} />}
+            <Text variant="heading" centered style={styles.title}>
+              {t(`location.status.${status}`)}
+            </Text>
+          </Row>
+          <Text centered>{t(line)}</Text>
+        </View>
+      </Card>
+      {status === 'refused' && (
+        <BigKey
+          quiet
+          icon="cog"
+          label={t('location.openSettings')}
+          onPress={() => locator.openSettings()}
+        />
+      )}
+      <Explanation viewers={viewers} />
+      {onlyInFront && (
+        <Card>
+          <Text>{t('location.always.disclosure')}</Text>
+          <BigKey
+            quiet
+            icon="cellphone-marker"
+            label={t('location.always.ask')}
+            onPress={askForAlways}
+          />
+        </Card>
+      )}
+    </ScenicPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { alignItems: 'center', gap: space.gap },
+  hitch: { backgroundColor: colors.tileYellow },
+  status: { alignSelf: 'stretch', alignItems: 'center', gap: space.tiny },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,42 @@
+import { noop } from 'es-toolkit';
+import type { Locator } from '../../client/src/device/location';
+
+const position = () =>
+  new Promise<GeolocationPosition>((resolve, reject) =>
+    navigator.geolocation.getCurrentPosition(resolve, reject, {
+      timeout: 15_000,
+    }),
+  );
+
+export const browserLocator: Locator = {
+  async access() {
+    const { state } = await navigator.permissions.query({
+      name: 'geolocation',
+    });
+    return state === 'denied' ? 'refused' : 'always';
+  },
+  // A browser asks only when it is asked for a position.
+  ask: () =>
+    position().then(
+      () => 'always',
+      ({ code, PERMISSION_DENIED }: GeolocationPositionError) =>
+        code === PERMISSION_DENIED ? 'refused' : 'always',
+    ),
+  askForAlways: () => browserLocator.access(),
+  locate: () =>
+    position().then(
+      ({ coords }) => ({
+        lat: coords.latitude,
+        lng: coords.longitude,
+        accuracyM: coords.accuracy,
+        recordedAt: new Date().toISOString(),
+      }),
+      () => null,
+    ),
+  stayAwake: () => noop,
+  openSettings: () =>
+    // eslint-disable-next-line no-alert
+    alert(
+      'A page cannot open the browser’s settings. Allow location beside the address bar.',
+    ),
+};
