@@ -39,6 +39,7 @@ export function createListener(pool: Pool) {
     );
 
     try {
+      await client.query("SET application_name = 'unaga live'");
       await client.query(
         'LISTEN access_changed; LISTEN members_changed; LISTEN sharing_ended',
       );

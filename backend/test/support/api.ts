@@ -28,6 +28,7 @@ export function testApi() {
     inbox: () => backend.inbox,
     url: () => backend.url,
     backend: () => backend,
+    databaseUrl: () => backend.databaseUrl,
     now,
     wait: ms => (time = new Date(time.getTime() + ms)),
     sql: async (text, ...values) =>
