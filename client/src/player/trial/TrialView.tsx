@@ -124,18 +124,21 @@ export function TrialView({
       collapsable={false}
       style={stage}
     >
-      <TrialContext value={controls}>
-        <Scene
-          key={exercise.continuous ? 0 : questionIndex}
-          question={question}
-          index={questionIndex}
-          phase={phase.name}
-          taps={taps}
-          outcome={outcome}
-          stage={stage}
-          band={band}
-        />
-      </TrialContext>
+      {/* Unflattened, or on a phone the scene's raised parts would cover the hand. */}
+      <View collapsable={false} style={stage}>
+        <TrialContext value={controls}>
+          <Scene
+            key={exercise.continuous ? 0 : questionIndex}
+            question={question}
+            index={questionIndex}
+            phase={phase.name}
+            taps={taps}
+            outcome={outcome}
+            stage={stage}
+            band={band}
+          />
+        </TrialContext>
+      </View>
       {band !== 'little' &&
         listening &&
         phase.name === ANSWER &&

@@ -53,7 +53,8 @@ export function TrayLayout({ tray, keys, children }: Props) {
   return (
     <>
       <View style={styles.above}>{children}</View>
-      <View style={styles.tray}>
+      {/* Unflattened, or on a phone a raised key would cover what flies over the tray. */}
+      <View collapsable={false} style={styles.tray}>
         <Grid columns={tray.columns} cell={tray.cell}>
           {keys}
         </Grid>
