@@ -16,9 +16,11 @@ interface Props {
 export function FieldPanel({ scale, color, children }: Props) {
   return (
     <View style={[styles.panel, { backgroundColor: color }]}>
+      {/* A phone rounds an Svg's size down, which would leave a bare line along the edge. */}
       <Svg
-        width={FIELD.width * scale}
-        height={FIELD.height * scale}
+        width={Math.ceil(FIELD.width * scale)}
+        height={Math.ceil(FIELD.height * scale)}
+        preserveAspectRatio="none"
         viewBox={`0 0 ${FIELD.width} ${FIELD.height}`}
       >
         {children}

@@ -46,6 +46,7 @@ export function BellFence({ watching, bells, given, scale }: Props) {
     <View style={[styles.fence, { height: HEIGHT * scale }]}>
       <Rails scale={scale} />
       <View
+        accessible
         role="img"
         aria-label={
           watching

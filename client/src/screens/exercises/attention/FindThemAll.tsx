@@ -133,6 +133,7 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<KiteSky>) {
           <Picture name="ger" size={54 * scale} />
         </View>
         <View
+          accessible
           role="img"
           aria-label={t('exercises.find_them_all.model', {
             kite: nameOf(model),

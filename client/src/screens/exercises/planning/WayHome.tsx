@@ -74,6 +74,7 @@ function Scene({ question, taps, outcome, stage }: SceneProps<WayHome>) {
         </G>
       </Svg>
       <View
+        accessible
         role="img"
         aria-label={t('pictures.ger')}
         style={[boxOf(home), styles.centred]}
@@ -89,6 +90,7 @@ function Scene({ question, taps, outcome, stage }: SceneProps<WayHome>) {
         <View key={key} style={[boxOf(key), styles.centred]}>
           {keysLeft.includes(key) ? (
             <View
+              accessible
               role="img"
               aria-label={t('pictures.key')}
               style={[styles.disc, styles.key, disc]}

@@ -118,6 +118,7 @@ function Scene({ question, phase, outcome }: SceneProps<Feeding>) {
         >
           {phase === ANSWER && (
             <View
+              accessible
               role="img"
               aria-label={t(`pictures.${animal}`)}
               style={[

@@ -26,6 +26,7 @@ export const MenuBoard = memo(({ menu, cell, lit }: Props) => {
       {menu.map(({ animal, food }, pair) => (
         <View
           key={animal}
+          accessible
           role="img"
           aria-label={t('exercises.feeding_key.pair', {
             animal: t(`pictures.${animal}`),

@@ -94,6 +94,7 @@ function Scene({ question, outcome }: SceneProps<CamelView>) {
       ))}
     >
       <View
+        accessible
         role="img"
         aria-label={t('exercises.camel_view.scene', {
           things: describe(things),

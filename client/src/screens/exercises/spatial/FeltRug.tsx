@@ -100,6 +100,7 @@ function Scene({ question, taps, outcome, stage }: SceneProps<FeltRug>) {
       <View style={[styles.wall, tray.above, { flexDirection }]}>
         <Lattice {...tray.above} />
         <Animated.View
+          accessible
           role="img"
           aria-label={t('exercises.felt_rug.model', {
             tiles: design.map(nameOf).join(', '),

@@ -76,6 +76,7 @@ function Scene({ question, outcome, stage }: SceneProps<TreasureMap>) {
           ]}
         />
         <View
+          accessible
           role="img"
           aria-label={t('exercises.treasure_map.map', {
             picture: t(`pictures.${spots[answer].picture}`),
@@ -91,6 +92,7 @@ function Scene({ question, outcome, stage }: SceneProps<TreasureMap>) {
         {landmarks.map(landmark => (
           <View
             key={landmark.picture}
+            accessible
             role="img"
             aria-label={t(`pictures.${landmark.picture}`)}
             style={[

@@ -107,12 +107,18 @@ export const Turntable = memo(({ things, side, revealed, ...room }: Props) => {
   const radians = useDerivedValue(
     () => (progress.value * shortWay * Math.PI) / 180,
   );
-  const gazing = useAnimatedStyle(() => ({
-    transform: [
-      { scaleY: slant },
-      { rotate: `${side + progress.value * shortWay}deg` },
-    ],
-  }));
+  // Turning the arrows and then flattening them would skew them, and Android drops a skew.
+  const gazing = useAnimatedStyle(() => {
+    const bearing = (side * Math.PI) / 180 + radians.value;
+    const across = Math.sin(bearing);
+    const deep = Math.cos(bearing) * slant;
+    return {
+      transform: [
+        { rotate: `${Math.atan2(across, deep)}rad` },
+        { scaleY: Math.hypot(across, deep) },
+      ],
+    };
+  });
   const before = useAnimatedStyle(() => ({
     opacity: progress.value < 0.5 ? 1 : 0,
   }));

@@ -154,7 +154,7 @@ function Scene({ question, outcome, stage }: SceneProps<WhichFits>) {
           {...above}
           deck={Math.min(above.height * 0.72, holeSize * 1.2)}
         />
-        <View role="img" aria-label={t('exercises.which_fits.hole')}>
+        <View accessible role="img" aria-label={t('exercises.which_fits.hole')}>
           <Hole cells={cells} reach={reach} size={holeSize} />
         </View>
       </TrayLayout>

@@ -62,7 +62,7 @@ export function Album({ photo, scale }: { photo?: Photo; scale: number }) {
       <Pages scale={scale} />
       {photo && (
         <Pop key={name} style={squareAt(CENTRE, PRINT, scale)}>
-          <View role="img" aria-label={name}>
+          <View accessible role="img" aria-label={name}>
             <PhotoPrint photo={photo} size={PRINT * scale} />
           </View>
         </Pop>

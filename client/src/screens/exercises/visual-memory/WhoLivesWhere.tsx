@@ -119,7 +119,7 @@ function Scene({
           key={caller.door}
           style={[squareAt(CALLER, CALLER_SIZE, scale), styles.caller]}
         >
-          <View role="img" aria-label={tokenName(t, caller.token)}>
+          <View accessible role="img" aria-label={tokenName(t, caller.token)}>
             <Resident token={caller.token} size={CALLER_SIZE * 0.7 * scale} />
           </View>
         </Pop>

@@ -155,6 +155,7 @@ export function Walker({
         ]}
       />
       <Animated.View
+        accessible
         role="img"
         aria-label={t(
           `exercises.who_is_in_the_ger.${enters ? 'enters' : 'leaves'}`,
