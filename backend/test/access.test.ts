@@ -64,6 +64,11 @@ const admitted = {
   'GET /locations': guardians,
   'POST /children/:id/code': ourGuardians,
   'POST /children/:id/sync': ['child'],
+  'PUT /children/:id/reminder': ['child'],
+  'GET /children/:id/reminder': ourGuardians,
+  'POST /children/:id/hand-over': ourGuardians,
+  'PUT /children/:id/lock': ['child'],
+  'POST /auth/unlock': guardians,
 };
 
 let others;

@@ -135,8 +135,8 @@ it('catches up after six weeks of downtime, once, when two servers start', async
 
 it('goes on past one batch of children', async () => {
   await api.sql(
-    `INSERT INTO children (family_id, nickname, birth_date, avatar, code, pin_hash, locale, daily_target_min, utc_offset_min, created_at)
-     SELECT family_id, nickname, birth_date, avatar, copy, pin_hash, locale, daily_target_min, utc_offset_min, created_at
+    `INSERT INTO children (family_id, nickname, birth_date, avatar, code, pin_hash, device_pin_hash, locale, daily_target_min, utc_offset_min, created_at)
+     SELECT family_id, nickname, birth_date, avatar, copy, pin_hash, device_pin_hash, locale, daily_target_min, utc_offset_min, created_at
      FROM children, generate_series(1, 450) AS copy WHERE id = $1`,
     child.id,
   );

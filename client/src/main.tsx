@@ -1,3 +1,4 @@
+import * as Notifee from '@notifee/react-native';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
@@ -16,6 +17,7 @@ import { createClipPlayer } from './device/native/clips';
 import { createLocator } from './device/native/locator';
 import { createMapView } from './device/native/map';
 import { createNetwork } from './device/native/network';
+import { createPush } from './device/native/push';
 import { createSecretStore } from './device/native/secrets';
 import { apiUrlFrom, localeFrom } from './device/native/settings';
 import { createStorage } from './device/native/storage';
@@ -43,6 +45,7 @@ const device: Device = {
   background: createBackground(BackgroundFetch, AppState, () =>
     holdRuntime(device),
   ),
+  push: createPush(Notifee, isAndroid),
   locator: createLocator(Geolocation, Permissions, isAndroid),
   MapView: createMapView(
     Maps,

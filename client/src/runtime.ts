@@ -1,15 +1,16 @@
-import { authApi, type Tokens } from '@unaga/core';
-import { compact, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import { createApi } from './api/api';
 import { createFamilyChat } from './chat/familyChat';
 import type { Device } from './device/types';
 import { createTranslator } from './i18n';
+import { keepRoster } from './profiles/roster';
+import { createSwitching } from './profiles/switching';
+import { startReminders } from './reminders/reminders';
 import { keepSharing } from './sharing/sharingKeeper';
 import { familyData } from './store/familyData';
-import { memberOf, profiles, selectOpenProfile } from './store/profiles';
+import { selectAskedProfile, selectOpenProfile } from './store/profiles';
 import { createStore, watch, type State } from './store/store';
 import { startLiveChannel } from './sync/liveChannel';
-import { keepPractice, type PracticeKeeper } from './sync/practiceKeeper';
 import { parseStored, storageKey } from './sync/stored';
 
 const PROFILES_KEY = storageKey('profiles');
@@ -20,65 +21,25 @@ export async function startRuntime(device: Device) {
   const stored = parseStored<State['profiles']>(
     (await storage.read([PROFILES_KEY]))[PROFILES_KEY],
   );
-  const api = createApi(device, (id, because) =>
-    forget(id, because).catch(noop),
-  );
+  const api = createApi(device, (id, because) => {
+    roster.forget(id, because).catch(noop);
+  });
   const store = createStore(api, stored ? { profiles: stored } : {});
   const chat = createFamilyChat(storage, api, store);
-  const keepers = new Map<string, PracticeKeeper>();
 
   const selectLocale = (state: State) =>
-    selectOpenProfile(state)?.locale ??
+    (selectOpenProfile(state) ?? selectAskedProfile(state))?.locale ??
     state.profiles.chosenLocale ??
     device.locale;
   const translator = createTranslator(selectLocale(store.getState()));
-
-  async function keeperOf(childId: string) {
-    const keeper =
-      keepers.get(childId) ??
-      (await keepPractice(childId, device, api, store.dispatch));
-    keepers.set(childId, keeper);
-    return keeper;
-  }
-
-  async function forget(id: string, because: string | null) {
-    const keeper = keepers.get(id);
-    keepers.delete(id);
-    const closing = keeper?.close(because === 'child_removed');
-    const leavingChat = chat.forget(id, because === 'child_removed');
-    store.dispatch(profiles.actions.signedOut({ id, because }));
-    await Promise.all([closing, leavingChat, api.forgetTokens(id)]);
-  }
-
-  async function signIn(tokens: Tokens) {
-    const profile = await api.send(authApi.profile, {}, tokens.accessToken);
-    const { id } = memberOf(profile);
-    await api.keepTokens(id, tokens);
-    if (profile.kind === 'child') {
-      try {
-        // Without this, a child who took the test elsewhere would be offered it again.
-        await (await keeperOf(id)).sync.run();
-      } catch (error) {
-        await forget(id, null);
-        throw error;
-      }
-    }
-    store.dispatch(profiles.actions.signedIn(profile));
-  }
-
-  async function signOut(id: string) {
-    // Offline, the device still lets go of its tokens, and unsent practice waits for the next sign-in.
-    const sent = keepers.get(id)?.sync.run() ?? Promise.resolve();
-    await sent.then(() => api.sendAs(id, authApi.signOut)).catch(noop);
-    await forget(id, null);
-  }
 
   /** For whenever the server may have become reachable, or may have news. */
   function catchUp() {
     sharing.catchUp();
     live.wake();
     chat.catchUp();
-    keepers.forEach(keeper => keeper.sync.request());
+    roster.requestContact();
+    reminders.requestPlan();
     store.dispatch(familyData.internalActions.onFocus());
   }
 
@@ -96,15 +57,22 @@ export async function startRuntime(device: Device) {
       storage.write({ [PROFILES_KEY]: JSON.stringify(value) }).catch(noop),
   );
 
-  const children = compact(
-    Object.values(store.getState().profiles.held),
-  ).filter(({ kind }) => kind === 'child');
-  await Promise.all(children.map(({ id }) => keeperOf(id)));
+  const roster = await keepRoster(device, api, store, chat.forget);
   const sharing = await keepSharing(device, api, store);
   const live = startLiveChannel(device, api, store, chat.follow);
   live.onChange('location', sharing.refresh);
   live.onChange('children', () =>
-    keepers.forEach(keeper => keeper.sync.request()),
+    roster.keepers.forEach(keeper => keeper.sync.request()),
+  );
+  const switching = createSwitching(device, api, store, roster);
+  const reminders = startReminders(device, api, store, translator);
+  const stopTaps = device.push.onReceive(switching.goTo);
+  const stopWaking = device.background.onWake(() =>
+    // A network that hangs may outlast the time that the system gives, so the first plan does not wait for it.
+    Promise.allSettled([
+      reminders.plan(),
+      roster.syncChildren().then(reminders.plan),
+    ]),
   );
   const stopListening = device.network.onChange(
     connected => connected && catchUp(),
@@ -115,7 +83,10 @@ export async function startRuntime(device: Device) {
     stopListening();
     live.stop();
     sharing.stop();
-    keepers.forEach(keeper => keeper.close(false));
+    stopTaps();
+    stopWaking();
+    reminders.stop();
+    roster.stop();
   }
 
   return {
@@ -125,9 +96,11 @@ export async function startRuntime(device: Device) {
     live,
     chat,
     sharing,
-    keepers: keepers as ReadonlyMap<string, PracticeKeeper>,
-    signIn,
-    signOut,
+    keepers: roster.keepers,
+    signIn: roster.signIn,
+    signOut: roster.signOut,
+    switching,
+    reminders,
     catchUp,
     stop,
   };

@@ -1,6 +1,7 @@
 export * from './api';
 export * from './bands';
 export * from './days';
+export * from './devicePin';
 export * from './exercises';
 export * from './locales';
 export * from './pictures';

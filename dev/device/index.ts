@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import type { Device } from '../../client/src/device/types';
 import { browserLocator } from './locator';
 import { browserMap } from './SchematicMap';
+import { browserPush } from './push';
 import { browserClips, browserVoice } from './sound';
 import { browserSecrets, browserStorage } from './storage';
 
@@ -31,6 +32,7 @@ export function browserDevice(phone: string): Device {
     clips: browserClips,
     locator: browserLocator,
     MapView: browserMap(),
+    push: browserPush(phone),
     background: {
       isInFront: () => !document.hidden,
       onWake(task) {

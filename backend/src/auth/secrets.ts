@@ -1,9 +1,16 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
-import { fields } from '@unaga/core';
+import { devicePinHash, fields } from '@unaga/core';
 import { once, range } from 'es-toolkit';
 
 export const hashSecret = (secret: string) => hash(secret);
+
+export const hashPin = async (pin: string) => ({
+  pinHash: await hashSecret(pin),
+  devicePinHash: devicePinHash(pin, randomUUID()),
+});
+
+export type PinHashes = Awaited<ReturnType<typeof hashPin>>;
 
 const decoyHash = once(() => hash(randomUUID()));
 

@@ -10,7 +10,7 @@ import {
 } from '@unaga/core';
 import { omit, retry } from 'es-toolkit';
 import { DatabaseError } from 'pg';
-import { randomCode } from '../auth/secrets';
+import { randomCode, type PinHashes } from '../auth/secrets';
 import { SHARING_ON } from './locations';
 import { firstRow, rows, type Db } from './pool';
 
@@ -43,18 +43,18 @@ export const withUnusedCode = <Result>(
       error.constraint === 'children_code_key',
   });
 
-type StoredChild = Omit<Required<NewChild>, 'pin'> & {
-  familyId: string;
-  code: string;
-  pinHash: string;
-};
+type StoredChild = Omit<Required<NewChild>, 'pin'> &
+  PinHashes & {
+    familyId: string;
+    code: string;
+  };
 
 export async function insertChild(db: Db, child: StoredChild, now: Date) {
   const [row] = await rows<ChildRow>(
     db,
     `INSERT INTO children (family_id, nickname, birth_date, avatar, code, pin_hash, locale,
-                           reminder_time, daily_target_min, utc_offset_min, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+                           reminder_time, daily_target_min, utc_offset_min, created_at, device_pin_hash)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
      RETURNING ${CHILD}`,
     child.familyId,
     child.nickname,
@@ -67,6 +67,7 @@ export async function insertChild(db: Db, child: StoredChild, now: Date) {
     child.dailyTargetMin,
     child.utcOffsetMin,
     now,
+    child.devicePinHash,
   );
   return row;
 }
@@ -82,7 +83,7 @@ export const updateChild = (
   db: Db,
   id: string,
   changes: Omit<ChildChanges, 'pin'>,
-  pinHash?: string,
+  pin: PinHashes | null,
 ) =>
   firstRow<ChildRow>(
     db,
@@ -94,6 +95,7 @@ export const updateChild = (
        daily_target_min = coalesce($6, daily_target_min),
        reminder_time = CASE WHEN $7 THEN $8 ELSE reminder_time END,
        pin_hash = coalesce($9, pin_hash),
+       device_pin_hash = coalesce($10, device_pin_hash),
        failed_pins = CASE WHEN $9 IS NULL THEN failed_pins ELSE 0 END,
        locked_until = CASE WHEN $9 IS NULL THEN locked_until END
      WHERE id = $1
@@ -106,7 +108,8 @@ export const updateChild = (
     changes.dailyTargetMin,
     changes.reminderTime !== undefined,
     changes.reminderTime,
-    pinHash,
+    pin?.pinHash,
+    pin?.devicePinHash,
   );
 
 export const listChildIds = async (db: Db, familyId: string) =>
@@ -154,10 +157,10 @@ export const noteUpload = (
   utcOffsetMin: number,
   now: Date,
 ) =>
-  firstRow<ChildRow & { reportedUntil: Day | null }>(
+  firstRow<ChildRow & { reportedUntil: Day | null; devicePinHash: string }>(
     db,
     `UPDATE children SET utc_offset_min = $2, synced_at = $3 WHERE id = $1
-     RETURNING ${CHILD}, reported_until AS "reportedUntil"`,
+     RETURNING ${CHILD}, reported_until AS "reportedUntil", device_pin_hash AS "devicePinHash"`,
     id,
     utcOffsetMin,
     now,

@@ -104,7 +104,7 @@ export async function takeUpload(
 ) {
   const { records, accepted, rejected } = sortOut(upload.records);
   const clock = deviceClock(upload.sentAt, upload.utcOffsetMin, now.getTime());
-  const { reportedUntil, ...child } = found(
+  const { reportedUntil, devicePinHash, ...child } = found(
     await noteUpload(db, childId, upload.utcOffsetMin, now),
   );
 
@@ -132,5 +132,6 @@ export async function takeUpload(
     rejected,
     progress: clock.forDevice({ skills, streak, sessions }),
     child: asChild(child, now),
+    devicePinHash,
   };
 }

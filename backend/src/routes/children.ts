@@ -10,7 +10,7 @@ import {
   guardianOfChild,
   theChildOrGuardian,
 } from '../auth/access';
-import { hashSecret } from '../auth/secrets';
+import { hashPin } from '../auth/secrets';
 import {
   asChild,
   deleteChild,
@@ -54,9 +54,9 @@ export const childRoutes = [
       };
       checkAge(details.birthDate, todayOf(details, now()));
 
-      const pinHash = await hashSecret(pin);
+      const hashes = await hashPin(pin);
       const child = await withUnusedCode(code =>
-        insertChild(pool, { ...details, pinHash, code }, now()),
+        insertChild(pool, { ...details, ...hashes, code }, now()),
       );
       live.tellGuardians(caller.familyId, 'children');
       return asChild(child, now());
@@ -78,10 +78,8 @@ export const childRoutes = [
       if (changes.birthDate && changes.birthDate !== child.birthDate) {
         checkAge(changes.birthDate, todayOf(child, now()));
       }
-      const pinHash = pin && (await hashSecret(pin));
-      const changed = found(
-        await updateChild(pool, child.id, changes, pinHash),
-      );
+      const hashes = pin ? await hashPin(pin) : null;
+      const changed = found(await updateChild(pool, child.id, changes, hashes));
       live.tellGuardians(caller.familyId, 'children');
       live.tellChild(child.id, 'children');
       return asChild(changed, now());

@@ -11,6 +11,8 @@ import { locationRoutes } from './location';
 import { practiceRoutes } from './practice';
 import { progressRoutes } from './progress';
 import { recoveryRoutes } from './recovery';
+import { reminderRoutes } from './reminders';
+import { sharedDeviceRoutes } from './sharedDevice';
 
 export const routes = [
   ...healthRoutes,
@@ -26,4 +28,6 @@ export const routes = [
   ...locationRoutes,
   ...practiceRoutes,
   ...progressRoutes,
+  ...reminderRoutes,
+  ...sharedDeviceRoutes,
 ];

@@ -12,9 +12,11 @@ export const practiceRoutes = [
       const reply = await inTransaction(pool, db =>
         takeUpload(db, caller.childId, input, now()),
       );
-      live.tellGuardians(caller.familyId, 'children');
-      // A device that is told syncs too, so a sync with no records must tell none.
-      if (input.records.length > 0) {
+      // A device that is told syncs the children it holds, and that must not be news in turn.
+      if (!input.repeat) {
+        live.tellGuardians(caller.familyId, 'children');
+      }
+      if (!input.repeat && input.records.length > 0) {
         live.tellChild(caller.childId, 'children', caller.signInId);
       }
       return reply;

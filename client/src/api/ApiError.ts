@@ -21,3 +21,6 @@ export const detailOf = (error: unknown): ErrorDetail =>
   error instanceof ApiError
     ? error.detail
     : { code: 'device_fault', message: String(error) };
+
+export const isUnauthorised = (error: unknown): error is ApiError =>
+  error instanceof ApiError && error.status === 401;

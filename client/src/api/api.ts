@@ -1,11 +1,8 @@
 import { authApi, type Endpoint, type Tokens } from '@unaga/core';
 import { Mutex } from 'es-toolkit';
 import type { Device } from '../device/types';
-import { ApiError } from './ApiError';
+import { ApiError, isUnauthorised } from './ApiError';
 import { createHttp, type CallParts } from './http';
-
-const isUnauthorised = (error: unknown): error is ApiError =>
-  error instanceof ApiError && error.status === 401;
 
 /** Calls the server as any profile on this device. `onSignedOut` hears when the server has ended a sign-in. */
 export function createApi(
@@ -13,7 +10,7 @@ export function createApi(
   onSignedOut: (profileId: string, code: string) => void,
 ) {
   const send = createHttp(apiUrl);
-  const held = new Map<string, Tokens>();
+  const held = new Map<string, Tokens | null>();
   const refreshing = new Mutex();
   const secretName = (profileId: string) => `tokens.${profileId}`;
 
@@ -24,14 +21,18 @@ export function createApi(
     return tokens;
   }
 
-  async function tokensOf(profileId: string) {
+  async function storedTokens(profileId: string) {
     if (!held.has(profileId)) {
       const stored = await secrets.read(secretName(profileId));
       if (stored && !held.has(profileId)) {
         held.set(profileId, JSON.parse(stored));
       }
     }
-    const tokens = held.get(profileId);
+    return held.get(profileId);
+  }
+
+  async function tokensOf(profileId: string) {
+    const tokens = await storedTokens(profileId);
     if (!tokens) {
       // A restored backup brings a profile without its tokens.
       onSignedOut(profileId, 'signed_out');
@@ -47,14 +48,16 @@ export function createApi(
     await refreshing.acquire();
     try {
       const current = await tokensOf(profileId);
-      return current === refused
-        ? await keepTokens(
-            profileId,
-            await send(authApi.refresh, {
-              input: { refreshToken: current.refreshToken },
-            }),
-          )
-        : current;
+      if (current !== refused) {
+        return current;
+      }
+      const fresh = await send(authApi.refresh, {
+        input: { refreshToken: current.refreshToken },
+      });
+      // The profile may have signed out, or in again, while the reply was on its way.
+      return held.get(profileId) === refused
+        ? await keepTokens(profileId, fresh)
+        : fresh;
     } catch (error) {
       if (isUnauthorised(error) && held.get(profileId) === refused) {
         onSignedOut(profileId, error.detail.code);
@@ -68,11 +71,15 @@ export function createApi(
   return {
     send,
     keepTokens,
+    storedTokens,
     accessTokenOf: async (profileId: string) =>
       (await tokensOf(profileId)).accessToken,
+    /** Returns those that it held. */
     async forgetTokens(profileId: string) {
-      held.delete(profileId);
+      const tokens = await storedTokens(profileId);
+      held.set(profileId, null);
       await secrets.remove(secretName(profileId));
+      return tokens;
     },
     async sendAs<Call extends Endpoint>(
       profileId: string,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../store/hooks';
+import { BigKey } from './BigKey';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { LanguageToggle } from './LanguageToggle';
@@ -22,7 +23,7 @@ export function ProfileMenu({
   onClose,
 }: Props) {
   const { t } = useTranslation();
-  const { signOut } = useRuntime();
+  const { signOut, switching } = useRuntime();
   const [step, setStep] = useState<'menu' | 'confirming' | 'leaving'>('menu');
 
   function leave() {
@@ -32,6 +33,12 @@ export function ProfileMenu({
 
   return step === 'menu' ? (
     <Dialog title={title} onClose={onClose}>
+      <BigKey
+        quiet
+        icon="account-switch"
+        label={t('profiles.switch')}
+        onPress={() => switching.askFor(null)}
+      />
       <Row>
         <Fill>
           <Text>{t('common.language')}</Text>

@@ -1,4 +1,4 @@
-import type { Locale } from '@unaga/core';
+import type { Day, Delivery, Locale } from '@unaga/core';
 import type { ComponentType } from 'react';
 import type { Locator, MapProps } from './location';
 
@@ -61,6 +61,29 @@ export interface Background {
   onWake(task: () => Promise<unknown>): () => void;
 }
 
+export interface Reminder {
+  childId: string;
+  /** One notification on each. */
+  days: Day[];
+  title: string;
+  body: string;
+  /** What the system's settings call these notifications. */
+  channelName: string;
+}
+
+/** Reminders ring from the device itself, also while the app is closed. No vendor carries them. */
+export interface PushService {
+  /** Asks the person for permission, if the system still will. */
+  registerToken(): Promise<void>;
+  delivery(): Promise<Delivery>;
+  /** Replaces the child's notifications, pending and shown, with these. The time is `HH:mm` on the device's clock. */
+  schedule(reminderTime: string, reminder: Reminder): Promise<void>;
+  cancel(childId: string): Promise<void>;
+  scheduledChildren(): Promise<string[]>;
+  /** Hears whose reminder was tapped, also if the tap launched the app. */
+  onReceive(listener: (childId: string) => void): () => void;
+}
+
 /** Everything that the app needs from the phone. The entry point hands it in. */
 export interface Device {
   apiUrl: string;
@@ -79,4 +102,5 @@ export interface Device {
   locator: Locator;
   /** Null in a build without a map key. */
   MapView: ComponentType<MapProps> | null;
+  push: PushService;
 }

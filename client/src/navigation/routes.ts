@@ -11,6 +11,8 @@ import type {
 import type { Child } from '@unaga/core';
 
 export type WelcomeRoutes = {
+  Picker: undefined;
+  Unlock: undefined;
   Welcome: undefined;
   ParentSignIn: undefined;
   ChildCode: undefined;

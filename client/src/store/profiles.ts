@@ -1,5 +1,10 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type { Locale, Profile } from '@unaga/core';
+import { compact } from 'es-toolkit';
 
 /** Someone who is signed in on this device, with the choices that they made on it. */
 export type HeldProfile = Profile & {
@@ -11,16 +16,22 @@ export type HeldProfile = Profile & {
 interface Profiles {
   held: Partial<Record<string, HeldProfile>>;
   openId: string | null;
-  /** Chosen on the welcome screen. */
+  /** Whose PIN or password is being asked for. */
+  askedId: string | null;
+  /** Chosen while no profile was open. */
   chosenLocale: Locale | null;
-  /** The error code with which the server closed the profile that was open. */
+  /** The same, but only until a profile opens: one person's choice must not become the next one's. */
+  newcomerLocale: Locale | null;
+  /** The error code with which the server closed the profile that was open or asked for. */
   closedBecause: string | null;
 }
 
 const initialState: Profiles = {
   held: {},
   openId: null,
+  askedId: null,
   chosenLocale: null,
+  newcomerLocale: null,
   closedBecause: null,
 };
 
@@ -30,21 +41,46 @@ export const memberOf = (profile: Profile) =>
 const openProfile = ({ held, openId }: Profiles) =>
   openId === null ? undefined : held[openId];
 
+function show(state: Profiles, id: string) {
+  state.openId = id;
+  state.askedId = null;
+  state.newcomerLocale = null;
+  state.closedBecause = null;
+}
+
 export const profiles = createSlice({
   name: 'profiles',
   initialState,
-  selectors: { selectOpenProfile: openProfile },
+  selectors: {
+    selectOpenProfile: openProfile,
+    selectAskedProfile: ({ held, askedId }) =>
+      askedId === null ? undefined : held[askedId],
+    selectHeldProfiles: createSelector(
+      ({ held }: Profiles) => held,
+      held => compact(Object.values(held)),
+    ),
+  },
   reducers: {
     signedIn(state, { payload: profile }: PayloadAction<Profile>) {
       const { id, locale } = memberOf(profile);
+      const before = state.held[id];
       state.held[id] = {
         ...profile,
         id,
-        locale: state.chosenLocale ?? locale,
-        muted: false,
+        locale: state.newcomerLocale ?? before?.locale ?? locale,
+        muted: before?.muted ?? false,
       };
-      state.openId = id;
-      state.closedBecause = null;
+      show(state, id);
+    },
+    /** Only once the PIN or the password has been checked, or a guardian has handed the device over. */
+    opened(state, { payload: id }: PayloadAction<string>) {
+      if (state.held[id]) {
+        show(state, id);
+      }
+    },
+    askedFor(state, { payload: id }: PayloadAction<string | null>) {
+      state.openId = null;
+      state.askedId = id;
     },
     refreshed(state, { payload: profile }: PayloadAction<Profile>) {
       const { id, locale } = memberOf(profile);
@@ -65,8 +101,9 @@ export const profiles = createSlice({
       { payload }: PayloadAction<{ id: string; because: string | null }>,
     ) {
       delete state.held[payload.id];
-      if (state.openId === payload.id) {
+      if ((state.openId ?? state.askedId) === payload.id) {
         state.openId = null;
+        state.askedId = null;
         state.closedBecause = payload.because;
       }
     },
@@ -76,6 +113,7 @@ export const profiles = createSlice({
         open.locale = locale;
       } else {
         state.chosenLocale = locale;
+        state.newcomerLocale = locale;
       }
     },
     muteSet(state, { payload: muted }: PayloadAction<boolean>) {
@@ -87,4 +125,5 @@ export const profiles = createSlice({
   },
 });
 
-export const { selectOpenProfile } = profiles.selectors;
+export const { selectOpenProfile, selectAskedProfile, selectHeldProfiles } =
+  profiles.selectors;

@@ -6,6 +6,7 @@ import {
   type Change,
   type Moment,
   type Practice,
+  type PracticeRecord,
 } from '@unaga/core';
 import type { Api } from '../api/api';
 import type { Device } from '../device/types';
@@ -24,28 +25,35 @@ export async function keepPractice(
   { storage, clock }: Pick<Device, 'storage' | 'clock'>,
   api: Api,
   dispatch: Dispatch,
+  onPinHash: (devicePinHash: string) => Promise<void>,
 ) {
   const archive = await openArchive(storage, childId);
   let practice = reopened(archive.current().practice);
   let closed = false;
+  let lastOpen: PracticeRecord[] | null = null;
   dispatch(practices.actions.opened({ childId, practice }));
 
-  const sync = retrying(async () => {
+  async function upload() {
     try {
-      const { progress, child, isCurrent } = await uploadAll(
-        api,
-        clock,
-        childId,
-        archive,
-      );
+      const { progress, child, devicePinHash, open, isCurrent } =
+        await uploadAll(api, clock, childId, archive, lastOpen);
+      lastOpen = open;
       dispatch(profiles.actions.refreshed({ kind: 'child', child }));
       dispatch(practices.actions.changed({ childId, uploadFailed: false }));
       if (isCurrent()) {
         apply(before => adoptProgress(before, progress));
       }
+      return devicePinHash;
     } catch (error) {
       dispatch(practices.actions.changed({ childId, uploadFailed: true }));
       throw error;
+    }
+  }
+
+  const sync = retrying(async () => {
+    const devicePinHash = await upload();
+    if (!closed) {
+      await onPinHash(devicePinHash);
     }
   });
 

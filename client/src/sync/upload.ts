@@ -3,7 +3,9 @@ import {
   practiceApi,
   RECORDS_PER_UPLOAD,
   utcOffsetOf,
+  type PracticeRecord,
 } from '@unaga/core';
+import { isEqual } from 'es-toolkit';
 import type { Api } from '../api/api';
 import { unreachable } from '../api/ApiError';
 import type { Clock } from '../device/types';
@@ -13,13 +15,14 @@ const MOST_OPEN_RECORDS = 2;
 
 /**
  * Sends the queue in batches until it is empty, and returns the server's last reply.
- * `isCurrent` says whether that reply still accounts for every final record.
+ * `isCurrent` says whether that reply still accounts for every final record, and `open` is the next upload's `lastOpen`.
  */
 export async function uploadAll(
   api: Api,
   clock: Clock,
   childId: string,
   archive: Archive,
+  lastOpen: PracticeRecord[] | null,
 ) {
   for (;;) {
     const { practice, deviceId, queuedEver } = archive.current();
@@ -27,16 +30,15 @@ export async function uploadAll(
       RECORDS_PER_UPLOAD - MOST_OPEN_RECORDS,
     );
     const now = clock.now();
+    const open = openRecords(practice);
     const reply = await api.sendAs(childId, practiceApi.sync, {
       id: childId,
       input: {
         deviceId,
         sentAt: now.toISOString(),
         utcOffsetMin: utcOffsetOf(now),
-        records: [
-          ...queued.map(({ record }) => record),
-          ...openRecords(practice),
-        ],
+        records: [...queued.map(({ record }) => record), ...open],
+        repeat: queued.length === 0 && isEqual(open, lastOpen),
       },
     });
 
@@ -54,6 +56,7 @@ export async function uploadAll(
     if (!more) {
       return {
         ...reply,
+        open,
         isCurrent: () => archive.current().queuedEver === queuedEver,
       };
     }

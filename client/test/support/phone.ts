@@ -1,5 +1,6 @@
 import { startRuntime } from '../../src/runtime';
 import { testLocator } from './locator';
+import { recordingPush } from './push';
 
 /** Storage that outlives the app, and that a test can fill up or damage. */
 export function memoryStorage() {
@@ -30,6 +31,8 @@ export function testPhone(apiUrl, now) {
   const wakeTasks = new Set();
   const phone = {
     storage: memoryStorage(),
+    secrets,
+    push: recordingPush(now),
     app: null,
     locator: testLocator(now),
     inFront: true,
@@ -44,6 +47,7 @@ export function testPhone(apiUrl, now) {
         locale: 'en',
         clock: { now, monotonic: () => performance.now() },
         storage: phone.storage,
+        push: phone.push,
         secrets: {
           read: async name => secrets.get(name) ?? null,
           write: async (name, secret) => secrets.set(name, secret),

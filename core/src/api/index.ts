@@ -12,3 +12,5 @@ export * from './live';
 export * from './location';
 export * from './practice';
 export * from './progress';
+export * from './reminders';
+export * from './sharedDevice';

@@ -115,6 +115,8 @@ const upload = z.object({
   records: z
     .array(z.looseObject({ id: z.string().max(64) }))
     .max(RECORDS_PER_UPLOAD),
+  /** Nothing was played since this device's last upload, so no other device is told of it. */
+  repeat: z.boolean().optional(),
 });
 
 export const practiceApi = {
@@ -127,6 +129,7 @@ export const practiceApi = {
       rejected: z.array(z.object({ id: z.string(), reason: z.string() })),
       progress,
       child: childReply,
+      devicePinHash: z.string(),
     }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -8,6 +8,8 @@ import location from './location.json';
 import parent from './parent.json';
 import pictures from './pictures.json';
 import player from './player.json';
+import profiles from './profiles.json';
+import reminders from './reminders.json';
 import skills from './skills.json';
 import welcome from './welcome.json';
 import { exercises } from './exercises';
@@ -23,6 +25,8 @@ export const en = {
   parent,
   pictures,
   player,
+  profiles,
+  reminders,
   skills,
   welcome,
 };

@@ -1,20 +1,22 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/Banner';
 import { FoalOnSteppe } from '../../components/FoalOnSteppe';
 import { LanguageToggle } from '../../components/LanguageToggle';
 import { Notice } from '../../components/Notice';
+import { RoundButton } from '../../components/RoundButton';
 import { Fill } from '../../components/Row';
 import { ScenicPage } from '../../components/ScenicPage';
 import { Text } from '../../components/Text';
-import { errorText } from '../../i18n/errorText';
 import type { WelcomeProps } from '../../navigation/routes';
-import { useAppSelector } from '../../store/hooks';
+import { ClosedNotice } from './ClosedNotice';
 import { RoleCard } from './RoleCard';
 
 export function WelcomeScreen({ navigation }: WelcomeProps<'Welcome'>) {
   const { t } = useTranslation();
-  const closedBecause = useAppSelector(state => state.profiles.closedBecause);
+  const fromPicker = useNavigationState(
+    ({ routes }) => routes[0].name === 'Picker',
+  );
 
   return (
     <ScenicPage
@@ -22,6 +24,13 @@ export function WelcomeScreen({ navigation }: WelcomeProps<'Welcome'>) {
       renderScenery={size => <FoalOnSteppe {...size} pose="waiting" />}
       bar={
         <>
+          {fromPicker && (
+            <RoundButton
+              icon="arrow-left"
+              label={t('common.back')}
+              onPress={navigation.goBack}
+            />
+          )}
           <Fill />
           <LanguageToggle />
         </>
@@ -35,9 +44,7 @@ export function WelcomeScreen({ navigation }: WelcomeProps<'Welcome'>) {
           {t('welcome.tagline')}
         </Text>
       </View>
-      {closedBecause && (
-        <Banner icon="information-outline" text={errorText(t, closedBecause)} />
-      )}
+      {!fromPicker && <ClosedNotice />}
       <RoleCard
         owner="parent"
         picture="ger"

@@ -6,6 +6,7 @@ import { useSpokenLine } from '../../../audio/useSpokenLine';
 import { Banner } from '../../../components/Banner';
 import { ScenicPage } from '../../../components/ScenicPage';
 import type { ChildProps } from '../../../navigation/routes';
+import { useReminderPermission } from '../../../reminders/useReminderPermission';
 import { useAppSelector, useChildProfile } from '../../../store/hooks';
 import { usePractice } from '../usePractice';
 import { HomeBar } from './HomeBar';
@@ -27,6 +28,7 @@ function Home({ navigation }: ChildProps<'Home'>) {
       : 'homePractise'
     : 'homeTest';
   useSpokenLine(band === 'teen' ? null : `child.say.${greeting}`, band);
+  useReminderPermission(id);
 
   useEffect(() => {
     apply(settleDay);

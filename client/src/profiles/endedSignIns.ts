@@ -1,0 +1,75 @@
+import { authApi, type Profile } from '@unaga/core';
+import type { Api } from '../api/api';
+import { isUnauthorised } from '../api/ApiError';
+import type { SecretStore } from '../device/types';
+import { oneAtATime } from '../sync/oneAtATime';
+import { retrying } from '../sync/retrying';
+import { parseStored } from '../sync/stored';
+
+const SECRET_NAME = 'ended';
+
+interface Ended {
+  id: string;
+  kind: Profile['kind'];
+  refreshToken: string;
+}
+
+/**
+ * Keeps the last token of each profile that has left the device, and opens nothing with it.
+ * It lets a sign-out reach the server later, and asks whether a child whose practice is still here has been removed.
+ */
+export function keepEndedSignIns(
+  secrets: SecretStore,
+  { send }: Api,
+  onChildRemoved: (childId: string) => Promise<void>,
+) {
+  const inTurn = oneAtATime();
+  const read = async () =>
+    parseStored<Ended[]>(await secrets.read(SECRET_NAME)) ?? [];
+  const change = (edit: (all: Ended[]) => Ended[]) =>
+    inTurn(async () =>
+      secrets.write(SECRET_NAME, JSON.stringify(edit(await read()))),
+    );
+
+  /** Ends the sign-in on the server if it is still open there, and says whether its child is gone. */
+  async function revoke({ refreshToken }: Ended) {
+    try {
+      const { accessToken } = await send(authApi.refresh, {
+        input: { refreshToken },
+      });
+      await send(authApi.signOut, {}, accessToken);
+      return { childRemoved: false };
+    } catch (error) {
+      if (!isUnauthorised(error)) {
+        throw error;
+      }
+      return { childRemoved: error.detail.code === 'child_removed' };
+    }
+  }
+
+  const settling = retrying(async () => {
+    const all = await inTurn(read);
+    for (const [place, ended] of all.entries()) {
+      const { childRemoved } = await revoke(ended);
+      if (childRemoved) {
+        await onChildRemoved(ended.id);
+      }
+      const superseded = all.slice(place + 1).some(({ id }) => id === ended.id);
+      if (childRemoved || superseded || ended.kind === 'guardian') {
+        await change(kept =>
+          kept.filter(
+            ({ refreshToken }) => refreshToken !== ended.refreshToken,
+          ),
+        );
+      }
+    }
+  });
+
+  return {
+    settling,
+    async add(ended: Ended) {
+      await change(kept => [...kept, ended]);
+      settling.request();
+    },
+  };
+}

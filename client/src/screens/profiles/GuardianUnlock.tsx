@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { sharedDeviceApi, type Guardian } from '@unaga/core';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { TextField } from '../../components/form/TextField';
+import { useSubmit } from '../../components/form/useSubmit';
+import { Medallion } from '../../components/Medallion';
+import { Page } from '../../components/Page';
+import { Fill, Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useRuntime } from '../../store/hooks';
+
+interface Props {
+  guardian: Guardian;
+  onBack(): void;
+}
+
+export function GuardianUnlock({ guardian, onBack }: Props) {
+  const { t } = useTranslation();
+  const { switching } = useRuntime();
+  const form = useForm({
+    resolver: zodResolver(sharedDeviceApi.checkPassword.input),
+    defaultValues: { password: '' },
+  });
+  const { submit, busy, fault } = useSubmit(form, ({ password }) =>
+    switching.openWithPassword(guardian.id, password),
+  );
+
+  return (
+    <Page
+      owner="parent"
+      kicker={guardian.displayName ?? guardian.email}
+      title={t('profiles.passwordTitle')}
+      onBack={onBack}
+    >
+      <FormProvider {...form}>
+        <Card>
+          <Row>
+            <Medallion picture="ger" size={56} fill="parentTint" />
+            <Fill>
+              <Text color="quiet">{t('profiles.passwordLead')}</Text>
+            </Fill>
+          </Row>
+          <TextField
+            secret
+            name="password"
+            label={t('welcome.password')}
+            autoCapitalize="none"
+            // A password that the phone fills in would let the child through.
+            autoComplete="off"
+            importantForAutofill="no"
+            enterKeyHint="done"
+            onSubmitEditing={submit}
+          />
+          {fault && <Banner text={fault} />}
+          <Button label={t('profiles.open')} busy={busy} onPress={submit} />
+        </Card>
+      </FormProvider>
+    </Page>
+  );
+}
