@@ -15,6 +15,7 @@ import {
 import { chunk, range } from 'es-toolkit';
 import { createHttp } from '../../client/src/api/http';
 import type { Backend } from '../server/backend';
+import { addSampleChat } from './chat';
 import { learner } from './learner';
 import { SAMPLE_PIN, sampleChildren, sampleParent } from './logins';
 import { samplePlace } from './places';
@@ -53,7 +54,7 @@ async function createSampleFamily({ url, pool }: Backend) {
   const { accessToken } = await send(authApi.signUp, {
     input: { ...sampleParent, locale: 'en' },
   });
-  await send(
+  const family = await send(
     familiesApi.create,
     {
       input: {
@@ -105,6 +106,7 @@ async function createSampleFamily({ url, pool }: Backend) {
       }
     }
   }
+  await addSampleChat(pool, family.id);
 }
 
 /** Makes the sample family through the real API, unless the database already has it. */

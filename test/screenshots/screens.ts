@@ -18,6 +18,7 @@ import {
 import { holdClock, look } from '../support/player';
 import { api } from '../support/test';
 import { locationTours } from './location';
+import { chatTours } from './chat';
 import type { Shot } from './sheet';
 
 export type Tour = Awaited<ReturnType<typeof startTour>>;
@@ -212,6 +213,7 @@ const sessionTour = (age: number) => async (tour: Tour) => {
 };
 
 export const tours = {
+  chat: chatTours,
   parent: [parentTour],
   signIn: [signInTour],
   ...locationTours,
