@@ -31,6 +31,7 @@ const admitted = {
   'PATCH /me': guardians,
   'PUT /me/email': guardians,
   'POST /me/email/code': guardians,
+  'DELETE /me/email/code': guardians,
   'POST /me/email/confirm': guardians,
   'PUT /me/password': guardians,
   'POST /me/delete': guardians,

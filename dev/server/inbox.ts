@@ -14,11 +14,20 @@ export interface Mail {
 /** A real SMTP server on this computer that keeps what it receives, newest first, and sends nothing on. */
 export async function startInbox() {
   const mails: Mail[] = [];
+  let down = false;
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo: ({ address }, _, done) =>
+      done(
+        down
+          ? Object.assign(new Error(`Try ${address} again later`), {
+              responseCode: 451,
+            })
+          : null,
+      ),
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject = '', text = '', html }) => {
         mails.unshift({
@@ -37,6 +46,8 @@ export async function startInbox() {
   return {
     mails,
     url: `smtp://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    /** While down, it turns every mail away. */
+    setDown: (isDown: boolean) => (down = isDown),
     stop: () => new Promise<void>(resolve => smtp.close(resolve)),
   };
 }

@@ -34,12 +34,9 @@ export async function askToConfirm(
   await limits.mailsBySender.count(id);
   const holder = (await findAccountsAt(pool, email)).at(0);
   if (holder?.emailConfirmed) {
-    if (holder.id !== id) {
-      throw inUse();
-    }
-    // Going back to one's own address calls the change off.
-    await deleteCodesOf(pool, id, ['confirm']);
-    return;
+    throw holder.id === id
+      ? fieldRefusal(409, 'email', 'email_already_yours')
+      : inUse();
   }
 
   await countMail(context, 'confirm', email);

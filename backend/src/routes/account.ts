@@ -34,6 +34,14 @@ export const accountRoutes = [
     },
   ),
 
+  route(
+    accountApi.cancelEmailChange,
+    guardian,
+    async ({ caller }, { pool }) => {
+      await deleteCodesOf(pool, caller.id, ['confirm']);
+    },
+  ),
+
   route(accountApi.resendEmailCode, guardian, async ({ caller }, context) => {
     const account = found(await findGuardian(context.pool, caller.id));
     await askToConfirm(context, account, account.pendingEmail ?? account.email);

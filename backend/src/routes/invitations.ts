@@ -59,6 +59,9 @@ export const invitationRoutes = [
   ),
 
   route(guardiansApi.join, guardian, async ({ input, caller }, context) => {
+    if (caller.familyId) {
+      throw new Refusal(409, 'family_exists');
+    }
     const { email } = found(await findGuardian(context.pool, caller.id));
     const code = await checkCode(context, 'invitation', {
       email,

@@ -25,7 +25,6 @@ export function testApi() {
       now,
       () => backend.inbox.mails,
     ),
-    inbox: () => backend.inbox,
     url: () => backend.url,
     backend: () => backend,
     databaseUrl: () => backend.databaseUrl,

@@ -56,10 +56,8 @@ export function apiClient(
     must: (request, body) => must(request, { body, token: accessToken }),
   });
 
-  const signIn = async email =>
-    signedIn(
-      await must('POST /auth/login', { body: { email, password: PASSWORD } }),
-    );
+  const signIn = async (email, password = PASSWORD) =>
+    signedIn(await must('POST /auth/login', { body: { email, password } }));
 
   async function signUp(email = newAddress()) {
     return {

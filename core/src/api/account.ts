@@ -19,6 +19,7 @@ export const accountApi = {
     input: withPassword.extend({ email: fields.email }),
   },
   resendEmailCode: { method: 'post', path: '/me/email/code' },
+  cancelEmailChange: { method: 'delete', path: '/me/email/code' },
   confirmEmail: {
     method: 'post',
     path: '/me/email/confirm',

@@ -18,6 +18,7 @@ export const errorMessages = {
   wrong_password: 'The address or the password is not right.',
   password_incorrect: 'That is not your password.',
   email_in_use: 'Another account has this address.',
+  email_already_yours: 'This is already your confirmed address.',
   mailed_code_invalid: 'The code in the mail is 8 digits.',
   mailed_code_wrong:
     'This code is wrong or no longer works. Check it, or ask for a new one.',
