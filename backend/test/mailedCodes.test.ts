@@ -160,7 +160,7 @@ describe('a forgotten password', () => {
   it('gets the same replies for an unknown address, which is sent nothing', async () => {
     const repliesFor = async email => {
       const replies = [];
-      for (const _ of range(5)) {
+      while (replies.length < 5) {
         replies.push(await forgot(email));
       }
       return [...replies, await reset(email, '00000000')].map(
