@@ -1,6 +1,5 @@
-import { writeFileSync } from 'node:fs';
 import { createRandom, LEVEL_MAX, LEVEL_MIN, type Random } from '@unaga/core';
-import { explore } from '@unaga/core/exercises/planning/explore';
+import { explore } from '@unaga/core/exercises/explore';
 import {
   freeTheCart,
   MOST_LUCK,
@@ -17,6 +16,7 @@ import {
   type Yard,
 } from '@unaga/core/exercises/planning/yard';
 import { meanBy, range, sumBy, uniq } from 'es-toolkit';
+import { writeFileSync } from 'node:fs';
 
 const YARDS_PER_LEVEL = 40;
 const STEPS_PER_CLIMB = 300;

@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 
+/** How far a ground runs on below the stage, to reach under the home indicator. */
+export const UNDER_HOME_BAR = 80;
+
 /** How many dp one unit of a field measures when the field fills the stage. */
 export const fieldScale = (stage: Size, field = FIELD) =>
   Math.min(

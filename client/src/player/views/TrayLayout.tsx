@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../theme';
 import { usePlayer } from '../context';
 import { useTrialControls } from '../trial/context';
+import { UNDER_HOME_BAR } from './Field';
 import { fitGrid, Grid, type GridFit } from './Grid';
 
 interface Tray extends GridFit {
@@ -12,8 +13,6 @@ interface Tray extends GridFit {
 }
 
 const PADDING = space.gap;
-// Reaches under the home indicator.
-const SKIRT = 80;
 
 /** Sizes a tray of `count` keys. It takes about `share` of the stage's height, or more where a level needs larger keys. */
 export function useTray(count: number, share = 0.36): Tray {
@@ -67,8 +66,8 @@ const styles = StyleSheet.create({
   above: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   tray: {
     paddingTop: PADDING,
-    paddingBottom: PADDING + SKIRT,
-    marginBottom: -SKIRT,
+    paddingBottom: PADDING + UNDER_HOME_BAR,
+    marginBottom: -UNDER_HOME_BAR,
     borderTopLeftRadius: radius.tray,
     borderTopRightRadius: radius.tray,
     backgroundColor: colors.card,

@@ -1,6 +1,6 @@
 import { memoize, range, sumBy } from 'es-toolkit';
 import type { Random } from '../../random';
-import { explore } from './explore';
+import { explore } from '../explore';
 
 /** A string for each peg, with a digit for each of its balls from the bottom up. */
 type Stacks = string[];

@@ -1,5 +1,7 @@
 import { range, sumBy, uniq } from 'es-toolkit';
 import type { Random } from '../../random';
+import { cellsBeside } from '../cells';
+import { explore } from '../explore';
 import type { Point } from '../geometry';
 
 /** Squares of a board of 4 × 4, numbered row by row. The small board keeps a piece compact enough to draw large. */
@@ -76,14 +78,7 @@ export function outlineOf(cells: Polyomino): Point[] {
   }));
 }
 
-const touching = board.map(cell =>
-  board.filter(
-    other =>
-      Math.abs(columnOf(cell) - columnOf(other)) +
-        Math.abs(rowOf(cell) - rowOf(other)) ===
-      1,
-  ),
-);
+const touching = cellsBeside(SIDE, SIDE);
 
 const freeBeside = (cells: Polyomino) =>
   uniq(cells.flatMap(cell => touching[cell])).filter(
@@ -104,25 +99,26 @@ function nearest(
   isWanted: (cells: Polyomino) => boolean,
   random: Random,
 ) {
-  const queue = [start];
-  const seen = new Set<number>();
-  for (const from of queue) {
-    const moves = freeBeside(from).flatMap(to =>
-      from.map(moved => ({ moved, to })),
+  const isSolid = (cells: Polyomino) => edgeOf(cells).length > 0;
+  const isGoal = (cells: Polyomino) => isSolid(cells) && isWanted(cells);
+  const movesFrom = (from: Polyomino) =>
+    freeBeside(from).flatMap(to =>
+      from.map(moved => ({
+        move: to,
+        state: from.map(cell => (cell === moved ? to : cell)),
+      })),
     );
-    for (const { moved, to } of random.shuffle(moves)) {
-      const cells = from.map(cell => (cell === moved ? to : cell));
-      const placing = sumBy(cells, cell => 2 ** cell);
-      if (!seen.has(placing) && edgeOf(cells).length > 0) {
-        if (isWanted(cells)) {
-          return cells;
-        }
-        seen.add(placing);
-        queue.push(cells);
-      }
-    }
+  const reached = explore(start, {
+    keyOf: cells => sumBy(cells, cell => 2 ** cell),
+    stepsFrom: from =>
+      from === start || isSolid(from) ? random.shuffle(movesFrom(from)) : [],
+    isGoal,
+  });
+  const { state } = reached[reached.length - 1];
+  if (!isGoal(state)) {
+    throw new RangeError(`Too few shapes have ${start.length} squares`);
   }
-  throw new RangeError(`Too few shapes have ${start.length} squares`);
+  return state;
 }
 
 interface Wish {

@@ -4,7 +4,7 @@ import type { Random } from '../../random';
 import { answerPhase, chanceOfMarking, markAll, placesOf } from '../answers';
 import { defineExercise } from '../define';
 import { levelTable } from '../levelTable';
-import { toys, type Toy } from './tokens';
+import { toys, type Toy } from '../tokens';
 
 const animals = [
   'butterfly',

@@ -5,7 +5,7 @@ import { answerPhase, pickOne, placesOf } from '../answers';
 import { defineExercise } from '../define';
 import { inks } from '../figures';
 import { levelTable } from '../levelTable';
-import { solidShapes, toys, type FigureToken, type Token } from './tokens';
+import { solidShapes, toys, type FigureToken, type Token } from '../tokens';
 
 export interface WhatChanged {
   before: Token[];

@@ -6,7 +6,7 @@ import { defineExercise } from '../define';
 import { inks } from '../figures';
 import { levelTable } from '../levelTable';
 import { bestOf } from '../search';
-import { faces, solidShapes, type Token } from './tokens';
+import { faces, solidShapes, type Token } from '../tokens';
 
 export interface WhoLivesWhere {
   doors: number;

@@ -6,7 +6,7 @@ import { defineStream } from '../define';
 import { levelTable } from '../levelTable';
 import { bestOf } from '../search';
 import { itemsOfRareAndCommon } from '../streams';
-import { toys, type Toy } from '../visual-memory/tokens';
+import { toys, type Toy } from '../tokens';
 
 export interface Beat {
   picture: Toy;

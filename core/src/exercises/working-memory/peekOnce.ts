@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { answerPhase, placesOf, tapsOn } from '../answers';
 import { defineExercise } from '../define';
 import { levelTable } from '../levelTable';
-import { faces, toys, type Named } from '../visual-memory/tokens';
+import { faces, toys, type Named } from '../tokens';
 import { drawSnakes, type Snake } from './snakes';
 
 export type BoxLabel = Named | Snake;

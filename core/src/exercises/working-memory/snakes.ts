@@ -1,5 +1,7 @@
 import { once, range } from 'es-toolkit';
 import type { Random } from '../../random';
+import { cellPoint } from '../cells';
+import { distance } from '../geometry';
 
 /** A pose with no name, head first: one line through points of a square of nine, counted along its rows. */
 export type Snake = number[];
@@ -11,8 +13,7 @@ const MOST_SHARED_STROKES = 2;
 const points = range(SNAKE_SIDE ** 2);
 
 const areNeighbours = (one: number, other: number) =>
-  Math.abs((one % SNAKE_SIDE) - (other % SNAKE_SIDE)) <= 1 &&
-  Math.abs(Math.floor(one / SNAKE_SIDE) - Math.floor(other / SNAKE_SIDE)) <= 1;
+  distance(cellPoint(one, SNAKE_SIDE), cellPoint(other, SNAKE_SIDE)) < 2;
 
 const lengthen = (line: Snake) =>
   points

@@ -18,7 +18,8 @@ import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { Target } from '../../../player/views/Target';
 import { colors, radius, space } from '../../../theme';
-import { figureName } from '../Figure';
+import { figureName } from '../parts/Figure';
+import { isExplained } from '../parts/outcomes';
 import { KitePicture } from './KitePicture';
 
 const HILL = FIELD.height - SKY.height;
@@ -55,7 +56,7 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<KiteSky>) {
   const { model, kites, places, kiteSize } = question;
   const copies = useMemo(() => copiesIn(question), [question]);
   const found = taps.map(Number).filter(kite => copies.includes(kite));
-  const explained = outcome === 'right' || outcome === 'shown';
+  const explained = isExplained(outcome);
 
   // A taller stage spreads the kites over more sky.
   const scale = fieldScale(stage);

@@ -14,16 +14,18 @@ import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
-import { useTaskClock } from '../../../player/views/motion';
+import { alongRoute, useTaskClock } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
+import { DottedTrail } from '../parts/DottedTrail';
+import { isExplained } from '../parts/outcomes';
+import { Turf } from '../parts/Turf';
 import { BellFence } from './BellFence';
-import { Turf } from './Turf';
 
 /** The points that all trails share, so that five of them do not tangle. */
 const TRAIL_POINTS = 60;
@@ -42,15 +44,12 @@ const Lamb = memo(
   ({ track, elapsed, size, scale, belled, offered }: LambProps) => {
     const walking = useAnimatedStyle(() => {
       const steps = elapsed.value / TRACK_STEP_MS;
-      const step = Math.max(0, Math.min(Math.floor(steps), track.length - 2));
-      const from = track[step];
-      const to = track[step + 1];
+      const { x, y } = alongRoute(track, steps);
       const stop = track[track.length - 1];
-      const share = steps - step;
       return {
         transform: [
-          { translateX: (from.x + (to.x - from.x) * share - stop.x) * scale },
-          { translateY: (from.y + (to.y - from.y) * share - stop.y) * scale },
+          { translateX: (x - stop.x) * scale },
+          { translateY: (y - stop.y) * scale },
           { rotate: `${(4 * Math.sin(steps * 0.5 * Math.PI)).toFixed(2)}deg` },
         ],
       };
@@ -80,21 +79,20 @@ const Lamb = memo(
 );
 
 function Trails({ flock, scale }: { flock: Flock; scale: number }) {
-  const trails = flock.belled.map(lamb =>
-    flock.tracks[lamb]
-      .slice(-TRAIL_POINTS / flock.belled.length)
-      .map(({ x, y }) => `${x * scale} ${y * scale}`),
-  );
   return (
-    <Svg width={PASTURE.width * scale} height={PASTURE.height * scale}>
-      <Path
-        d={trails.map(trail => `M${trail.join('L')}`).join('')}
-        fill="none"
-        stroke="#B9770E"
-        strokeWidth={5 * scale}
-        strokeDasharray={[0.1, 10 * scale]}
-        strokeLinecap="round"
-      />
+    <Svg
+      width={PASTURE.width * scale}
+      height={PASTURE.height * scale}
+      viewBox={`0 0 ${PASTURE.width} ${PASTURE.height}`}
+    >
+      {flock.belled.map(lamb => (
+        <DottedTrail
+          key={lamb}
+          points={flock.tracks[lamb].slice(-TRAIL_POINTS / flock.belled.length)}
+          color="#B9770E"
+          dotSize={5}
+        />
+      ))}
     </Svg>
   );
 }
@@ -120,9 +118,7 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Flock>) {
         scale={scale}
       />
       <Field scale={scale} field={PASTURE}>
-        {(outcome === 'right' || outcome === 'shown') && (
-          <Trails flock={question} scale={scale} />
-        )}
+        {isExplained(outcome) && <Trails flock={question} scale={scale} />}
         {tracks.map((track, lamb) => (
           <Target
             key={lamb}

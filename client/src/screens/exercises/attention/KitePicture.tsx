@@ -2,7 +2,7 @@ import type { Kite } from '@unaga/core/exercises/attention/findThemAll';
 import { memo } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 import { colors } from '../../../theme';
-import { Inked, inkStyles, shapePaths } from '../Figure';
+import { Inked, inkStyles, shapePaths } from '../parts/Figure';
 
 export const KitePicture = memo(
   ({ shape, ink, tail, size }: Kite & { size: number }) => (

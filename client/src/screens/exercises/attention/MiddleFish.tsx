@@ -19,6 +19,7 @@ import { Key } from '../../../player/views/Key';
 import { useFlourish } from '../../../player/views/motion';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { colors, radius } from '../../../theme';
+import { isExplained } from '../parts/outcomes';
 
 // Each is a place across the lake and a number of bends.
 const weeds = [
@@ -78,7 +79,7 @@ function Scene({ question, phase, outcome }: SceneProps<Shoal>) {
   const { width, height } = tray.above;
   // Wide enough for a thumb on each side.
   const keyWidth = Math.floor(width * 0.47);
-  const explained = outcome === 'right' || outcome === 'shown';
+  const explained = isExplained(outcome);
 
   const rowWidth = width * (drift.x === 0 ? 0.94 : 0.8);
   const size = Math.min(

@@ -16,8 +16,9 @@ import { defineScene, type SceneProps } from '../../../player/scene';
 import { squareAt } from '../../../player/views/Field';
 import { Target } from '../../../player/views/Target';
 import { colors, radius as corners, shadows, space } from '../../../theme';
+import { isExplained } from '../parts/outcomes';
+import { Turf } from '../parts/Turf';
 import { CirclingHorse, type Ring } from './CirclingHorse';
-import { Turf } from './Turf';
 
 function ringIn({ width, height }: Size): Ring {
   const side = Math.min(width - 2 * space.small, height);
@@ -122,7 +123,7 @@ function Scene({ question, index, phase, outcome, stage }: SceneProps<Trot>) {
       {starts.map((_, horse) => (
         <View key={horse} style={paddock}>
           <Track {...paddock} marks={marks} />
-          {horse === leaper && (outcome === 'right' || outcome === 'shown') && (
+          {horse === leaper && isExplained(outcome) && (
             <Leap trot={question} paddock={paddock} />
           )}
           <Target

@@ -5,10 +5,10 @@ import type {
 import type { Piece } from '@unaga/core/exercises/emotion-recognition/makeAFace';
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
+import { oval } from '../parts/paths';
 import { cast } from './face/cast';
 import { FaceCanvas } from './face/Face';
 import { Head } from './face/Head';
-import { oval } from './face/outlines';
 
 interface Patch {
   halfWidth: number;

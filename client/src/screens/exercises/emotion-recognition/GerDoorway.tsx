@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import Svg from 'react-native-svg';
-import { oval } from './face/outlines';
+import { oval } from '../parts/paths';
 import { Strokes } from './face/Strokes';
 
 /** The ger is wider than a phone, which shows its middle. Its two door leaves are square. */

@@ -1,16 +1,14 @@
 import type { Size } from '@unaga/core';
-import { range } from 'es-toolkit';
 import { memo } from 'react';
 import Svg from 'react-native-svg';
+import { lattice } from '../parts/paths';
 import { Strokes } from './face/Strokes';
 
 const SLAT_GAP = 44;
 
 /** The inside of a ger, with a painted shelf of height `shelf` along the bottom. */
 function Wall({ width, height, shelf }: Size & { shelf: number }) {
-  const slats = range(-height, width, SLAT_GAP)
-    .map(x => `M${x} 0l${height} ${height}m0 ${-height}l${-height} ${height}`)
-    .join('');
+  const slats = lattice({ width, height }, SLAT_GAP);
   const step = shelf * 0.4;
   const meander = `h${step}v${-step}h${step * 2}v${step}h${step}`.repeat(
     Math.ceil(width / step / 4),

@@ -11,6 +11,7 @@ import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { useFlourish } from '../../../player/views/motion';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
+import { isExplained } from '../parts/outcomes';
 import { Face } from './face/Face';
 import { FaceKey } from './FaceKey';
 import { DoorLeaf, GER, GerFront } from './GerDoorway';
@@ -31,7 +32,7 @@ function Scene({ question, taps, outcome }: SceneProps<SameFeeling>) {
   const leaf = GER.leaf * scale;
 
   const guest = options.find(({ feeling }) => feeling === taps[0]);
-  const matched = outcome === 'right' || outcome === 'shown';
+  const matched = isExplained(outcome);
   // Side by side, the two let the feeling show in full.
   const shown = matched && { strength: 1 };
   const opened = useFlourish(guest !== undefined, 220);

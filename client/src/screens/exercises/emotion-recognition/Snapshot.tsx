@@ -9,9 +9,10 @@ import { Text } from '../../../components/Text';
 import type { SceneProps } from '../../../player/scene';
 import { useFlourish, useTaskClock } from '../../../player/views/motion';
 import { colors, radius, shadows } from '../../../theme';
+import { isExplained } from '../parts/outcomes';
+import { oval } from '../parts/paths';
 import { Face } from './face/Face';
 import { GrowingFace } from './face/GrowingFace';
-import { oval } from './face/outlines';
 import { Strokes } from './face/Strokes';
 
 export const CAMERA = { width: 210, height: 156 };
@@ -71,7 +72,7 @@ export function Snapshot({
   const { t } = useTranslation();
   const growing = phase === ANSWER ? 'running' : 'waiting';
   const elapsed = useTaskClock(outcome ? 'stopped' : growing, growMs);
-  const named = outcome === 'right' || outcome === 'shown';
+  const named = isExplained(outcome);
   const printed = useFlourish(named, 220);
   const landing = useAnimatedStyle(() => ({
     opacity: printed.value,

@@ -15,6 +15,7 @@ import {
 import { Grid } from '../../../player/views/Grid';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { colors, radius } from '../../../theme';
+import { isExplained } from '../parts/outcomes';
 import { FaceKey } from './FaceKey';
 import { chestPanels, lastSeenBy } from './story/chestPanels';
 import { PANEL } from './story/cutouts';
@@ -40,7 +41,7 @@ function Scene({ question, phase, outcome }: SceneProps<WhatHappened>) {
   const { hero, story, mask, options, answer } = question;
   const tray = useTray(options.length, 0.26);
 
-  const felt = outcome === 'right' || outcome === 'shown' ? answer : null;
+  const felt = isExplained(outcome) ? answer : null;
   const panels =
     'incident' in story
       ? incidentPanels(story, hero, felt)

@@ -12,7 +12,7 @@ import Svg, { Ellipse, G, Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
 import { squareAt } from '../../../player/views/Field';
 import { colors } from '../../../theme';
-import { Inked, shapePaths } from '../Figure';
+import { Inked, shapePaths } from '../parts/Figure';
 
 const animals = [
   'lamb',

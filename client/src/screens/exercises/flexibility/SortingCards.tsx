@@ -5,8 +5,9 @@ import type {
 import { memo } from 'react';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { colors } from '../../../theme';
-import { Inked, inkStyles, shapePaths } from '../Figure';
-import { Cluster, Daub, Dots, Outline } from './features';
+import { Inked, inkStyles, shapePaths } from '../parts/Figure';
+import { PlainShape } from '../parts/PlainShape';
+import { Cluster, Daub, Dots } from './features';
 
 /** A rule leaves only its own feature on the card. */
 type CardLook = SortRule | 'behind' | 'full';
@@ -16,7 +17,7 @@ const BACKING = 'M10 0h80q10 0 10 10v80q0 10-10 10H10Q0 100 0 90V10Q0 0 10 0z';
 function faceOf({ ink, shape, count }: SortCard, look: CardLook) {
   const outline = (
     <Cluster count={1}>
-      <Outline shape={shape} />
+      <PlainShape shape={shape} />
     </Cluster>
   );
   switch (look) {

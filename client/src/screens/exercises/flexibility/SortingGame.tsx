@@ -16,7 +16,9 @@ import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { FieldPanel } from '../../../player/views/FieldPanel';
 import { useFlourish } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
-import { figureName } from '../Figure';
+import { figureName } from '../parts/Figure';
+import { isExplained } from '../parts/outcomes';
+import { lattice } from '../parts/paths';
 import { Card, RuleSign } from './SortingCards';
 
 const CARD = { x: 152, y: 168 };
@@ -27,16 +29,19 @@ const BASKET_Y = 330;
 const SORTED_Y = 258;
 const basketX = (place: number) => 152 + (place - 1) * BASKET_SIZE;
 
-const lattice = range(-200, 304, 42)
-  .map(x => `M${x} 36l200 230M${x + 200} 36l-200 230`)
-  .join('');
+const laths = lattice({ width: 304, height: 230 }, 46);
 const rafters = range(-4, 5)
   .map(pole => `M${152 + pole * 28} 0L${152 + pole * 38} 36`)
   .join('');
 
 const InsideGer = memo(({ scale }: { scale: number }) => (
   <FieldPanel scale={scale} color="#FBF1DD">
-    <Path d={lattice} stroke="#F1DFBF" strokeWidth={5} />
+    <Path
+      d={laths}
+      transform="translate(0 36)"
+      stroke="#F1DFBF"
+      strokeWidth={5}
+    />
     <Path d={`${rafters}M0 36h304`} stroke="#EE9A62" strokeWidth={7} />
     <Path d="M0 262h304v130H0z" fill="#B5483F" />
     <Path d="M0 254h304v20H0z" fill="#8F3530" />
@@ -77,7 +82,7 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Sorting>) {
   const scale = fieldScale(stage);
   const dealt = phase === ANSWER;
   const announcing = announced && !dealt;
-  const explained = outcome === 'right' || outcome === 'shown';
+  const explained = isExplained(outcome);
 
   const whole = clash === 'behind' ? clash : 'full';
   const cardLook = explained || clash === 'none' ? rule : whole;

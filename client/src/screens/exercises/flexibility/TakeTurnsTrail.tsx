@@ -16,6 +16,7 @@ import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { FieldPanel } from '../../../player/views/FieldPanel';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
+import { DottedTrail } from '../parts/DottedTrail';
 import { markerName, TrailMarker } from './TrailMarker';
 
 const PATTERN_HEIGHT = 58;
@@ -84,14 +85,7 @@ function Scene({ question, taps, outcome, stage }: SceneProps<Trail>) {
       <Dunes scale={scale} />
       <Pattern trail={question} scale={scale} />
       <FieldPanel scale={scale}>
-        <Path
-          d={`M${track.map(({ x, y }) => `${x} ${y}`).join('L')}`}
-          fill="none"
-          stroke="#C98F4B"
-          strokeWidth={stopSize / 11}
-          strokeDasharray={[0.1, stopSize / 6]}
-          strokeLinecap="round"
-        />
+        <DottedTrail points={track} color="#C98F4B" dotSize={stopSize / 11} />
       </FieldPanel>
       <View style={[squareAt(here, halo, scale), styles.here]} />
       {stops.map(({ marker, centre }, stop) => (

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
 import { colors, radius } from '../../../theme';
-import { shapePaths } from '../Figure';
+import { shapePaths } from '../parts/Figure';
 
 const pictured = [
   { name: 'dog', picture: 'herding-dog', ground: colors.card },

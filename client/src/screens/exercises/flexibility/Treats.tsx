@@ -9,8 +9,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
 import { colors } from '../../../theme';
-import { figureName, Inked, shapePaths } from '../Figure';
-import { Cluster, Daub, Dots, Outline } from './features';
+import { figureName, Inked, shapePaths } from '../parts/Figure';
+import { PlainShape } from '../parts/PlainShape';
+import { Cluster, Daub, Dots } from './features';
 
 const foods = ['carrot', 'red-apple', 'grapes', 'banana'] as const;
 const biscuits = ['moon', 'triangle', 'star', 'diamond'] as const;
@@ -85,7 +86,7 @@ export const Wish = memo(
     ) : (
       <Svg width={size} height={size} viewBox="0 0 100 100">
         {feature === 'ink' && <Daub ink={inks[look]} />}
-        {feature === 'shape' && <Outline shape={biscuits[look]} />}
+        {feature === 'shape' && <PlainShape shape={biscuits[look]} />}
         {feature === 'count' && <Dots count={look + 1} />}
         {feature === 'plate' && <Plate look={look} />}
       </Svg>

@@ -1,8 +1,8 @@
-import type { Ink, Shape } from '@unaga/core/exercises/figures';
+import type { Ink } from '@unaga/core/exercises/figures';
 import type { ReactNode } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
+import { Circle, G } from 'react-native-svg';
 import { colors } from '../../../theme';
-import { Inked, shapePaths } from '../Figure';
+import { Inked } from '../parts/Figure';
 
 // Everything here goes inside an Svg, and fills a box of 100 × 100.
 
@@ -14,17 +14,6 @@ export const Daub = ({ ink }: { ink: Ink }) => (
   <G transform="rotate(-12 50 50)">
     <Inked outline={DAUB} ink={ink} />
   </G>
-);
-
-/** A shape that has no colour. */
-export const Outline = ({ shape }: { shape: Shape }) => (
-  <Path
-    d={shapePaths[shape]}
-    fill={colors.card}
-    stroke={colors.text}
-    strokeWidth={7}
-    strokeLinejoin="round"
-  />
 );
 
 const clusters = [

@@ -14,6 +14,7 @@ import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { useFlourish, useTaskClock } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
+import { isExplained } from '../parts/outcomes';
 import { Arrow, Bow, Butt, MARK, Range } from './ArcheryRange';
 
 const RUN_UP = 154;
@@ -34,7 +35,7 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Shot>) {
   // No arrow ever flies at the bird.
   const loosed = taps.length > 0 && !birdIsIn;
   const hit = loosed && outcome !== 'wrong';
-  const explained = outcome === 'right' || outcome === 'shown';
+  const explained = isExplained(outcome);
 
   const rolling = outcome ? 'stopped' : 'running';
   const elapsed = useTaskClock(

@@ -5,7 +5,7 @@ import { moods } from '../../../components/scenery/moods';
 import { Cloud, MountainRange } from '../../../components/scenery/parts';
 import { FieldPanel } from '../../../player/views/FieldPanel';
 import { colors } from '../../../theme';
-import { Greenery } from '../Greenery';
+import { Greenery } from '../parts/Greenery';
 
 /** Where the target's track meets the line of the shot, in field units. */
 export const MARK = { x: 198, y: 140 };

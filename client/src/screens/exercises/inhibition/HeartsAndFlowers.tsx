@@ -3,7 +3,6 @@ import {
   banks,
   bankToTap,
   heartsAndFlowers,
-  type Bank,
   type HeartOrFlower,
   type Token,
 } from '@unaga/core/exercises/inhibition/heartsAndFlowers';
@@ -19,6 +18,8 @@ import { FieldPanel } from '../../../player/views/FieldPanel';
 import { useFlourish } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
 import { colors, space } from '../../../theme';
+import { DottedTrail } from '../parts/DottedTrail';
+import { isExplained } from '../parts/outcomes';
 
 const TOKEN_Y = 146;
 const TOKEN_SIZE = 104;
@@ -112,32 +113,12 @@ const RuleCard = memo(({ token, scale }: { token: Token; scale: number }) => (
   </View>
 ));
 
-const Trail = ({
-  from,
-  to,
-  scale,
-}: {
-  from: Bank;
-  to: Bank;
-  scale: number;
-}) => (
-  <FieldPanel scale={scale}>
-    <Path
-      d={`M${bankX[from]} ${TOKEN_Y}L${bankX[to]} ${LANDED_Y}`}
-      stroke={colors.right}
-      strokeWidth={7}
-      strokeDasharray="0.1 14"
-      strokeLinecap="round"
-    />
-  </FieldPanel>
-);
-
 function Scene({ question, phase, outcome, stage }: SceneProps<HeartOrFlower>) {
   const { t } = useTranslation();
   const { token, bank, rules, announced } = question;
   const scale = fieldScale(stage);
   const goal = bankToTap(question);
-  const explained = outcome === 'right' || outcome === 'shown';
+  const explained = isExplained(outcome);
 
   const sent = useFlourish(explained, 280);
   const across = bankX[goal] - bankX[bank];
@@ -172,7 +153,16 @@ function Scene({ question, phase, outcome, stage }: SceneProps<HeartOrFlower>) {
       {explained && (
         <>
           <View style={[start, styles.trace]}>{picture}</View>
-          <Trail from={bank} to={goal} scale={scale} />
+          <FieldPanel scale={scale}>
+            <DottedTrail
+              points={[
+                { x: bankX[bank], y: TOKEN_Y },
+                { x: bankX[goal], y: LANDED_Y },
+              ]}
+              color={colors.right}
+              dotSize={7}
+            />
+          </FieldPanel>
         </>
       )}
       {banks.map(side => (

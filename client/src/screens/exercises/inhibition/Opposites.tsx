@@ -14,7 +14,8 @@ import { defineScene, type SceneProps } from '../../../player/scene';
 import { Key } from '../../../player/views/Key';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { colors, radius, space } from '../../../theme';
-import { Greenery } from '../Greenery';
+import { Greenery } from '../parts/Greenery';
+import { isExplained } from '../parts/outcomes';
 import { Medal, Seesaw, SEESAW } from './Seesaw';
 
 const LEGEND_HEIGHT = 40;
@@ -97,7 +98,7 @@ function Scene({ question, phase, outcome }: SceneProps<Opposites>) {
         )}
         <Seesaw
           rider={rider}
-          partner={outcome === 'right' || outcome === 'shown' ? answer : null}
+          partner={isExplained(outcome) ? answer : null}
           scale={scale}
         />
       </View>

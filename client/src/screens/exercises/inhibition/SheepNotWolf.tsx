@@ -18,7 +18,7 @@ import { FieldPanel } from '../../../player/views/FieldPanel';
 import { useFlourish } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
 import { colors } from '../../../theme';
-import { Greenery } from '../Greenery';
+import { Greenery } from '../parts/Greenery';
 
 const VISITOR = { x: 152, y: 272 };
 const VISITOR_SIZE = 176;

@@ -15,10 +15,11 @@ import { squareAt } from '../../../player/views/Field';
 import { Key } from '../../../player/views/Key';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { colors, radius } from '../../../theme';
-import { Figure, figureName, Inked, shapePaths } from '../Figure';
+import { Figure, figureName, Inked, shapePaths } from '../parts/Figure';
+import { isExplained } from '../parts/outcomes';
+import { PlainShape } from '../parts/PlainShape';
 import { BeadMat, Emblem, felt } from './BeadMat';
 import { necklaceOn } from './necklace';
-import { PlainShape } from './PlainShape';
 
 const LARGEST_MAT = 600;
 
@@ -81,7 +82,7 @@ function Scene({ question, taps, outcome, band }: SceneProps<BeadString>) {
   const count = beads.length + answers.length;
   const { step, pointAt } = necklaceOn(mat, count);
   const threaded = [...beads, ...taps.map(tap => options[Number(tap)])];
-  const explained = outcome === 'right' || outcome === 'shown';
+  const explained = isExplained(outcome);
 
   function beadAt(place: number) {
     const spot = [styles.centred, squareAt(pointAt(place), step, 1)];

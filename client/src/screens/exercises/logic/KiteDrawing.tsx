@@ -5,8 +5,8 @@ import { range } from 'es-toolkit';
 import { memo } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 import { colors } from '../../../theme';
-import { Inked, shapePaths } from '../Figure';
-import { PlainShape } from './PlainShape';
+import { Inked, shapePaths } from '../parts/Figure';
+import { PlainShape } from '../parts/PlainShape';
 
 export const KITE = { width: 100, height: 180 };
 

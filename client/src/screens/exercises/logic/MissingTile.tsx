@@ -14,7 +14,8 @@ import { Grid } from '../../../player/views/Grid';
 import { Key } from '../../../player/views/Key';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { colors, radius, space } from '../../../theme';
-import { figureName } from '../Figure';
+import { figureName } from '../parts/Figure';
+import { isExplained } from '../parts/outcomes';
 import { Chest, paint, RIM } from './Chest';
 import { FeatureTag, TileFace } from './TileFace';
 
@@ -108,7 +109,7 @@ function Scene({ question, taps, outcome }: SceneProps<MissingTile>) {
   const chest = { width: Math.min(tray.above.width, height * 1.35), height };
   const square = { width: cell, height: cell };
   const chosen = taps.length > 0 ? options[Number(taps[0])] : null;
-  const explained = outcome === 'right' || outcome === 'shown';
+  const explained = isExplained(outcome);
 
   const faceOf = (tile: Tile) => (
     <View
@@ -178,7 +179,6 @@ export const missingTileScene = defineScene(missingTile, {
 });
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute' },
   chest: { justifyContent: 'center' },
   tile: {
     position: 'absolute',

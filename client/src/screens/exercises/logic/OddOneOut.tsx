@@ -19,7 +19,8 @@ import { defineScene, type SceneProps } from '../../../player/scene';
 import { useFlourish } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
 import { colors, radius, space } from '../../../theme';
-import { figureName } from '../Figure';
+import { figureName } from '../parts/Figure';
+import { isExplained } from '../parts/outcomes';
 import { KITE, KiteDrawing } from './KiteDrawing';
 
 const LARGEST_SCALE = 2;
@@ -79,9 +80,7 @@ function Scene({ question, outcome, stage }: SceneProps<OddOneOut>) {
   const width = Math.floor((sky.width - space.small) / columns);
   const height = KITE.height * scale + space.inset;
   // Where the other kites are identical, there is nothing to fade.
-  const explained =
-    (outcome === 'right' || outcome === 'shown') &&
-    uniqWith(kites, isEqual).length > 2;
+  const explained = isExplained(outcome) && uniqWith(kites, isEqual).length > 2;
 
   return (
     <View style={[styles.kites, sky]}>

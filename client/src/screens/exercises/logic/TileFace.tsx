@@ -5,8 +5,9 @@ import type {
 import { memo } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { colors } from '../../../theme';
-import { Inked, shapePaths } from '../Figure';
-import { PlainShape } from './PlainShape';
+import { Inked, shapePaths } from '../parts/Figure';
+import { oval } from '../parts/paths';
+import { PlainShape } from '../parts/PlainShape';
 
 /** For one to four figures in a box of 100: the scale of each, and their top left corners. */
 const arrangements = [
@@ -21,8 +22,7 @@ function placings(count: number) {
   return corners.map(corner => `translate(${corner}) scale(${scale})`);
 }
 
-const stud = (x: number, y: number) =>
-  `M${x - 3} ${y}a3 3 0 1 0 6 0a3 3 0 1 0-6 0`;
+const stud = (x: number, y: number) => oval(x, y, 3);
 const markPaths = [
   'M30 8h40',
   stud(88, 12),

@@ -1,5 +1,6 @@
 import type { Point, Size } from '@unaga/core';
 import { range } from 'es-toolkit';
+import { lineThrough } from '../parts/paths';
 
 interface Necklace {
   /** The room that one bead has. */
@@ -41,7 +42,7 @@ export function necklaceOn({ width, height }: Size, beads: number): Necklace {
     const points = [...range(from * 5, to * 5).map(fifth => fifth / 5), to].map(
       pointAt,
     );
-    return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+    return lineThrough(points);
   }
 
   return { step, pointAt, pathBetween };

@@ -8,7 +8,7 @@ import Svg, { G, Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
 import { squareAt } from '../../../player/views/Field';
 import { colors, radius, shadows } from '../../../theme';
-import { lineThrough } from './Walker';
+import { lineThrough } from '../parts/paths';
 
 /** A maze's cell, in field units. */
 export const CELL = 100;

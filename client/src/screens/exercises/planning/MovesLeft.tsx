@@ -6,6 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Text } from '../../../components/Text';
 import { usePlayer } from '../../../player/context';
 import { colors, radius, space } from '../../../theme';
+import { oval } from '../parts/paths';
 
 const TOKEN = 24;
 /** The pill's margins, padding and number. */
@@ -13,7 +14,7 @@ const BESIDE_TOKENS = 72;
 
 const discs = (count: number) =>
   range(count)
-    .map(place => `M${place * TOKEN + 4} 12a8 8 0 1 0 16 0a8 8 0 1 0-16 0z`)
+    .map(place => oval((place + 0.5) * TOKEN, TOKEN / 2, 8))
     .join('');
 
 interface Props {

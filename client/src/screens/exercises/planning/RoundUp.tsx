@@ -14,8 +14,9 @@ import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { Target } from '../../../player/views/Target';
 import { colors, radius, space } from '../../../theme';
+import { lineThrough } from '../parts/paths';
 import { Pasture, pastureBox, Rope, ROPE, RopeGauge } from './Pasture';
-import { lineThrough, Walker } from './Walker';
+import { Walker } from './Walker';
 
 interface StrayProps {
   picture: PictureName;

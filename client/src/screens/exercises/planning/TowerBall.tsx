@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useFlourish } from '../../../player/views/motion';
-import { Figure } from '../Figure';
+import { Figure } from '../parts/Figure';
 
 interface Props {
   ink: Ink;

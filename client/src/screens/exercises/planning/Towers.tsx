@@ -15,7 +15,8 @@ import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Target } from '../../../player/views/Target';
 import { colors, radius, shadows, space } from '../../../theme';
-import { Figure } from '../Figure';
+import { Figure } from '../parts/Figure';
+import { isExplained } from '../parts/outcomes';
 import { MovesLeft } from './MovesLeft';
 import { TowerBall } from './TowerBall';
 import {
@@ -96,8 +97,7 @@ function Scene({ question, taps, outcome, stage }: SceneProps<Towers>) {
   const { heights, goal, moves } = question;
   const { pegs, liftedFrom, movesLeft } = towersAfter(question, taps);
   const { chest, layout } = layOut(stage, heights);
-  const matched =
-    movesLeft === 0 && (outcome === 'right' || outcome === 'shown');
+  const matched = movesLeft === 0 && isExplained(outcome);
   const free = pegs.map((balls, peg) =>
     peg !== liftedFrom && balls.length < heights[peg] ? balls.length : null,
   );

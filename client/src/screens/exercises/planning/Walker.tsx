@@ -6,11 +6,9 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { alongRoute } from '../../../player/views/motion';
 
 export const WALK_MS = 360;
-
-export const lineThrough = (points: readonly Point[]) =>
-  `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
 
 interface Props {
   /** In dp. As it grows, the walker follows it to its end. */
@@ -28,14 +26,9 @@ export function Walker({ trail, size, children }: Props) {
   }, [last, walked]);
 
   const placed = useAnimatedStyle(() => {
-    const step = Math.min(walked.value, last);
-    const from = trail[Math.floor(step)];
-    const to = trail[Math.ceil(step)];
+    const { x, y } = alongRoute(trail, walked.value);
     return {
-      transform: [
-        { translateX: from.x + (to.x - from.x) * (step % 1) - size / 2 },
-        { translateY: from.y + (to.y - from.y) * (step % 1) - size / 2 },
-      ],
+      transform: [{ translateX: x - size / 2 }, { translateY: y - size / 2 }],
     };
   });
 

@@ -17,8 +17,9 @@ import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
+import { lineThrough } from '../parts/paths';
 import { CELL, cellCentre, MazeMeadow } from './MazeMeadow';
-import { lineThrough, WALK_MS, Walker } from './Walker';
+import { WALK_MS, Walker } from './Walker';
 
 const LARGEST_SCALE = 2;
 

@@ -1,13 +1,12 @@
 import type { Size } from '@unaga/core';
-import { range } from 'es-toolkit';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
+import { UNDER_HOME_BAR } from '../../../player/views/Field';
 import { colors } from '../../../theme';
+import { lattice, oval } from '../parts/paths';
 
 export const paint = { orange: '#E4602F', deep: '#B8431F', gold: '#FFD866' };
-// The chest runs on under the home indicator.
-const OVERFLOW = 80;
 const LATH_GAP = 52;
 const BAND = 12;
 const HORNS =
@@ -20,15 +19,10 @@ export const GerRoom = memo(
     const panel = { y: wall + 13, height: chest - 19 };
 
     return (
-      <Svg width={width} height={height + OVERFLOW} style={styles.layer}>
+      <Svg width={width} height={height + UNDER_HOME_BAR} style={styles.layer}>
         <Rect width={width} height={wall} fill="#FBF3E2" />
         <Path
-          d={range(-Math.ceil(wall / LATH_GAP), Math.ceil(width / LATH_GAP))
-            .map(
-              lath =>
-                `M${lath * LATH_GAP} 0l${wall} ${wall}M${width - lath * LATH_GAP} 0l${-wall} ${wall}`,
-            )
-            .join('')}
+          d={lattice({ width, height: wall }, LATH_GAP)}
           stroke="#F3E5C8"
           strokeWidth={5}
         />
@@ -42,7 +36,7 @@ export const GerRoom = memo(
         <Rect
           y={wall}
           width={width}
-          height={chest + OVERFLOW}
+          height={chest + UNDER_HOME_BAR}
           fill={paint.orange}
         />
         <Rect y={wall} width={width} height={7} fill={paint.deep} />
@@ -101,7 +95,7 @@ export const Pegs = memo(
     const rings = free.flatMap((place, peg) =>
       place === null
         ? []
-        : `M${(peg + 0.5) * column - half} ${plank - (place + 0.5) * ball}a${half} ${half} 0 1 0 ${2 * half} 0a${half} ${half} 0 1 0 ${-2 * half} 0z`,
+        : oval((peg + 0.5) * column, plank - (place + 0.5) * ball, half),
     );
 
     return (

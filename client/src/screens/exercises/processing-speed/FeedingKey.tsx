@@ -15,6 +15,7 @@ import { squareAt } from '../../../player/views/Field';
 import { Key } from '../../../player/views/Key';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { colors, radius, space } from '../../../theme';
+import { isExplained } from '../parts/outcomes';
 import { MenuBoard } from './MenuBoard';
 
 const YARD = { width: 200, height: 100 };
@@ -91,7 +92,7 @@ function Scene({ question, phase, outcome }: SceneProps<Feeding>) {
       Math.max(tray.cell, (width * 0.94) / tray.columns),
     ),
   );
-  const fed = outcome === 'right' || outcome === 'shown';
+  const fed = isExplained(outcome);
 
   return (
     <TrayLayout

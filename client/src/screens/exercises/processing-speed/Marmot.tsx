@@ -16,7 +16,7 @@ import { Grid } from '../../../player/views/Grid';
 import { useTaskClock } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
 import { space } from '../../../theme';
-import { Turf } from '../attention/Turf';
+import { Turf } from '../parts/Turf';
 
 const RISE_MS = 70;
 const LARGEST_BURROW = 240;

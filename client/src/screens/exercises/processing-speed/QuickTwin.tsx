@@ -15,6 +15,7 @@ import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { FieldPanel } from '../../../player/views/FieldPanel';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
+import { isExplained } from '../parts/outcomes';
 
 const borders = ['#C8452F', '#2867B2'];
 
@@ -60,7 +61,7 @@ function Scene({ question, phase, outcome, stage }: SceneProps<TwinRugs>) {
   const { t } = useTranslation();
   const { patches, patchSize, twins } = question;
   const scale = fieldScale(stage);
-  const linked = outcome === 'right' || outcome === 'shown';
+  const linked = isExplained(outcome);
   const [one, other] = twins.map(twin => patches[twin]);
 
   return (

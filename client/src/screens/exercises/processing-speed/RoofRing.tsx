@@ -1,9 +1,10 @@
+import type { Size } from '@unaga/core';
 import { onCircle } from '@unaga/core/exercises/geometry';
 import { GAPS } from '@unaga/core/exercises/processing-speed/glimpse';
-import type { Size } from '@unaga/core';
 import { range } from 'es-toolkit';
 import { memo } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
+import { lineThrough } from '../parts/paths';
 
 const CENTRE = { x: 0, y: 0 };
 const DUSK = '#5B8FCB';
@@ -16,7 +17,7 @@ const rays = (count: number, from: number, to: number) =>
     .map(ray =>
       [from, to].map(reach => onCircle(CENTRE, reach, (ray + 0.5) / count)),
     )
-    .map(([inner, outer]) => `M${inner.x} ${inner.y}L${outer.x} ${outer.y}`)
+    .map(lineThrough)
     .join('');
 
 const poles = rays(40, 48, 130);

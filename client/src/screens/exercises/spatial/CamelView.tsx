@@ -15,7 +15,8 @@ import { squareAt } from '../../../player/views/Field';
 import { Key } from '../../../player/views/Key';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { radius } from '../../../theme';
-import { Turf } from '../attention/Turf';
+import { isExplained } from '../parts/outcomes';
+import { Turf } from '../parts/Turf';
 import { lambPoseOf, LIFT, SAND, Standing } from './Standing';
 import { Turntable } from './Turntable';
 
@@ -106,7 +107,7 @@ function Scene({ question, outcome }: SceneProps<CamelView>) {
         <Turntable
           things={things}
           side={side}
-          revealed={outcome === 'right' || outcome === 'shown'}
+          revealed={isExplained(outcome)}
           {...tray.above}
         />
       </View>

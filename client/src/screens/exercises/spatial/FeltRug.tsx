@@ -4,7 +4,6 @@ import {
   type FeltRug,
   type Tile,
 } from '@unaga/core/exercises/spatial/feltRug';
-import { range } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,6 +17,8 @@ import { Key } from '../../../player/views/Key';
 import { useFlourish } from '../../../player/views/motion';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { colors, radius, space } from '../../../theme';
+import { isExplained } from '../parts/outcomes';
+import { lattice } from '../parts/paths';
 import { LooseTile, Rug, RUG_MARGIN } from './Rug';
 
 const LATH_GAP = 56;
@@ -26,12 +27,7 @@ const LATH_GAP = 56;
 const Lattice = memo(({ width, height }: Size) => (
   <Svg width={width} height={height} style={styles.layer}>
     <Path
-      d={range(-height, width, LATH_GAP)
-        .map(
-          x =>
-            `M${x} 0l${height} ${height}M${x} ${height}l${height} ${-height}`,
-        )
-        .join('')}
+      d={lattice({ width, height }, LATH_GAP)}
       stroke="#E3CBA0"
       strokeWidth={6}
       strokeLinecap="square"
@@ -79,7 +75,7 @@ function Scene({ question, taps, outcome, stage }: SceneProps<FeltRug>) {
   const nameOf = (tile: Tile) => t(`exercises.felt_rug.tiles.${tile}`);
   const cubSize = columns * tileSize * 0.42;
 
-  const righted = useFlourish(outcome === 'right' || outcome === 'shown', 700);
+  const righted = useFlourish(isExplained(outcome), 700);
   const lying = useAnimatedStyle(() => ({
     transform: [
       { rotate: `${turn * (1 - righted.value)}deg` },

@@ -11,6 +11,7 @@ import { Picture } from '../../../components/Picture';
 import { squareAt } from '../../../player/views/Field';
 import { useFlourish } from '../../../player/views/motion';
 import { colors } from '../../../theme';
+import { lineThrough } from '../parts/paths';
 
 /** In the meadow's units. */
 export const PAPER_RADIUS = MEADOW_RADIUS + 12;
@@ -18,12 +19,10 @@ export const PAPER_RADIUS = MEADOW_RADIUS + 12;
 /** Sets a landmark off from the hiding places, on the map as in the meadow. */
 export const LANDMARK_GROUND = '#5FB56E';
 
-const tornEdge = `M${range(36)
-  .map(tear =>
-    turned({ x: 0, y: PAPER_RADIUS - 2 - (tear % 3) * 2.5 }, tear * 10),
-  )
-  .map(({ x, y }) => `${x} ${y}`)
-  .join('L')}z`;
+const tears = range(36).map(tear =>
+  turned({ x: 0, y: PAPER_RADIUS - 2 - (tear % 3) * 2.5 }, tear * 10),
+);
+const tornEdge = `${lineThrough(tears)}z`;
 
 interface Props {
   question: TreasureMap;

@@ -10,7 +10,7 @@ import Animated, {
   interpolate,
   useAnimatedStyle,
 } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
@@ -18,7 +18,9 @@ import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { useFlourish } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
-import { Turf } from '../attention/Turf';
+import { DottedTrail } from '../parts/DottedTrail';
+import { isExplained } from '../parts/outcomes';
+import { Turf } from '../parts/Turf';
 import { LANDMARK_GROUND, PAPER_RADIUS, PaperMap } from './PaperMap';
 
 /** A short stage tucks the map into a corner. A tall one has room for a larger map, straight above. */
@@ -55,7 +57,7 @@ function Scene({ question, outcome, stage }: SceneProps<TreasureMap>) {
   const mark = from(map, spots[answer], mapRadius / PAPER_RADIUS);
   const treasure = from(meadow, spots[answer]);
 
-  const found = outcome === 'right' || outcome === 'shown';
+  const found = isExplained(outcome);
   // The trail waits for a turned map to swing round.
   const progress = useFlourish(found, turn === 0 ? 200 : 800);
   const appearing = useAnimatedStyle(() => ({
@@ -132,12 +134,10 @@ function Scene({ question, outcome, stage }: SceneProps<TreasureMap>) {
               height="100%"
               viewBox={`0 0 ${field.width} ${field.height}`}
             >
-              <Path
-                d={`M${mark.x} ${mark.y}L${treasure.x} ${treasure.y}`}
-                stroke={colors.parent}
-                strokeWidth={4}
-                strokeLinecap="round"
-                strokeDasharray={[1, 8]}
+              <DottedTrail
+                points={[mark, treasure]}
+                color={colors.parent}
+                dotSize={4.5}
               />
             </Svg>
           </Animated.View>

@@ -22,6 +22,8 @@ import { Key } from '../../../player/views/Key';
 import { useFlourish } from '../../../player/views/motion';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { colors, space } from '../../../theme';
+import { isExplained } from '../parts/outcomes';
+import { lineThrough } from '../parts/paths';
 import { Bridge } from './Bridge';
 
 interface CutProps {
@@ -33,10 +35,13 @@ interface CutProps {
 
 const CUT_BOX = '-50 -50 100 100';
 
-const pathOf = (cells: Polyomino, reach: number) =>
-  `M${outlineOf(cells)
-    .map(({ x, y }) => `${(x * 48) / reach} ${(y * 48) / reach}`)
-    .join('L')}z`;
+function pathOf(cells: Polyomino, reach: number) {
+  const corners = outlineOf(cells).map(({ x, y }) => ({
+    x: (x * 48) / reach,
+    y: (y * 48) / reach,
+  }));
+  return `${lineThrough(corners)}z`;
+}
 
 const Piece = memo(
   ({ cells, reach, size, turn }: CutProps & { turn: number }) => (
@@ -107,7 +112,7 @@ function Scene({ question, outcome, stage }: SceneProps<WhichFits>) {
     y: hole.y + space.gap + (Math.floor(answer / columns) + 0.5) * cell,
   };
 
-  const mended = outcome === 'right' || outcome === 'shown';
+  const mended = isExplained(outcome);
   const progress = useFlourish(mended, 1150);
   // The piece arrives as it lay and only then turns, so the child sees the turn that was needed.
   const fitting = useAnimatedStyle(() => {

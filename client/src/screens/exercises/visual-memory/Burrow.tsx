@@ -1,4 +1,4 @@
-import type { Token } from '@unaga/core/exercises/visual-memory/tokens';
+import type { Token } from '@unaga/core/exercises/tokens';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';

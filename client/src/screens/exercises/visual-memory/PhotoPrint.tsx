@@ -7,11 +7,11 @@ import Svg, { Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
 import { squareAt } from '../../../player/views/Field';
 import { colors } from '../../../theme';
+import { oval } from '../parts/paths';
 
 const SKY = 'M0 0h100v100H0z';
 const GROUND = 'M0 70q25-8 50-2t50-2v34H0z';
-const disc = (x: number, y: number, r: number) =>
-  `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
+
 const specks = (r: number) =>
   [
     [10, 12],
@@ -22,7 +22,7 @@ const specks = (r: number) =>
     [8, 36],
     [76, 48],
   ]
-    .map(([x, y]) => disc(x, y, r))
+    .map(([x, y]) => oval(x, y, r))
     .join('');
 const fir = (x: number, top: number) =>
   `M${x} ${top}l11 22h-5l10 20h-6l11 26h-42l11-26h-6l10-20h-5z`;
@@ -31,7 +31,7 @@ const fir = (x: number, top: number) =>
 const backdrops: Record<Photo['place'], [string, string][]> = {
   steppe: [
     ['#BFE6FF', SKY],
-    ['#FFC933', disc(80, 20, 12)],
+    ['#FFC933', oval(80, 20, 12)],
     ['#8FD694', GROUND],
   ],
   desert: [
@@ -41,7 +41,7 @@ const backdrops: Record<Photo['place'], [string, string][]> = {
   ],
   snow: [
     ['#9DB4D6', SKY],
-    ['#F1F7FF', GROUND + specks(3.4) + disc(82, 16, 3.4)],
+    ['#F1F7FF', GROUND + specks(3.4) + oval(82, 16, 3.4)],
   ],
   night: [
     ['#39478F', SKY],
@@ -61,7 +61,7 @@ const backdrops: Record<Photo['place'], [string, string][]> = {
   ],
   sunset: [
     ['#FFB0C4', SKY],
-    ['#FF7043', disc(72, 34, 20)],
+    ['#FF7043', oval(72, 34, 20)],
     ['#B792DB', 'M0 52l22-22 32 26 24-12 22 12v44H0z'],
     ['#DCC6F0', GROUND],
   ],

@@ -16,10 +16,10 @@ import { FieldPanel } from '../../../player/views/FieldPanel';
 import { fitGrid, Grid } from '../../../player/views/Grid';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
+import { Tally } from '../parts/Tally';
+import { TurnSign } from '../parts/TurnSign';
 import { Album } from './Album';
 import { photoName, PhotoPrint } from './PhotoPrint';
-import { Tally } from './Tally';
-import { TurnSign } from './TurnSign';
 
 const SIGN = { x: 29, y: 34 };
 /** The album's pages in small, which the child fills again. */

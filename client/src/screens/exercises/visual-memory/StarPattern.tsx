@@ -19,7 +19,8 @@ import { FieldPanel } from '../../../player/views/FieldPanel';
 import { useFlourish } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
 import { colors } from '../../../theme';
-import { TurnSign } from './TurnSign';
+import { lineThrough } from '../parts/paths';
+import { TurnSign } from '../parts/TurnSign';
 
 const SIGN = { x: FIELD.width / 2, y: 27 };
 const SKY = { x: FIELD.width / 2, y: 196, side: 288 };
@@ -61,7 +62,9 @@ function chartLines(joined: Point[], loose: Point[]): string {
     return '';
   }
   const { from, to } = nearest;
-  return `M${from.x} ${from.y}L${to.x} ${to.y}${chartLines([...joined, to], without(loose, to))}`;
+  return (
+    lineThrough([from, to]) + chartLines([...joined, to], without(loose, to))
+  );
 }
 
 function Constellation({ stars, scale }: { stars: Point[]; scale: number }) {

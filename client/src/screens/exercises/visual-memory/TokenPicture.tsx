@@ -1,11 +1,11 @@
 import type { Shape } from '@unaga/core/exercises/figures';
-import type { Token } from '@unaga/core/exercises/visual-memory/tokens';
+import type { Token } from '@unaga/core/exercises/tokens';
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
 import { colors } from '../../../theme';
-import { figureName, Inked, shapePaths } from '../Figure';
+import { figureName, Inked, shapePaths } from '../parts/Figure';
 
 /** The transform that leads to where a figure has room for a sign or a face. */
 export const toMiddleOf = (shape: Shape) =>

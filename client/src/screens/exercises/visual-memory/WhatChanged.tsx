@@ -1,5 +1,5 @@
 import { ANSWER, FIELD, type Point } from '@unaga/core';
-import type { Token } from '@unaga/core/exercises/visual-memory/tokens';
+import type { Token } from '@unaga/core/exercises/tokens';
 import {
   whatChanged,
   type WhatChanged,
@@ -13,10 +13,11 @@ import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { Target } from '../../../player/views/Target';
 import { colors, radius, shadows } from '../../../theme';
+import { isExplained } from '../parts/outcomes';
+import { standInRows } from '../parts/rows';
+import { TurnSign } from '../parts/TurnSign';
 import { Cabinet, Curtain, INSIDE, SHELF_THICKNESS } from './Cabinet';
-import { standInRows } from './rows';
 import { tokenName, TokenPicture } from './TokenPicture';
-import { TurnSign } from './TurnSign';
 
 const SIGN = { x: FIELD.width / 2, y: 25 };
 const BUBBLE = { width: 136, height: 60 };
@@ -86,7 +87,7 @@ function Scene({ question, phase, outcome, stage }: SceneProps<WhatChanged>) {
       ))}
       <Curtain open={answering || phase === 'look'} scale={scale} />
       <TurnSign answering={answering} at={SIGN} scale={scale} />
-      {(outcome === 'right' || outcome === 'shown') && (
+      {isExplained(outcome) && (
         <Change
           from={before[changed]}
           to={after[changed]}

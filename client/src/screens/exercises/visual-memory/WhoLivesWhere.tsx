@@ -18,10 +18,11 @@ import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { FieldPanel } from '../../../player/views/FieldPanel';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
+import { isExplained } from '../parts/outcomes';
+import { standInRows } from '../parts/rows';
+import { TurnSign } from '../parts/TurnSign';
 import { Burrow, Resident } from './Burrow';
-import { standInRows } from './rows';
 import { tokenName } from './TokenPicture';
-import { TurnSign } from './TurnSign';
 
 const SLOPE = { x: 12, y: 36, width: 280, height: 258 };
 const CALLER = { x: FIELD.width / 2, y: 345 };
@@ -73,10 +74,9 @@ function Scene({
     ? taps.map(Number)
     : (visits.find((_, visit) => visitPhase(visit) === phase) ?? []);
   // A replay shows each resident together with the door that has just opened on it.
-  const caller =
-    outcome === 'shown' || outcome === 'right'
-      ? residents[taps.length - 1]
-      : residents.find(({ door }, turn) => opened[turn] !== door);
+  const caller = isExplained(outcome)
+    ? residents[taps.length - 1]
+    : residents.find(({ door }, turn) => opened[turn] !== door);
 
   return (
     <Field scale={scale}>

@@ -19,12 +19,11 @@ import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
-import { useFlourish } from '../../../player/views/motion';
+import { useFlourish, useSteps } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
 import { Bearings, Drifter, DRUM_AT, PICTURE_SIZE, skyFor } from './EchoClouds';
 import { Drum, Gorge } from './Gorge';
-import { useSteps } from './useSteps';
 
 const DRUM_SIZE = 180;
 

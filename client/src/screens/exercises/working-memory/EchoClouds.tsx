@@ -1,4 +1,5 @@
 import { FIELD, type PictureName, type Point } from '@unaga/core';
+import { pointBetween } from '@unaga/core/exercises/geometry';
 import { range } from 'es-toolkit';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,6 +13,7 @@ import { Picture } from '../../../components/Picture';
 import { squareAt } from '../../../player/views/Field';
 import { FieldPanel } from '../../../player/views/FieldPanel';
 import { colors } from '../../../theme';
+import { lineThrough } from '../parts/paths';
 
 export const DRUM_AT = { x: FIELD.width / 2, y: 280 };
 export const PICTURE_SIZE = 100;
@@ -35,10 +37,7 @@ export function skyFor(back: number): Sky {
     y: 72,
   }));
   const marked = clouds[back - 1];
-  const link = {
-    x: marked.x + (DRUM_AT.x - marked.x) * 0.41,
-    y: marked.y + (DRUM_AT.y - marked.y) * 0.41,
-  };
+  const link = pointBetween(marked, DRUM_AT, 0.41);
   return { size, stops: [DRUM_AT, ...clouds], marked, link };
 }
 
@@ -46,7 +45,7 @@ export const Bearings = memo(
   ({ sky: { size, stops, marked }, scale }: { sky: Sky; scale: number }) => (
     <FieldPanel scale={scale}>
       <Path
-        d={`M${marked.x} ${marked.y}L${DRUM_AT.x} ${DRUM_AT.y}`}
+        d={lineThrough([marked, DRUM_AT])}
         stroke={colors.sun}
         strokeWidth={5}
       />

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 import { squareAt } from '../../../player/views/Field';
+import { alongRoute, useSteps } from '../../../player/views/motion';
 import { colors } from '../../../theme';
-import { useSteps } from './useSteps';
 
 const HOP_MS = 340;
 const HOP_HEIGHT = 34;
@@ -68,28 +68,17 @@ interface Props {
 }
 
 export function Frog({ route, size, scale }: Props) {
-  const last = route.length - 1;
-  const hops = useSteps(last, HOP_MS);
+  const hops = useSteps(route.length - 1, HOP_MS);
 
   const hopping = useAnimatedStyle(() => {
-    const made = Math.min(Math.floor(hops.value), last);
-    const from = route[made];
-    const to = route[Math.min(made + 1, last)];
-    const share = hops.value - made;
-    const height = Math.sin(Math.PI * share);
+    const { x, y, stride } = alongRoute(route, hops.value);
+    const height = Math.sin(Math.PI * (hops.value % 1));
     const grown = START_SIZE + (size - START_SIZE) * Math.min(hops.value, 1);
     return {
       transform: [
-        { translateX: (from.x + (to.x - from.x) * share) * scale },
-        {
-          translateY:
-            (from.y +
-              (to.y - from.y) * share -
-              HOP_HEIGHT * height -
-              grown * 0.16) *
-            scale,
-        },
-        { rotate: `${(height * (to.x - from.x)) / 8}deg` },
+        { translateX: x * scale },
+        { translateY: (y - HOP_HEIGHT * height - grown * 0.16) * scale },
+        { rotate: `${(height * stride.x) / 8}deg` },
         { scale: (grown / size) * (1 + 0.25 * height) },
       ],
     };

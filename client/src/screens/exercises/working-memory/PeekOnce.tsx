@@ -11,13 +11,13 @@ import { Picture } from '../../../components/Picture';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { FieldPanel } from '../../../player/views/FieldPanel';
+import { useSteps } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
 import { radius } from '../../../theme';
-import { standInRows } from '../visual-memory/rows';
-import { Tally } from '../visual-memory/Tally';
-import { TurnSign } from '../visual-memory/TurnSign';
+import { standInRows } from '../parts/rows';
+import { Tally } from '../parts/Tally';
+import { TurnSign } from '../parts/TurnSign';
 import { BerryBox } from './BerryBox';
-import { useSteps } from './useSteps';
 
 const SIGN = { x: 30, y: 31 };
 const BERRIES = { x: 175, y: 31 };

@@ -1,4 +1,4 @@
-import { ANSWER, FIELD, type Point, type Size } from '@unaga/core';
+import { ANSWER, FIELD, type Size } from '@unaga/core';
 import {
   hopPhase,
   SHALLOWS,
@@ -12,11 +12,18 @@ import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
-import { Field, fieldScale, squareAt } from '../../../player/views/Field';
+import {
+  Field,
+  fieldScale,
+  squareAt,
+  UNDER_HOME_BAR,
+} from '../../../player/views/Field';
 import { FieldPanel } from '../../../player/views/FieldPanel';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
-import { TurnSign } from '../visual-memory/TurnSign';
+import { DottedTrail } from '../parts/DottedTrail';
+import { isExplained } from '../parts/outcomes';
+import { TurnSign } from '../parts/TurnSign';
 import { Frog } from './Frog';
 
 const ripples = [
@@ -28,15 +35,13 @@ const ripples = [
   [0.84, 0.72],
   [0.4, 0.95],
 ];
-// The water runs on under the home indicator.
-const OVERFLOW = 80;
 const PAD = { x: FIELD.width / 2, y: SHALLOWS - 22 };
 const SIGN = { x: 27, y: SHALLOWS / 2 + 2 };
 
 const River = memo(({ width, height }: Size) => (
-  <Svg width={width} height={height + OVERFLOW} style={styles.layer}>
+  <Svg width={width} height={height + UNDER_HOME_BAR} style={styles.layer}>
     <Path
-      d={`M0 10Q${width * 0.25} -6 ${width * 0.5} 6T${width} 4V${height + OVERFLOW}H0z`}
+      d={`M0 10Q${width * 0.25} -6 ${width * 0.5} 6T${width} 4V${height + UNDER_HOME_BAR}H0z`}
       fill={colors.water}
     />
     <Path
@@ -96,21 +101,6 @@ const LilyPad = memo(({ scale }: { scale: number }) => (
   </FieldPanel>
 ));
 
-function Wake({ route, scale }: { route: Point[]; scale: number }) {
-  return (
-    <FieldPanel scale={scale}>
-      <Path
-        d={`M${route.map(({ x, y }) => `${x} ${y}`).join('L')}`}
-        fill="none"
-        stroke={colors.card}
-        strokeWidth={6}
-        strokeDasharray="0.1 12"
-        strokeLinecap="round"
-      />
-    </FieldPanel>
-  );
-}
-
 function Scene({
   question,
   phase,
@@ -143,8 +133,10 @@ function Scene({
       <Field scale={scale}>
         <LilyPad scale={scale} />
         <TurnSign answering={answering} at={SIGN} scale={scale} />
-        {(outcome === 'right' || outcome === 'shown') && (
-          <Wake route={route} scale={scale} />
+        {isExplained(outcome) && (
+          <FieldPanel scale={scale}>
+            <DottedTrail points={route} color={colors.card} dotSize={6} />
+          </FieldPanel>
         )}
         {stones.map((centre, stone) => (
           <Target

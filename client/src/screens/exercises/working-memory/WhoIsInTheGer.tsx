@@ -15,8 +15,8 @@ import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { fitGrid, Grid } from '../../../player/views/Grid';
 import { Key } from '../../../player/views/Key';
 import { colors, radius } from '../../../theme';
-import { Tally } from '../visual-memory/Tally';
-import { TurnSign } from '../visual-memory/TurnSign';
+import { Tally } from '../parts/Tally';
+import { TurnSign } from '../parts/TurnSign';
 import { Ground, GuestPicture, pitches, Walker } from './Camp';
 
 const SIGN = { x: 28, y: 28 };

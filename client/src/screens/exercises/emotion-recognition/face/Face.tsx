@@ -7,10 +7,10 @@ import type {
 import { isEqual } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import Svg from 'react-native-svg';
+import { oval } from '../../parts/paths';
 import { cast } from './cast';
 import { covers, type Cover } from './covers';
 import { Head } from './Head';
-import { oval } from './outlines';
 import { Strokes } from './Strokes';
 
 export const calm: Look = { feeling: 'happy', strength: 0 };

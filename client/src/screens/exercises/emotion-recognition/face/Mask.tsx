@@ -1,9 +1,9 @@
 import type { Feeling } from '@unaga/core/exercises/emotion-recognition/faces';
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
+import { oval } from '../../parts/paths';
 import { wholeFace } from './Face';
 import { Head } from './Head';
-import { oval } from './outlines';
 
 const DISC = oval(0, 66, 41);
 

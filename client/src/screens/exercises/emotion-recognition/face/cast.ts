@@ -1,5 +1,5 @@
 import type { Person } from '@unaga/core/exercises/emotion-recognition/faces';
-import { oval } from './outlines';
+import { oval } from '../../parts/paths';
 import type { Stroke } from './Strokes';
 
 interface Character {

@@ -1,13 +1,11 @@
 import type { Look } from '@unaga/core/exercises/emotion-recognition/faces';
+import { oval } from '../../parts/paths';
 import { browPose, eyePose, mouthPose } from './poses';
 
 const EYE = { x: 18, y: 62, halfWidth: 9 };
 const BROW_END = 28;
 
 const onBothSides = (draw: (side: number) => string) => draw(-1) + draw(1);
-
-export const oval = (x: number, y: number, rx: number, ry = rx) =>
-  `M${x - rx} ${y}a${rx} ${ry} 0 1 0 ${2 * rx} 0a${rx} ${ry} 0 1 0 ${-2 * rx} 0z`;
 
 /** A tear or a tongue would give a faint feeling away, so they come only with a strong one. */
 const outburst = ({ strength }: Look) => (strength > 0.75 ? strength : 0);

@@ -1,7 +1,7 @@
 import type { Person } from '@unaga/core/exercises/emotion-recognition/faces';
 import { colors } from '../../../../theme';
+import { oval } from '../../parts/paths';
 import { cast } from '../face/cast';
-import { oval } from '../face/outlines';
 import type { Stroke } from '../face/Strokes';
 
 const CHEST = '#E2622B';

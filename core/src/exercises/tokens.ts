@@ -1,6 +1,6 @@
 import { without } from 'es-toolkit';
-import type { PictureName } from '../../pictures';
-import { shapes, type Ink, type Shape } from '../figures';
+import type { PictureName } from '../pictures';
+import { shapes, type Ink, type Shape } from './figures';
 
 /** Things that a three-year-old can name, no two of which look alike. */
 export const toys = [

@@ -1,5 +1,5 @@
-import { moods } from '../../components/scenery/moods';
-import { Flower, Tuft } from '../../components/scenery/parts';
+import { moods } from '../../../components/scenery/moods';
+import { Flower, Tuft } from '../../../components/scenery/parts';
 
 /** Tufts and flowers by turns, at points written as in an SVG polygon: "x,y x,y". Goes inside an Svg. */
 export const Greenery = ({ at }: { at: string }) =>
