@@ -1,4 +1,4 @@
-import { exitsOf, type Maze } from './maze';
+import type { Maze } from './maze';
 
 export interface Route {
   trail: number[];
@@ -32,7 +32,8 @@ export function routesOf(maze: Maze) {
     const trail = [exit];
     const choices: number[] = [];
     let end = exit;
-    for (let from = junction; !isJunction(end);) {
+    let from = junction;
+    while (!isJunction(end)) {
       const next = open[end][open[end][0] === from ? 1 : 0];
       trail.push(next);
       if (paths[end].length > 2) {
@@ -41,7 +42,13 @@ export function routesOf(maze: Maze) {
       from = end;
       end = next;
     }
-    return { trail, choices, withExit: [exit, ...choices], end };
+    return {
+      trail,
+      choices,
+      withExit: [exit, ...choices],
+      end,
+      beforeEnd: from,
+    };
   }
   const corridors = open.map((exits, cell) => {
     const all = isJunction(cell)
@@ -54,25 +61,38 @@ export function routesOf(maze: Maze) {
 
   const routes: Route[] = [];
   const passed = Array<boolean>(paths.length).fill(false);
-  function extend(here: number, trail: number[], choices: number[]) {
+  const trails = [[start]];
+  const turns: number[][] = [];
+  const none: number[] = [];
+
+  // Plain loops, since this runs thousands of times a maze and phones have no JIT.
+  function enter(here: number, from: number) {
     if (here === home) {
-      routes.push({ trail, choices });
+      routes.push({
+        trail: none.concat(...trails),
+        choices: none.concat(...turns),
+      });
       return;
     }
+    const joined = paths[here];
+    let exits = 0;
+    for (let place = 0; place < joined.length; place++) {
+      exits += joined[place] === from || passed[joined[place]] ? 0 : 1;
+    }
     passed[here] = true;
-    let isFork: boolean | undefined;
-    corridors[here].forEach(ahead => {
+    const onward = corridors[here];
+    for (let place = 0; place < onward.length; place++) {
+      const ahead = onward[place];
       if (!passed[ahead.end]) {
-        isFork ??= exitsOf(maze, trail).length > 1;
-        extend(
-          ahead.end,
-          trail.concat(ahead.trail),
-          choices.concat(isFork ? ahead.withExit : ahead.choices),
-        );
+        trails.push(ahead.trail);
+        turns.push(exits > 1 ? ahead.withExit : ahead.choices);
+        enter(ahead.end, ahead.beforeEnd);
+        trails.pop();
+        turns.pop();
       }
-    });
+    }
     passed[here] = false;
   }
-  extend(start, [start], []);
+  enter(start, start);
   return routes;
 }

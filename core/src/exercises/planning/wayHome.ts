@@ -110,7 +110,7 @@ function drawQuestion(level: Settings, random: Random) {
   const tooEasy =
     ways > MOST_WAYS ||
     (level.keys > 0 && ways === routes.length) ||
-    (level.misleading && getsIn(question, beeline(question)));
+    (misfit === 0 && level.misleading && getsIn(question, beeline(question)));
   return {
     question,
     fault: misfit + 2 * (level.keys - keys.length) + Number(tooEasy),
