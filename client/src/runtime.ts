@@ -10,6 +10,7 @@ import { keepSharing } from './sharing/sharingKeeper';
 import { familyData } from './store/familyData';
 import { selectAskedProfile, selectOpenProfile } from './store/profiles';
 import { createStore, watch, type State } from './store/store';
+import { keepDashboards } from './sync/keepDashboards';
 import { startLiveChannel } from './sync/liveChannel';
 import { parseStored, storageKey } from './sync/stored';
 
@@ -59,6 +60,7 @@ export async function startRuntime(device: Device) {
 
   const roster = await keepRoster(device, api, store, chat.forget);
   const sharing = await keepSharing(device, api, store);
+  await keepDashboards(store, storage);
   const live = startLiveChannel(device, api, store, chat.follow);
   live.onChange('location', sharing.refresh);
   live.onChange('children', () =>

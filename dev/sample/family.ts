@@ -16,6 +16,7 @@ import { chunk, range } from 'es-toolkit';
 import { createHttp } from '../../client/src/api/http';
 import type { Backend } from '../server/backend';
 import { addSampleChat } from './chat';
+import { backdate } from './backdate';
 import { learner } from './learner';
 import { SAMPLE_PIN, sampleChildren, sampleParent } from './logins';
 import { samplePlace } from './places';
@@ -104,6 +105,7 @@ async function createSampleFamily({ url, pool }: Backend) {
           asChild.accessToken,
         );
       }
+      await backdate(pool, id, sample.daysOfHistory);
     }
   }
   await addSampleChat(pool, family.id);

@@ -17,8 +17,9 @@ import {
 } from '../support/app';
 import { holdClock, look } from '../support/player';
 import { api } from '../support/test';
-import { locationTours } from './location';
 import { chatTours } from './chat';
+import { locationTours } from './location';
+import { progressTour } from './progress';
 import type { Shot } from './sheet';
 
 export type Tour = Awaited<ReturnType<typeof startTour>>;
@@ -215,6 +216,7 @@ const sessionTour = (age: number) => async (tour: Tour) => {
 export const tours = {
   chat: chatTours,
   parent: [parentTour],
+  progress: [progressTour],
   signIn: [signInTour],
   ...locationTours,
   test: [4, 12].map(testTour),

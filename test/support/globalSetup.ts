@@ -12,6 +12,7 @@ export default async function startEverything() {
     },
   );
   process.env.API_URL = backend.url;
+  process.env.API_DATABASE_URL = backend.databaseUrl;
   process.env.PREVIEW_URL = preview.url;
 
   return async () => {

@@ -33,7 +33,7 @@ async function completeDays(
   return streak;
 }
 
-/** Stores the sessions and the days that they complete. Returns today's sessions, the streak and the dates that were played on. */
+/** Stores the sessions and the days that they complete. Returns today's sessions, the streak and the days that gained time. */
 export async function takeSessions(
   db: Db,
   child: ChildRow,
@@ -55,7 +55,11 @@ export async function takeSessions(
     sent.map(({ id }) => id),
   );
   const after = sent.reduce(withSessionTime, before);
-  const completed = uniq(after.map(({ date }) => date))
+  const days = uniq(after.map(({ date }) => date));
+  const grownDays = days.filter(
+    day => dayTotal(after, day).seconds > dayTotal(before, day).seconds,
+  );
+  const completed = days
     .filter(
       day => dayTotal(after, day).completed && !dayTotal(before, day).completed,
     )
@@ -65,9 +69,7 @@ export async function takeSessions(
     await saveSessions(db, child.id, sent);
   }
   return {
-    dates: after
-      .filter(kept => sent.some(({ id }) => id === kept.id))
-      .map(({ date }) => date),
+    grownDays,
     sessions: after.filter(({ date }) => date === clock.today),
     streak:
       completed.length > 0

@@ -115,14 +115,14 @@ export async function takeUpload(
     records.filter(record => record.kind !== 'session'),
     clock,
   );
-  const { sessions, streak, dates } = await takeSessions(
+  const { sessions, streak, grownDays } = await takeSessions(
     db,
     child,
     records.filter(record => record.kind === 'session'),
     clock,
   );
 
-  const [earliest] = [...dates, ...steps.map(step => step.playedOn)].sort();
+  const [earliest] = [...grownDays, ...steps.map(step => step.playedOn)].sort();
   if (earliest && reportedUntil && earliest < reportedUntil) {
     await correctReports(db, childId, earliest, now);
   }

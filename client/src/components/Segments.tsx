@@ -53,10 +53,10 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: MIN_TOUCH,
+    minWidth: MIN_TOUCH + space.tiny,
     minHeight: MIN_TOUCH,
     justifyContent: 'center',
-    paddingHorizontal: space.gap,
+    paddingHorizontal: space.tiny,
     borderRadius: radius.header,
     borderWidth: space.tiny,
     borderColor: colors.card,

@@ -8,7 +8,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { Child } from '@unaga/core';
+import type { Child, Day } from '@unaga/core';
 
 export type WelcomeRoutes = {
   Picker: undefined;
@@ -30,6 +30,12 @@ export type ParentRoutes = {
   FamilySetup: undefined;
   Tabs: NavigatorScreenParams<ParentTabRoutes> | undefined;
   AddChild: undefined;
+  ChildDetail: { childId: string };
+  EditChild: { childId: string };
+  ResetPin: { childId: string };
+  ChildSettings: { childId: string };
+  WeeklyReport: { childId: string; weekStart: Day };
+  AboutLevels: undefined;
   ShareCode: { child: Pick<Child, 'nickname' | 'avatar' | 'code'> };
 };
 

@@ -2,11 +2,19 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import type { Api } from '../api/api';
 import { chat } from './chat';
 import { familyData } from './familyData';
+import { lastDashboards } from './lastDashboards';
 import { practices } from './practices';
 import { profiles } from './profiles';
 import { sharing } from './sharing';
 
-const reducer = combineSlices(profiles, practices, chat, sharing, familyData);
+const reducer = combineSlices(
+  profiles,
+  practices,
+  chat,
+  sharing,
+  lastDashboards,
+  familyData,
+);
 
 export type State = ReturnType<typeof reducer>;
 

@@ -9,7 +9,9 @@ import parent from './parent.json';
 import pictures from './pictures.json';
 import player from './player.json';
 import profiles from './profiles.json';
+import progress from './progress.json';
 import reminders from './reminders.json';
+import skillGuide from './skillGuide.json';
 import skills from './skills.json';
 import welcome from './welcome.json';
 import { exercises } from './exercises';
@@ -26,7 +28,9 @@ export const en = {
   pictures,
   player,
   profiles,
+  progress,
   reminders,
+  skillGuide,
   skills,
   welcome,
 };

@@ -8,7 +8,9 @@ import parent from './parent.json';
 import pictures from './pictures.json';
 import player from './player.json';
 import profiles from './profiles.json';
+import progress from './progress.json';
 import reminders from './reminders.json';
+import skillGuide from './skillGuide.json';
 import skills from './skills.json';
 import welcome from './welcome.json';
 import { exercises } from './exercises';
@@ -25,7 +27,9 @@ export const mn = {
   pictures,
   player,
   profiles,
+  progress,
   reminders,
+  skillGuide,
   skills,
   welcome,
 };

@@ -1,21 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  avatars,
-  childrenApi,
-  fields,
-  utcOffsetOf,
-  type Locale,
-} from '@unaga/core';
+import { avatars, childrenApi, utcOffsetOf, type Locale } from '@unaga/core';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { AvatarField } from '../../components/form/AvatarField';
-import { DateField } from '../../components/form/DateField';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
-import { TextField } from '../../components/form/TextField';
 import { useSubmit } from '../../components/form/useSubmit';
 import { Page } from '../../components/Page';
 import { useDevice } from '../../device/context';
@@ -26,21 +15,10 @@ import {
   useGuardianProfile,
   useRuntime,
 } from '../../store/hooks';
+import { childFields, ChildFields } from './childForms/ChildFields';
+import { pinFields, PinFields } from './childForms/PinFields';
 
-const schema = childrenApi.add.input
-  .pick({ nickname: true, birthDate: true, avatar: true, pin: true })
-  .extend({ pinAgain: z.string().trim() })
-  .refine(({ pin, pinAgain }) => pin === pinAgain, {
-    path: ['pinAgain'],
-    error: 'pin_differs',
-  });
-
-const pinInput = {
-  secret: true,
-  inputMode: 'numeric',
-  autoComplete: 'off',
-  maxLength: fields.PIN_LENGTH,
-} as const;
+const schema = childFields.and(pinFields);
 
 export function AddChildScreen({ navigation }: ParentProps<'AddChild'>) {
   const { t, i18n } = useTranslation();
@@ -84,35 +62,8 @@ export function AddChildScreen({ navigation }: ParentProps<'AddChild'>) {
       onBack={navigation.goBack}
     >
       <FormProvider {...form}>
-        <Card>
-          <TextField
-            name="nickname"
-            label={t('parent.addChild.nickname')}
-            autoCapitalize="words"
-            enterKeyHint="next"
-            onSubmitEditing={() => form.setFocus('birthDate')}
-          />
-          <DateField
-            name="birthDate"
-            label={t('parent.addChild.birthDate')}
-            hint={t('parent.addChild.birthDateHint')}
-          />
-          <AvatarField name="avatar" label={t('parent.addChild.avatar')} />
-        </Card>
-        <Card>
-          <TextField
-            name="pin"
-            label={t('parent.addChild.pin')}
-            hint={t('parent.addChild.pinHint')}
-            {...pinInput}
-          />
-          <TextField
-            name="pinAgain"
-            label={t('parent.addChild.pinAgain')}
-            onSubmitEditing={submit}
-            {...pinInput}
-          />
-        </Card>
+        <ChildFields />
+        <PinFields onSubmit={submit} />
         <LeaveGuard />
       </FormProvider>
       {fault && <Banner text={fault} />}

@@ -1,7 +1,9 @@
 import type { ChildCard } from '@unaga/core';
 import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Medallion } from '../../../components/Medallion';
 import { hasMoved, outerLevel, Radar } from '../../../components/Radar';
@@ -10,15 +12,16 @@ import { Fill, Row } from '../../../components/Row';
 import { SkillList } from '../../../components/SkillList';
 import { StatTile } from '../../../components/StatTile';
 import { Text } from '../../../components/Text';
-import { formatAgo, formatDate } from '../../../i18n/dates';
+import { formatAgo, formatDate, formatDay } from '../../../i18n/dates';
 
 interface Props {
   child: ChildCard;
   now: Date;
+  onOpen(): void;
   onShowCode(): void;
 }
 
-export function ChildSummary({ child, now, onShowCode }: Props) {
+export function ChildSummary({ child, now, onOpen, onShowCode }: Props) {
   const { t, i18n } = useTranslation();
   const { width } = useSafeAreaFrame();
   const { skills, today, syncedAt } = child;
@@ -30,63 +33,89 @@ export function ChildSummary({ child, now, onShowCode }: Props) {
     : t('parent.dashboard.notSignedIn');
 
   return (
-    <Card role="group" aria-label={child.nickname}>
-      <Row>
-        <Medallion picture={child.avatar} size={52} />
-        <Fill>
-          <Text role="heading" variant="heading">
-            {child.nickname}
-          </Text>
-          <Text
-            variant="caption"
-            color="quiet"
-          >{`${t('common.age', { count: child.age })} · ${seen}`}</Text>
-        </Fill>
-        <RoundButton
-          icon="key-variant"
-          label={t('parent.dashboard.showCode')}
-          fill="page"
-          onPress={onShowCode}
-        />
-      </Row>
-      {lockedUntil && lockedUntil > now && (
-        <Banner
-          icon="lock-outline"
-          text={t('parent.dashboard.locked', {
-            time: formatDate(i18n, lockedUntil, 'time'),
-          })}
-        />
-      )}
-      {skills ? (
-        <>
-          <Row gap="small">
-            <StatTile
-              picture="fire"
-              fill="tileYellow"
-              value={t('common.days', { count: child.streak })}
-              caption={t('common.streak')}
-            />
-            <StatTile
-              picture={today.completed ? 'star' : 'stopwatch'}
-              fill="tileGreen"
-              value={`${Math.floor(today.activeSeconds / 60)} / ${today.targetMin}`}
-              caption={t('common.minutesToday')}
-            />
-          </Row>
-          <Radar skills={skills} size={Math.min(width - 80, 280)} />
-          <Text variant="caption" color="quiet" centered>
-            {t(
-              hasMoved(skills)
-                ? 'parent.dashboard.radarKeyMoved'
-                : 'parent.dashboard.radarKey',
-              { level: outerLevel(skills) },
-            )}
-          </Text>
-          <SkillList skills={skills} />
-        </>
-      ) : (
-        <Banner icon="flag-outline" text={t('parent.dashboard.untested')} />
-      )}
-    </Card>
+    // A screen reader reads the card part by part, and opens it by its arrow.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={onOpen}
+      style={({ pressed }) => pressed && styles.pressed}
+    >
+      <Card role="group" aria-label={child.nickname}>
+        <Row>
+          <Medallion picture={child.avatar} size={52} />
+          <Fill>
+            <Text role="heading" variant="heading">
+              {child.nickname}
+            </Text>
+            <Text
+              variant="caption"
+              color="quiet"
+            >{`${t('common.age', { count: child.age })} · ${seen}`}</Text>
+          </Fill>
+          <RoundButton
+            icon="chevron-right"
+            label={t('progress.open')}
+            fill="page"
+            onPress={onOpen}
+          />
+        </Row>
+        {lockedUntil && lockedUntil > now && (
+          <Banner
+            icon="lock-outline"
+            text={t('parent.dashboard.locked', {
+              time: formatDate(i18n, lockedUntil, 'time'),
+            })}
+          />
+        )}
+        {skills ? (
+          <>
+            <Row gap="small">
+              <StatTile
+                picture="fire"
+                fill="tileYellow"
+                value={t('common.days', { count: child.streak })}
+                caption={t('common.streak')}
+              />
+              <StatTile
+                picture={today.completed ? 'star' : 'stopwatch'}
+                fill="tileGreen"
+                value={`${Math.floor(today.activeSeconds / 60)} / ${today.targetMin}`}
+                caption={
+                  new Date(today.endsAt) > now
+                    ? t('common.minutesToday')
+                    : t('progress.minutesOn', {
+                        date: formatDay(i18n, today.date, 'dayShort'),
+                      })
+                }
+              />
+            </Row>
+            <Radar skills={skills} size={Math.min(width - 80, 280)} />
+            <Text variant="caption" color="quiet" centered>
+              {t(
+                hasMoved(skills)
+                  ? 'parent.dashboard.radarKeyMoved'
+                  : 'parent.dashboard.radarKey',
+                { level: outerLevel(skills) },
+              )}
+            </Text>
+            <SkillList skills={skills} />
+          </>
+        ) : (
+          <Banner icon="flag-outline" text={t('parent.dashboard.untested')} />
+        )}
+        {!syncedAt && (
+          <Button
+            tone="soft"
+            icon="key-variant"
+            label={t('parent.dashboard.showCode')}
+            onPress={onShowCode}
+          />
+        )}
+      </Card>
+    </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.85, transform: [{ scale: 0.99 }] },
+});

@@ -1,42 +1,41 @@
-import { useIsFocused } from '@react-navigation/native';
 import { MINUTE_MS } from '@unaga/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActivityIndicator,
-  RefreshControl,
-  StyleSheet,
-  View,
-} from 'react-native';
-import { Banner } from '../../../components/Banner';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Foal } from '../../../components/foal/Foal';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
+import { QueryState } from '../../../components/QueryState';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { formatDate } from '../../../i18n/dates';
-import { errorText } from '../../../i18n/errorText';
 import type { ParentTabProps } from '../../../navigation/routes';
-import { familyData } from '../../../store/familyData';
 import { useGuardianProfile } from '../../../store/hooks';
-import { colors, radius, space } from '../../../theme';
+import { radius, space } from '../../../theme';
 import { AccountButton } from '../AccountButton';
+import { useChildren } from '../useChildren';
 import { ChildSummary } from './ChildSummary';
-
-const REFRESH_MS = 15_000;
 
 export function DashboardScreen({ navigation }: ParentTabProps<'Dashboard'>) {
   const { t, i18n } = useTranslation();
   const { family } = useGuardianProfile();
   const now = useNow(MINUTE_MS);
-  const { data, error, isFetching, refetch } = familyData.useDashboardQuery(
-    undefined,
-    { pollingInterval: useIsFocused() ? REFRESH_MS : 0 },
-  );
+  const query = useChildren();
+  const { data, refetch } = query;
   const [pulled, setPulled] = useState(false);
   const addChild = () => navigation.navigate('AddChild');
+
+  // Nothing is sent at a child's midnight, yet the minutes and the streak change.
+  const dayHasTurned = data?.children.some(
+    ({ today }) => new Date(today.endsAt) <= now,
+  );
+  useEffect(() => {
+    if (dayHasTurned) {
+      void refetch();
+    }
+  }, [dayHasTurned, now, refetch]);
 
   async function pull() {
     setPulled(true);
@@ -58,27 +57,7 @@ export function DashboardScreen({ navigation }: ParentTabProps<'Dashboard'>) {
         />
       }
     >
-      {error && data && (
-        <Banner icon="cloud-off-outline" text={t('common.stale')} />
-      )}
-      {error && !data && (
-        <>
-          <Banner text={errorText(t, error.code)} />
-          <Button
-            label={t('common.retry')}
-            busy={isFetching}
-            onPress={refetch}
-          />
-        </>
-      )}
-      {!error && !data && (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          size="large"
-          color={colors.parent}
-          style={styles.middle}
-        />
-      )}
+      <QueryState of={query} />
 
       {data?.children.length === 0 && (
         <Card>
@@ -103,6 +82,9 @@ export function DashboardScreen({ navigation }: ParentTabProps<'Dashboard'>) {
           key={child.id}
           child={child}
           now={now}
+          onOpen={() =>
+            navigation.navigate('ChildDetail', { childId: child.id })
+          }
           onShowCode={() => navigation.navigate('ShareCode', { child })}
         />
       ))}

@@ -7,31 +7,54 @@ import { Text } from '../Text';
 import { Input } from './Input';
 import { Labelled } from './Labelled';
 
-const parts = [
+const dateParts = [
   { name: 'year', digits: 4 },
   { name: 'month', digits: 2 },
   { name: 'day', digits: 2 },
 ] as const;
 
+const timeParts = [
+  { name: 'hour', digits: 2 },
+  { name: 'minute', digits: 2 },
+] as const;
+
+interface Props {
+  name: string;
+  label?: string;
+  hint?: string;
+}
+
 /** A box each for year, month and day: quicker than a calendar for a date years back, and never ambiguous. */
-export function DateField({
+export const DateField = (props: Props) => (
+  <DigitBoxes {...props} parts={dateParts} separator="-" />
+);
+
+export const TimeField = (props: Props) => (
+  <DigitBoxes {...props} parts={timeParts} separator=":" />
+);
+
+function DigitBoxes({
   name,
   label,
   hint,
-}: {
-  name: string;
-  label: string;
-  hint?: string;
-}) {
+  parts,
+  separator,
+}: Props & { parts: typeof dateParts | typeof timeParts; separator: string }) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController<Record<string, string>>({ name });
+  const { field, fieldState } = useController<Record<string, string | null>>({
+    name,
+  });
   const boxes = useRef<(TextInput | null)[]>([]);
-  const typed = parts.map((_, place) => field.value.split('-')[place] ?? '');
+  const typed = parts.map(
+    (_, place) => field.value?.split(separator)[place] ?? '',
+  );
 
   function change(place: number, text: string) {
     const digits = text.replace(/\D/g, '');
     field.onChange(
-      typed.map((part, index) => (index === place ? digits : part)).join('-'),
+      typed
+        .map((part, index) => (index === place ? digits : part))
+        .join(separator),
     );
     if (
       digits.length === parts[place].digits ||

@@ -1,0 +1,124 @@
+import {
+  bandForAge,
+  chartPeriods,
+  skillKeys,
+  type ChartPeriod,
+  type Child,
+  type SkillKey,
+} from '@unaga/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
+import { Pending } from '../../../components/Pending';
+import { Picture } from '../../../components/Picture';
+import type { SkillStandings } from '../../../components/Radar';
+import { RoundButton } from '../../../components/RoundButton';
+import { Fill, Row } from '../../../components/Row';
+import { Segments } from '../../../components/Segments';
+import { Text } from '../../../components/Text';
+import { useLevelsQuery } from '../../../store/progress';
+import { colors, radius, skillPictures, space } from '../../../theme';
+import { LevelChange } from '../LevelChange';
+import { CHART_HEIGHT, LevelChart } from './LevelChart';
+import { LevelList } from './LevelList';
+
+interface Props {
+  child: Child;
+  skills: SkillStandings;
+}
+
+export function SkillProgress({ child, skills }: Props) {
+  const { t } = useTranslation();
+  const [skill, setSkill] = useState<SkillKey>(skillKeys[0]);
+  const [period, setPeriod] = useState<ChartPeriod>('month');
+  const [asText, setAsText] = useState(false);
+  const query = useLevelsQuery({ id: child.id, period });
+  const history = query.currentData?.history;
+  const Levels = asText ? LevelList : LevelChart;
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={t('progress.chart.skill')}
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.chips}
+      >
+        {skillKeys.map(key => (
+          <Chip
+            key={key}
+            picture={skillPictures[key]}
+            text={t(`skills.${key}`)}
+            chosen={key === skill}
+            onPress={() => setSkill(key)}
+          />
+        ))}
+      </ScrollView>
+
+      <Card role="group" aria-label={t(`skills.${skill}`)}>
+        <Row gap="small">
+          <Row gap="small" style={styles.level}>
+            <Text role="heading" variant="heading">
+              {t('progress.level', { level: skills[skill].level })}
+            </Text>
+            {history && <LevelChange by={history.skills[skill].change} />}
+          </Row>
+          <RoundButton
+            icon={asText ? 'chart-line' : 'format-list-bulleted'}
+            label={t(
+              asText ? 'progress.chart.asChart' : 'progress.chart.asText',
+            )}
+            fill="page"
+            onPress={() => setAsText(!asText)}
+          />
+        </Row>
+        {history ? (
+          <Levels
+            key={history.from}
+            from={history.from}
+            levels={history.skills[skill].daily}
+          />
+        ) : (
+          <Pending query={query} height={CHART_HEIGHT} />
+        )}
+        <Segments<ChartPeriod>
+          label={t('progress.chart.period')}
+          options={chartPeriods.map(value => ({
+            value,
+            text: t(`progress.chart.periods.${value}`),
+          }))}
+          chosen={period}
+          onChoose={setPeriod}
+        />
+        <Text>{t(`skillGuide.${skill}.about`)}</Text>
+        <View style={styles.idea}>
+          <Row gap="small">
+            <Picture name="ger" size={28} />
+            <Fill>
+              <Text role="heading" variant="strong">
+                {t('progress.together')}
+              </Text>
+            </Fill>
+          </Row>
+          <Text>{t(`skillGuide.${skill}.${bandForAge(child.age)}`)}</Text>
+        </View>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -space.side },
+  chips: { gap: space.small, paddingHorizontal: space.side },
+  level: { flex: 1, flexWrap: 'wrap' },
+  idea: {
+    gap: space.tiny,
+    padding: space.gap,
+    borderRadius: radius.small,
+    backgroundColor: colors.tileYellow,
+  },
+});

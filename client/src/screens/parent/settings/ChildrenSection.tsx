@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components/ListRow';
+import { ListSection } from '../../../components/ListSection';
+import { useParentNavigation } from '../../../navigation/routes';
+import { useChildren } from '../useChildren';
+import { settingsInBrief } from './settingsInBrief';
+
+export function ChildrenSection() {
+  const { t } = useTranslation();
+  const navigation = useParentNavigation();
+  const { data } = useChildren();
+
+  return (
+    <ListSection title={t('progress.settings.children')}>
+      {data?.children.map(child => (
+        <ListRow
+          key={child.id}
+          picture={child.avatar}
+          title={child.nickname}
+          detail={settingsInBrief(t, child)}
+          onPress={() =>
+            navigation.navigate('ChildSettings', { childId: child.id })
+          }
+        />
+      ))}
+      <ListRow
+        icon="plus"
+        title={t('parent.addChild.title')}
+        onPress={() => navigation.navigate('AddChild')}
+      />
+    </ListSection>
+  );
+}
