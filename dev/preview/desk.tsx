@@ -1,5 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
-import { SAMPLE_PIN, sampleChildren, sampleParent } from '../sample/logins';
+import {
+  SAMPLE_PIN,
+  sampleChildren,
+  sampleGuardian,
+  sampleParent,
+} from '../sample/logins';
 import type { Mail } from '../server/inbox';
 import './desk.css';
 import { mount } from './mount';
@@ -80,6 +85,11 @@ void mount(
         <dt>Parent</dt>
         <dd>
           <code>{sampleParent.email}</code> <code>{sampleParent.password}</code>
+        </dd>
+        <dt>Second guardian</dt>
+        <dd>
+          <code>{sampleGuardian.email}</code>{' '}
+          <code>{sampleGuardian.password}</code>
         </dd>
         {sampleChildren.map(({ nickname, age, code, daysOfHistory }) => (
           <div key={code}>

@@ -7,7 +7,7 @@ const lines = [
   [1560, 'Mum', 'This chat is just for us. Say hello!'],
   [1555, 'Nomin', '👋'],
   [1551, 'Temuulen', 'Сайн уу! Би өнөөдөр гурван од авсан'],
-  [1549, 'Mum', '⭐🎉'],
+  [1549, 'Dad', '⭐🎉'],
   [95, 'Mum', 'Who is making buuz with me tonight?'],
   [41, 'Nomin', 'Me! Volleyball ends at five'],
   [40, 'Nomin', 'Shall I buy onions on the way?'],

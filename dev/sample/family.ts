@@ -17,6 +17,7 @@ import { createHttp } from '../../client/src/api/http';
 import type { Backend } from '../server/backend';
 import { addSampleChat } from './chat';
 import { backdate } from './backdate';
+import { addSampleGuardians } from './guardians';
 import { learner } from './learner';
 import { SAMPLE_PIN, sampleChildren, sampleParent } from './logins';
 import { samplePlace } from './places';
@@ -48,7 +49,8 @@ export function playedHistory(
   return device.records();
 }
 
-async function createSampleFamily({ url, pool }: Backend) {
+async function createSampleFamily(backend: Backend) {
+  const { url, pool } = backend;
   const send = createHttp(url);
   const now = new Date();
   const utcOffsetMin = utcOffsetOf(now);
@@ -108,6 +110,7 @@ async function createSampleFamily({ url, pool }: Backend) {
       await backdate(pool, id, sample.daysOfHistory);
     }
   }
+  await addSampleGuardians(backend, accessToken);
   await addSampleChat(pool, family.id);
 }
 

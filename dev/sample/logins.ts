@@ -3,6 +3,8 @@ export const sampleParent = {
   password: 'little-foal',
 };
 
+export const sampleGuardian = { ...sampleParent, email: 'dad@example.com' };
+
 export const SAMPLE_PIN = '1234';
 
 export const sampleChildren = [

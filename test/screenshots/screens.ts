@@ -17,6 +17,7 @@ import {
 } from '../support/app';
 import { holdClock, look } from '../support/player';
 import { api } from '../support/test';
+import { accountTours } from './accounts';
 import { chatTours } from './chat';
 import { locationTours } from './location';
 import { progressTour } from './progress';
@@ -214,6 +215,7 @@ const sessionTour = (age: number) => async (tour: Tour) => {
 };
 
 export const tours = {
+  ...accountTours,
   chat: chatTours,
   parent: [parentTour],
   progress: [progressTour],

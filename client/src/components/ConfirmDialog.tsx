@@ -1,8 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { detailOf } from '../api/ApiError';
-import { errorText } from '../i18n/errorText';
-import { Banner } from './Banner';
+import { ActionButton } from './ActionButton';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Text } from './Text';
@@ -25,23 +22,14 @@ export function ConfirmDialog({
   onClose,
 }: Props) {
   const { t } = useTranslation();
-  const [busy, setBusy] = useState(false);
-  const [faultCode, setFaultCode] = useState<string | null>(null);
-
-  async function confirm() {
-    setBusy(true);
-    setFaultCode(null);
-    await onConfirm().then(onClose, error =>
-      setFaultCode(detailOf(error).code),
-    );
-    setBusy(false);
-  }
 
   return (
     <Dialog title={title} onClose={onClose}>
       <Text>{text}</Text>
-      {faultCode && <Banner text={errorText(t, faultCode)} />}
-      <Button label={confirmLabel} busy={busy} onPress={confirm} />
+      <ActionButton
+        label={confirmLabel}
+        onPress={() => onConfirm().then(onClose)}
+      />
       <Button tone="plain" label={t('common.cancel')} onPress={onClose} />
     </Dialog>
   );

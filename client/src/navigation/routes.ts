@@ -8,13 +8,16 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { Child, Day } from '@unaga/core';
+import type { Child, Day, ListedGuardian, Locale } from '@unaga/core';
 
 export type WelcomeRoutes = {
   Picker: undefined;
   Unlock: undefined;
   Welcome: undefined;
   ParentSignIn: undefined;
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string; locale: Locale };
+  Privacy: undefined;
   ChildCode: undefined;
   ChildPin: { code: string };
 };
@@ -28,6 +31,19 @@ export type ParentTabRoutes = {
 
 export type ParentRoutes = {
   FamilySetup: undefined;
+  Join: undefined;
+  Guardians: undefined;
+  Invite: undefined;
+  TransferOwnership: { guardian: ListedGuardian };
+  Devices: undefined;
+  Account: undefined;
+  ConfirmEmail: { email: string };
+  ChangeEmail: undefined;
+  ChangeName: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+  DeleteFamily: undefined;
+  Privacy: undefined;
   Tabs: NavigatorScreenParams<ParentTabRoutes> | undefined;
   AddChild: undefined;
   ChildDetail: { childId: string };

@@ -1,42 +1,30 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { authApi, familiesApi } from '@unaga/core';
+import { familiesApi } from '@unaga/core';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { detailOf } from '../../api/ApiError';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { CheckField } from '../../components/form/CheckField';
 import { TextField } from '../../components/form/TextField';
 import { useSubmit } from '../../components/form/useSubmit';
+import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
 import { Page } from '../../components/Page';
 import type { ParentProps } from '../../navigation/routes';
-import {
-  useAppDispatch,
-  useGuardianProfile,
-  useRuntime,
-} from '../../store/hooks';
-import { profiles } from '../../store/profiles';
 import { AccountButton } from './AccountButton';
+import { NewGuardianFields } from './guardians/NewGuardianFields';
+import { useEnterFamily } from './guardians/useEnterFamily';
 
 export function FamilySetupScreen({ navigation }: ParentProps<'FamilySetup'>) {
   const { t } = useTranslation();
-  const { api } = useRuntime();
-  const { id } = useGuardianProfile();
-  const dispatch = useAppDispatch();
+  const createFamily = useEnterFamily(familiesApi.create);
   const form = useForm({
     resolver: zodResolver(familiesApi.create.input),
     defaultValues: { name: '', displayName: '', disclaimerAccepted: false },
   });
 
   const { submit, busy, fault } = useSubmit(form, async input => {
-    await api.sendAs(id, familiesApi.create, { input }).catch(error => {
-      // An earlier try may have worked and lost its reply.
-      if (detailOf(error).code !== 'family_exists') {
-        throw error;
-      }
-    });
-    dispatch(profiles.actions.refreshed(await api.sendAs(id, authApi.profile)));
+    await createFamily(input);
     navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'AddChild' }] });
   });
 
@@ -46,6 +34,14 @@ export function FamilySetupScreen({ navigation }: ParentProps<'FamilySetup'>) {
       title={t('parent.setup.title')}
       actions={<AccountButton />}
     >
+      <ListSection>
+        <ListRow
+          picture="envelope"
+          title={t('guardians.join.title')}
+          detail={t('guardians.join.offer')}
+          onPress={() => navigation.navigate('Join')}
+        />
+      </ListSection>
       <FormProvider {...form}>
         <Card>
           <TextField
@@ -55,23 +51,17 @@ export function FamilySetupScreen({ navigation }: ParentProps<'FamilySetup'>) {
             enterKeyHint="next"
             onSubmitEditing={() => form.setFocus('displayName')}
           />
-          <TextField
-            name="displayName"
-            label={t('parent.setup.displayName')}
-            hint={t('parent.setup.displayNameHint')}
-            autoCapitalize="words"
-          />
-        </Card>
-        <Card>
-          <Banner icon="school-outline" text={t('common.notice')} />
-          <CheckField
-            name="disclaimerAccepted"
-            label={t('parent.setup.accept')}
-          />
+          <NewGuardianFields />
         </Card>
       </FormProvider>
       {fault && <Banner text={fault} />}
       <Button label={t('parent.setup.create')} busy={busy} onPress={submit} />
+      <Button
+        tone="plain"
+        icon="cog-outline"
+        label={t('parent.tabs.settings')}
+        onPress={() => navigation.navigate('Account')}
+      />
     </Page>
   );
 }

@@ -16,9 +16,10 @@ import { useRuntime } from '../../store/hooks';
 interface Props {
   guardian: Guardian;
   onBack(): void;
+  onForgotPassword(): void;
 }
 
-export function GuardianUnlock({ guardian, onBack }: Props) {
+export function GuardianUnlock({ guardian, onBack, onForgotPassword }: Props) {
   const { t } = useTranslation();
   const { switching } = useRuntime();
   const form = useForm({
@@ -59,6 +60,11 @@ export function GuardianUnlock({ guardian, onBack }: Props) {
           <Button label={t('profiles.open')} busy={busy} onPress={submit} />
         </Card>
       </FormProvider>
+      <Button
+        tone="plain"
+        label={t('account.forgot.link')}
+        onPress={onForgotPassword}
+      />
     </Page>
   );
 }

@@ -27,6 +27,9 @@ export function UnlockScreen({ navigation }: WelcomeProps<'Unlock'>) {
     <GuardianUnlock
       key={profile.id}
       guardian={profile.guardian}
+      onForgotPassword={() =>
+        navigation.navigate('ForgotPassword', { email: profile.guardian.email })
+      }
       onBack={navigation.goBack}
     />
   );

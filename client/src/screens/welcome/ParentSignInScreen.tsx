@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { TextField } from '../../components/form/TextField';
+import { EmailField, PasswordField } from '../../components/form/credentials';
 import { useSubmit } from '../../components/form/useSubmit';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
@@ -65,24 +65,12 @@ export function ParentSignInScreen({
       <FormProvider {...form}>
         <Card>
           <Text color="quiet">{t(`welcome.${mode}.lead`)}</Text>
-          <TextField
-            name="email"
-            label={t('welcome.email')}
-            inputMode="email"
-            autoCapitalize="none"
-            autoComplete="email"
+          <EmailField
             enterKeyHint="next"
             onSubmitEditing={() => form.setFocus('password')}
           />
-          <TextField
-            secret
-            name="password"
-            label={t('welcome.password')}
-            hint={mode === 'signUp' ? t('errors.password_short') : undefined}
-            autoCapitalize="none"
-            autoComplete={
-              mode === 'signUp' ? 'new-password' : 'current-password'
-            }
+          <PasswordField
+            isNew={mode === 'signUp'}
             enterKeyHint="done"
             onSubmitEditing={submit}
           />
@@ -94,6 +82,24 @@ export function ParentSignInScreen({
           />
         </Card>
       </FormProvider>
+      {mode === 'signIn' ? (
+        <Button
+          tone="plain"
+          label={t('account.forgot.link')}
+          onPress={() =>
+            navigation.navigate('ForgotPassword', {
+              email: form.getValues('email'),
+            })
+          }
+        />
+      ) : (
+        <Button
+          tone="plain"
+          icon="shield-lock-outline"
+          label={t('privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      )}
       <Notice />
     </Page>
   );

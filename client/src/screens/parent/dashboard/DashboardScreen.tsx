@@ -14,7 +14,9 @@ import { formatDate } from '../../../i18n/dates';
 import type { ParentTabProps } from '../../../navigation/routes';
 import { useGuardianProfile } from '../../../store/hooks';
 import { radius, space } from '../../../theme';
+import { ConfirmEmailBanner } from '../account/ConfirmEmailBanner';
 import { AccountButton } from '../AccountButton';
+import { UnreadAlerts } from '../devices/UnreadAlerts';
 import { useChildren } from '../useChildren';
 import { ChildSummary } from './ChildSummary';
 
@@ -59,6 +61,8 @@ export function DashboardScreen({ navigation }: ParentTabProps<'Dashboard'>) {
     >
       <QueryState of={query} />
 
+      <ConfirmEmailBanner />
+      <UnreadAlerts />
       {data?.children.length === 0 && (
         <Card>
           <View style={styles.middle}>

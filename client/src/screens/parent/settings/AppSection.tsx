@@ -18,6 +18,11 @@ export function AppSection() {
         title={t('progress.levels.title')}
         onPress={() => navigation.navigate('AboutLevels')}
       />
+      <ListRow
+        icon="shield-lock-outline"
+        title={t('privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
     </ListSection>
   );
 }

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
+import { AccountSection } from '../account/AccountSection';
+import { DeletionSection } from '../account/DeletionSection';
+import { FamilySection } from '../guardians/FamilySection';
 import { AppSection } from './AppSection';
 import { ChildrenSection } from './ChildrenSection';
 
@@ -10,7 +13,10 @@ export function SettingsScreen() {
   return (
     <Page owner="parent" title={t('parent.tabs.settings')}>
       <ChildrenSection />
+      <FamilySection />
+      <AccountSection />
       <AppSection />
+      <DeletionSection />
       <Notice />
     </Page>
   );

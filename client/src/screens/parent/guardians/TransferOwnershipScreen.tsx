@@ -1,0 +1,25 @@
+import { guardiansApi } from '@unaga/core';
+import type { ParentProps } from '../../../navigation/routes';
+import { PasswordConfirmation } from '../account/PasswordConfirmation';
+import { useAccountMutation } from '../account/useAccountMutation';
+
+export function TransferOwnershipScreen({
+  navigation,
+  route,
+}: ParentProps<'TransferOwnership'>) {
+  const { id, displayName } = route.params.guardian;
+  const sendMutation = useAccountMutation();
+
+  return (
+    <PasswordConfirmation
+      operation="transferOwnership"
+      picture="crown"
+      subject={displayName}
+      onConfirm={input =>
+        sendMutation(guardiansApi.handOver, { id, input }).then(
+          navigation.goBack,
+        )
+      }
+    />
+  );
+}
