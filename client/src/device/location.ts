@@ -27,7 +27,7 @@ export interface MapRegion {
 export interface MapPin extends Pick<Fix, 'lat' | 'lng' | 'accuracyM'> {
   id: string;
   label: string;
-  /** Has a fixed size, and the middle of its lower edge marks the place. */
+  /** A single fixed-size view with `collapsable={false}`, anchored at its bottom centre. */
   drawing: ReactElement;
   /** Of the circle within which the child is. */
   halo: string;

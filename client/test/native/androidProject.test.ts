@@ -57,7 +57,12 @@ test('the app asks only for the permissions that it uses', () => {
     manifest['uses-permission']
       .filter(({ node }) => node !== 'remove')
       .map(({ name }) => name),
-  ).toEqual(['android.permission.INTERNET']);
+  ).toEqual([
+    'android.permission.INTERNET',
+    'android.permission.ACCESS_COARSE_LOCATION',
+    'android.permission.ACCESS_FINE_LOCATION',
+    'android.permission.ACCESS_BACKGROUND_LOCATION',
+  ]);
 });
 
 test('the app can see speech engines, and is left out of backups', () => {

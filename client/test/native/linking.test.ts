@@ -35,17 +35,30 @@ test('autolinking finds every native module on both systems', () => {
   expect(linked.sort()).toEqual(nativePackages.map(({ name }) => name).sort());
 });
 
-test('codegen writes the interface of every module that has one', () => {
+function getCodegenHeaders(nativePackage, outputDirectory) {
+  const { name, includesGeneratedCode, outputDir } =
+    nativePackage.codegenConfig;
+  if (includesGeneratedCode) {
+    const packageDirectory = inClient('../node_modules', nativePackage.name);
+    return [
+      path.join(packageDirectory, outputDir.android, `jni/${name}.h`),
+      path.join(packageDirectory, outputDir.ios, `${name}JSI.h`),
+    ];
+  }
+  return [
+    `${outputDirectory}/android/app/build/generated/source/codegen/jni/${name}.h`,
+    `${outputDirectory}/build/generated/ios/ReactCodegen/${name}JSI.h`,
+  ];
+}
+
+test('every module’s codegen headers are generated or included in its package', () => {
   const output = mkdtempSync(path.join(tmpdir(), 'unaga-codegen-'));
   try {
     reactNative('codegen', '--platform', 'all', '--outputPath', output);
     expectToExist(
       nativePackages
         .filter(({ codegenConfig }) => codegenConfig)
-        .flatMap(({ codegenConfig: { name } }) => [
-          `${output}/android/app/build/generated/source/codegen/jni/${name}.h`,
-          `${output}/build/generated/ios/ReactCodegen/${name}JSI.h`,
-        ]),
+        .flatMap(nativePackage => getCodegenHeaders(nativePackage, output)),
     );
   } finally {
     rmSync(output, { recursive: true });

@@ -41,29 +41,30 @@ export function testPhone(apiUrl, now) {
     /** Kills the app if it is running, and opens it. */
     async launch() {
       phone.app?.stop();
-      phone.app = await startRuntime({
-        apiUrl,
-        name: 'Test phone',
-        locale: 'en',
-        clock: { now, monotonic: () => performance.now() },
-        storage: phone.storage,
-        push: phone.push,
-        secrets: {
-          read: async name => secrets.get(name) ?? null,
-          write: async (name, secret) => secrets.set(name, secret),
-          remove: async name => secrets.delete(name),
-        },
-        locator: phone.locator,
-        background: {
-          isInFront: () => phone.inFront,
-          onWake(task) {
-            wakeTasks.add(task);
-            return () => wakeTasks.delete(task);
-          },
-        },
-        network: { onChange: () => () => {} },
-      });
+      phone.app = await startRuntime(phone.device);
     },
+  };
+  phone.device = {
+    apiUrl,
+    name: 'Test phone',
+    locale: 'en',
+    clock: { now, monotonic: () => performance.now() },
+    storage: phone.storage,
+    push: phone.push,
+    secrets: {
+      read: async name => secrets.get(name) ?? null,
+      write: async (name, secret) => secrets.set(name, secret),
+      remove: async name => secrets.delete(name),
+    },
+    locator: phone.locator,
+    background: {
+      isInFront: () => phone.inFront,
+      onWake(task) {
+        wakeTasks.add(task);
+        return () => wakeTasks.delete(task);
+      },
+    },
+    network: { onChange: () => () => {} },
   };
   return phone;
 }

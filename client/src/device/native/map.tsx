@@ -1,8 +1,8 @@
 import { Fragment, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type * as Maps from 'react-native-maps';
 import type { MapProps } from '../location';
 
+const MAP_STYLE = { flex: 1 };
 const TIP = { x: 0.5, y: 1 };
 
 /** Null without a key, since Google's map would then crash the app on both systems. */
@@ -26,7 +26,7 @@ export function createMapView(maps: typeof Maps, key = '') {
       <GoogleMap
         ref={map}
         provider="google"
-        style={StyleSheet.absoluteFill}
+        style={MAP_STYLE}
         initialRegion={region}
         onMapLoaded={onTilesDrawn}
         userInterfaceStyle="light"
@@ -55,7 +55,7 @@ export function createMapView(maps: typeof Maps, key = '') {
                 accessibilityLabel={pin.label}
                 onPress={pin.onPress}
               >
-                <View collapsable={false}>{pin.drawing}</View>
+                {pin.drawing}
               </Marker>
             </Fragment>
           );

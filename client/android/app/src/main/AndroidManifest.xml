@@ -2,6 +2,9 @@
     xmlns:tools="http://schemas.android.com/tools">
 
     <uses-permission android:name="android.permission.INTERNET" />
+    <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
+    <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
+    <uses-permission android:name="android.permission.ACCESS_BACKGROUND_LOCATION" />
 
     <!-- Libraries ask for these, for features that the app does not use. -->
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
@@ -25,6 +28,7 @@
         android:usesCleartextTraffic="${usesCleartextTraffic}"
         android:supportsRtl="false"
         tools:replace="android:supportsRtl">
+        <meta-data android:name="com.google.android.geo.API_KEY" android:value="${mapsKey}" />
         <activity
             android:name=".MainActivity"
             android:theme="@style/LaunchTheme"

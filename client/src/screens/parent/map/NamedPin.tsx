@@ -20,7 +20,7 @@ export function NamedPin({ nickname, avatar, time, stale }: Props) {
   } as const;
 
   return (
-    <View style={styles.pin}>
+    <View collapsable={false} style={styles.pin}>
       <View style={styles.tag}>
         <Text {...line} color={stale ? 'quiet' : 'text'} style={styles.name}>
           {nickname}
