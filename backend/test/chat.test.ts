@@ -165,3 +165,18 @@ it('moves a member’s own read mark forward, and no further than the end', asyn
   ]);
   expect((await device.must('GET /messages')).readSeq).toBe(0);
 });
+
+it('disconnects a removed guardian and deletes their messages', async () => {
+  const guardian = await api.addGuardian(parent);
+  const guardianSocket = await connect(guardian);
+  await guardianSocket.say('Dad here');
+  await childSocket.hears('Dad here');
+  const membersChanged = nextEvent(childSocket, 'members:changed');
+
+  await parent.must(`DELETE /guardians/${guardian.id}`);
+  await parentSocket.say('after');
+
+  await Promise.all([membersChanged, guardianSocket.closed]);
+  expect(guardianSocket.bodies()).toEqual(['Dad here']);
+  expect(await storedBodies()).toEqual(['after']);
+});

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@unaga/core';
-import { range, retry } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { testApi } from '../../backend/test/support/api';
 import {
   fillThread,
@@ -9,6 +9,7 @@ import {
 } from '../../backend/test/support/sockets';
 import { chat, selectUnreadCount } from '../src/store/chat';
 import { testPhone } from './support/phone';
+import { waitUntil } from './support/waitUntil';
 import { startWire } from './support/wire';
 
 const api = testApi();
@@ -24,25 +25,24 @@ const onServer = async () =>
 const onDisk = () => [...phone.storage.entries.values()].join();
 const write = body =>
   phone.app.store.dispatch(chat.actions.queued({ id: randomUUID(), body }));
-const soon = check => retry(async () => check(), { delay: 20, retries: 1500 });
 const numbered = (first, last) =>
   range(first, last + 1).map(seq => `Message ${seq}`);
 
 async function signIn(who) {
   const { accessToken, refreshToken } = await api.childDevice(who);
   await phone.app.signIn({ accessToken, refreshToken });
-  await soon(() => expect(state().chat.thread).not.toBeNull());
+  await waitUntil(() => expect(state().chat.thread).not.toBeNull());
 }
 
 /** Proves that the socket is up, by a message that goes all the way. */
 async function greet() {
   write('Hello');
-  await soon(() => expect(shown()).toContain('Hello'));
+  await waitUntil(() => expect(shown()).toContain('Hello'));
 }
 
 async function goOffline() {
   wire.cut();
-  await soon(() => expect(state().chat.offline).toBe(true));
+  await waitUntil(() => expect(state().chat.offline).toBe(true));
 }
 
 function comeOnline() {
@@ -70,12 +70,14 @@ it('loses nothing either way over a dropped connection and a restart', async () 
   await sayAs(api.url(), parent, 'missed');
   await phone.launch();
 
-  await soon(() => expect(unsent()).toEqual(['one', 'two']));
+  await waitUntil(() => expect(unsent()).toEqual(['one', 'two']));
   expect(shown()).toEqual(['Hello']);
   expect(state().chat.own.draft).toBe('half a thou');
 
   comeOnline();
-  await soon(() => expect(shown()).toEqual(['Hello', 'missed', 'one', 'two']));
+  await waitUntil(() =>
+    expect(shown()).toEqual(['Hello', 'missed', 'one', 'two']),
+  );
   expect(await onServer()).toEqual(shown());
   expect(unsent()).toEqual([]);
 });
@@ -92,7 +94,7 @@ it('doubles nothing when the acknowledgement is lost', async () => {
   write('next');
   await parentSocket.hears('next');
 
-  await soon(() => expect(shown()).toEqual(['Hello', 'once', 'next']));
+  await waitUntil(() => expect(shown()).toEqual(['Hello', 'once', 'next']));
   expect(await onServer()).toEqual(shown());
   expect(parentSocket.bodies().filter(body => body === 'once')).toHaveLength(1);
 });
@@ -102,20 +104,22 @@ it('connects again after its access token has lapsed', async () => {
   api.wait(20 * MINUTE_MS);
   write('later');
   wire.mend();
-  await soon(() => expect(shown()).toEqual(['Hello', 'later']));
+  await waitUntil(() => expect(shown()).toEqual(['Hello', 'later']));
 });
 
 it('fetches a message whose broadcast never came, on seeing the gap', async () => {
   await fillThread(api.sql, child, 1);
   await sayAs(api.url(), parent, 'third');
-  await soon(() => expect(shown()).toEqual(['Hello', 'Message 2', 'third']));
+  await waitUntil(() =>
+    expect(shown()).toEqual(['Hello', 'Message 2', 'third']),
+  );
 });
 
 it('leaves no hole after missing more than a page, and keeps the last hundred for offline', async () => {
   await goOffline();
   await fillThread(api.sql, child, 119);
   comeOnline();
-  await soon(() => expect(shown()).toEqual(numbered(71, 120)));
+  await waitUntil(() => expect(shown()).toEqual(numbered(71, 120)));
 
   while (state().chat.thread.hasOlder) {
     await phone.app.chat.pageBack(state().chat.thread.messages[0].seq);
@@ -124,13 +128,13 @@ it('leaves no hole after missing more than a page, and keeps the last hundred fo
 
   await goOffline();
   await phone.launch();
-  await soon(() => expect(shown()).toEqual(numbered(21, 120)));
+  await waitUntil(() => expect(shown()).toEqual(numbered(21, 120)));
   expect(state().chat.thread.hasOlder).toBe(true);
 });
 
 it('counts others’ messages as unread, and tells the server of reading done offline', async () => {
   await sayAs(api.url(), parent, 'one', 'two');
-  await soon(() => expect(selectUnreadCount(state(), child.id)).toBe(2));
+  await waitUntil(() => expect(selectUnreadCount(state(), child.id)).toBe(2));
 
   await goOffline();
   phone.app.chat.markRead(3);
@@ -138,7 +142,7 @@ it('counts others’ messages as unread, and tells the server of reading done of
 
   comeOnline();
   const tablet = await api.childDevice(child);
-  await soon(async () =>
+  await waitUntil(async () =>
     expect((await tablet.must('GET /messages')).readSeq).toBe(3),
   );
 });
@@ -173,7 +177,7 @@ it.each(['online', 'offline'])(
   async when => {
     const sibling = await api.addChild(parent, 9, { nickname: 'Sibling' });
     await sayAs(api.url(), await api.childDevice(sibling), 'Sibling’s words');
-    await soon(() => expect(onDisk()).toContain('Sibling’s words'));
+    await waitUntil(() => expect(onDisk()).toContain('Sibling’s words'));
 
     if (when === 'offline') {
       await goOffline();
@@ -181,7 +185,7 @@ it.each(['online', 'offline'])(
     await parent.must(`DELETE /children/${sibling.id}`);
     wire.mend();
 
-    await soon(() => expect(onDisk()).not.toContain('Sibling'));
+    await waitUntil(() => expect(onDisk()).not.toContain('Sibling'));
     expect(shown()).toEqual(['Hello']);
   },
 );
@@ -190,8 +194,8 @@ it('wipes the chat from the device of a child who is removed', async () => {
   phone.app.store.dispatch(chat.actions.typed('a draft'));
   await parent.must(`DELETE /children/${child.id}`);
 
-  await soon(() => expect(state().profiles.openId).toBeNull());
-  await soon(() =>
+  await waitUntil(() => expect(state().profiles.openId).toBeNull());
+  await waitUntil(() =>
     expect([...phone.storage.entries.keys()].join()).not.toContain('chat'),
   );
 });
@@ -200,13 +204,13 @@ it('says when a message cannot be saved, and sends it all the same', async () =>
   phone.storage.full = true;
   write('no room');
 
-  await soon(() => expect(shown()).toContain('no room'));
+  await waitUntil(() => expect(shown()).toContain('no room'));
   expect(state().chat.saveFailed).toBe(true);
 });
 
 it('hears of a setting that a guardian changed, without asking', async () => {
   await parent.must(`PATCH /children/${child.id}`, { dailyTargetMin: 19 });
-  await soon(() =>
+  await waitUntil(() =>
     expect(state().profiles.held[child.id].child.dailyTargetMin).toBe(19),
   );
 });

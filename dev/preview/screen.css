@@ -16,3 +16,7 @@ body > main {
 .contents a {
   margin-left: 12px;
 }
+/* Matches a native multiline TextInput, whose height follows its content. */
+textarea {
+  field-sizing: content;
+}

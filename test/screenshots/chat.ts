@@ -27,6 +27,9 @@ async function write({ page, t, fill }: Tour, text: string) {
 async function parentTour(tour: Tour) {
   const { page, t, press, fill, shoot } = tour;
   const family = await chattingFamily(8);
+  await family.parent.must('PATCH /me', {
+    locale: await page.evaluate(() => navigator.language),
+  });
   const tab = key => page.getByRole('tab', { name: t(key) }).click();
   const sends = await interceptSends(page);
   await page.reload();

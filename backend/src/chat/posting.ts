@@ -1,6 +1,7 @@
 import type { OutgoingMessage } from '@unaga/core';
 import { callerOf, inFamily, type Caller } from '../auth/access';
-import { findMessage, insertMessage, lockThread } from '../db/messages';
+import { lockFamily } from '../db/families';
+import { findMessage, insertMessage } from '../db/messages';
 import { inTransaction } from '../db/pool';
 import { found, Refusal } from '../http/errors';
 import type { Context } from '../http/route';
@@ -13,7 +14,7 @@ export const postMessage = (
 ) =>
   inTransaction(pool, async db => {
     const { familyId } = inFamily(sender);
-    await lockThread(db, familyId);
+    await lockFamily(db, familyId);
     // The message may have waited its turn while its sender was shut out.
     if ((await callerOf(db, sender)).familyId !== familyId) {
       throw new Refusal(403, 'not_allowed');

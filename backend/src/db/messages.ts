@@ -12,9 +12,6 @@ const MESSAGE = `id, family_id AS "familyId", seq, coalesce(guardian_id, child_i
   CASE WHEN child_id IS NULL THEN 'guardian' ELSE 'child' END AS "senderType",
   body, created_at AS "createdAt", 'sent' AS status`;
 
-export const lockThread = (db: Db, familyId: string) =>
-  rows(db, 'SELECT FROM families WHERE id = $1 FOR NO KEY UPDATE', familyId);
-
 export const findMessage = (db: Db, id: string) =>
   firstRow<Message>(db, `SELECT ${MESSAGE} FROM messages WHERE id = $1`, id);
 

@@ -48,6 +48,9 @@ export function openLive(profileId: string, apiUrl: string, api: Api) {
     socket,
     /** Skips what is left of the wait before the next try. */
     wake() {
+      if (turnedAway) {
+        readmission.request();
+      }
       if (!socket.connected && socket.io.engine.readyState === 'closed') {
         socket.disconnect().connect();
       }

@@ -42,6 +42,7 @@ function MessageBubble({
     styles.bubble,
     own && (reader === 'parent' ? styles.parents : styles.childs),
     opensRun && (own ? styles.tailRight : styles.tailLeft),
+    little && styles.horizontal,
     failed && styles.failed,
   ];
   const content = (
@@ -60,12 +61,14 @@ function MessageBubble({
             .join(' ')}
           style={styles.pictures}
         >
-          {drawn.map(({ picture }, place) => (
-            <Picture key={place} name={picture} size={little ? 56 : 42} />
+          {drawn.map(({ picture }, index) => (
+            <Picture key={index} name={picture} size={little ? 56 : 42} />
           ))}
         </View>
       ) : (
-        <Text selectable={!little && !failed}>{body}</Text>
+        <Text selectable={!little && !failed} style={styles.bodyText}>
+          {body}
+        </Text>
       )}
       {little && !drawn && (
         <Icon name="volume-high" size={28} color="childDeep" />
@@ -85,7 +88,7 @@ function MessageBubble({
       style={[styles.row, own && styles.mirrored, opensRun && styles.apart]}
     >
       {(!own || little) && (
-        <View style={[styles.avatar, { width: avatarSize }]}>
+        <View style={{ width: avatarSize }}>
           {opensRun && sender && (
             <Medallion picture={sender.avatar} size={avatarSize} />
           )}
@@ -134,7 +137,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6, marginTop: space.tiny },
   mirrored: { flexDirection: 'row-reverse' },
   apart: { marginTop: space.gap },
-  avatar: { flexShrink: 0 },
   bubble: {
     flexShrink: 1,
     justifyContent: 'center',
@@ -153,8 +155,16 @@ const styles = StyleSheet.create({
     borderColor: colors.error,
     backgroundColor: colors.errorTint,
   },
+  horizontal: { flexDirection: 'row', alignItems: 'center', gap: space.small },
+  bodyText: { flexShrink: 1 },
   pressed: { opacity: 0.7 },
   pictures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tiny },
-  aside: { minWidth: 36, justifyContent: 'flex-end', pointerEvents: 'none' },
-  ownAside: { minWidth: MIN_TOUCH, alignItems: 'flex-end' },
+  aside: {
+    alignSelf: 'flex-end',
+    alignItems: 'center',
+    gap: 2,
+    minWidth: 24,
+    pointerEvents: 'none',
+  },
+  ownAside: { flexDirection: 'row-reverse', minWidth: MIN_TOUCH },
 });
