@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -87,12 +87,15 @@ export function PageFrame({
 /** The frame around a column that scrolls. */
 export function Page({
   refreshControl,
+  scrollRef,
   children,
   ...frame
-}: Props & Pick<ScrollViewProps, 'refreshControl'>) {
+}: Props &
+  Pick<ScrollViewProps, 'refreshControl'> & { scrollRef?: Ref<ScrollView> }) {
   return (
     <PageFrame {...frame}>
       <ScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}

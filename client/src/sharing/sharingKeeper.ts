@@ -4,6 +4,7 @@ import type { Api } from '../api/api';
 import { detailOf } from '../api/ApiError';
 import type { LocationAccess } from '../device/location';
 import type { Device } from '../device/types';
+import { reportsHere, type ChildSharing } from '../store/sharing';
 import { watch, type Store } from '../store/store';
 import { retrying } from '../sync/retrying';
 import { scheduleReports } from './schedule';
@@ -11,34 +12,40 @@ import { openSwitches } from './switches';
 
 const stopped = { switchOffs: null, trouble: null };
 
+const dependsOnPermission = (state: ChildSharing) =>
+  reportsHere(state) || state.access === 'refused';
+
 /** Only `switchOn` starts reporting. What the server says can only end it. */
 export async function keepSharing(device: Device, api: Api, store: Store) {
   const { background, clock, locator } = device;
   const switches = await openSwitches(device.storage, store);
   let schedule: ReturnType<typeof scheduleReports> | null = null;
-  let flips = 0;
+  let toggleCount = 0;
 
   async function readServer(id: string) {
+    const toggleCountAtStart = toggleCount;
+    const wasSwitchOffPending = switches.of(id).offOwed;
     const { switchOffs, sharingOn, viewers, now } = await api.sendAs(
       id,
       locationApi.sharing,
       { id },
     );
     const overtaken = switchOffs > (switches.of(id).switchOffs ?? Infinity);
+    // `sharingOn` may be out of date if this request raced with a switch-off.
+    const isReplyStale =
+      wasSwitchOffPending || toggleCountAtStart !== toggleCount;
     switches.change(id, {
-      onMap: sharingOn,
       viewers,
+      ...(!isReplyStale && { onMap: sharingOn }),
       ...(overtaken && stopped),
     });
     return { switchOffs, skewMs: Date.parse(now) - clock.now().getTime() };
   }
 
   const owedSwitchOffs = retrying(async () => {
-    for (const id of switches.owingChildren()) {
+    for (const id of switches.filterChildIds(({ offOwed }) => offOwed)) {
       await api.sendAs(id, locationApi.switchOff, { id });
       switches.change(id, { offOwed: false, onMap: false });
-      // Puts right a reading that was under way meanwhile.
-      refreshing.request();
     }
   });
 
@@ -50,16 +57,17 @@ export async function keepSharing(device: Device, api: Api, store: Store) {
   });
 
   function switchOff(id: string) {
-    flips += 1;
+    toggleCount += 1;
     switches.change(id, { ...stopped, offOwed: true });
     return owedSwitchOffs.run().catch(noop);
   }
 
   /** A permission withdrawn later counts as switching off. */
-  async function noteAccess(id: string, access: LocationAccess) {
-    switches.change(id, { access });
-    if (access === 'refused' && switches.reportingChild() === id) {
-      await switchOff(id);
+  async function applyPermission(access: LocationAccess) {
+    const affectedIds = switches.filterChildIds(dependsOnPermission);
+    affectedIds.forEach(id => switches.change(id, { access }));
+    if (access === 'refused') {
+      await Promise.all(switches.filterChildIds(reportsHere).map(switchOff));
     }
   }
 
@@ -74,7 +82,7 @@ export async function keepSharing(device: Device, api: Api, store: Store) {
 
     try {
       const access = await locator.access();
-      await noteAccess(id, access);
+      await applyPermission(access);
       if (access === 'inFront' && !background.isInFront()) {
         return false;
       }
@@ -119,30 +127,28 @@ export async function keepSharing(device: Device, api: Api, store: Store) {
   return {
     /** Fails, and leaves the switch off, unless the server can be reached. */
     async switchOn(id: string) {
-      const flip = ++flips;
+      const toggleCountAtStart = ++toggleCount;
       const access = await locator.ask();
       switches.change(id, { access });
       if (access !== 'refused') {
         await owedSwitchOffs.run();
         const { switchOffs } = await readServer(id);
         // The child may have switched off again while this waited.
-        if (flip === flips) {
+        if (toggleCountAtStart === toggleCount) {
           switches.change(id, { switchOffs });
         }
       }
     },
     switchOff,
-    askForAlways: async (id: string) =>
-      noteAccess(id, await locator.askForAlways()),
+    askForAlways: () => locator.askForAlways().then(applyPermission, noop),
     refresh: refreshing.request,
     catchUp() {
       owedSwitchOffs.request();
       refreshing.request();
       void schedule?.catchUp();
-      // The child may be back from the system's settings.
-      const id = switches.openChild();
-      if (id && (schedule || switches.of(id).access === 'refused')) {
-        locator.access().then(access => noteAccess(id, access), noop);
+      // The permission may have changed in the system settings while the app was in the background.
+      if (switches.filterChildIds(dependsOnPermission).length > 0) {
+        locator.access().then(applyPermission, noop);
       }
     },
     stop() {

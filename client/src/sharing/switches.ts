@@ -51,8 +51,8 @@ export async function openSwitches(storage: KeyValueStorage, store: Store) {
       const childId = openChild();
       return childId && reportsHere(of(childId)) ? childId : null;
     },
-    owingChildren: () =>
-      Object.keys(store.getState().sharing).filter(id => of(id).offOwed),
+    filterChildIds: (predicate: (state: ChildSharing) => boolean) =>
+      Object.keys(store.getState().sharing).filter(id => predicate(of(id))),
     change(childId: string, changes: Partial<ChildSharing>) {
       if (isSignedIn(childId)) {
         store.dispatch(sharing.actions.changed({ childId, ...changes }));

@@ -62,6 +62,6 @@ export function useSharing() {
     viewers: state.viewers,
     onlyInFront: reportsHere(state) && state.access === 'inFront',
     flip,
-    askForAlways: () => sharing.askForAlways(id),
+    askForAlways: sharing.askForAlways,
   } as const;
 }

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { locationApi, MINUTE_MS, type Reply } from '@unaga/core';
 import { sortBy } from 'es-toolkit';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Banner } from '../../../components/Banner';
 import { ListSection } from '../../../components/ListSection';
@@ -41,6 +41,7 @@ export function MapScreen() {
   const query = useWhereaboutsQuery(undefined, {
     pollingInterval: focused ? POLL_MS : 0,
   });
+  const scrollRef = useRef<ScrollView>(null);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const [tiles, setTiles] = useState<'awaited' | 'drawn' | 'late'>('awaited');
 
@@ -56,8 +57,14 @@ export function MapScreen() {
     mapped && focused && tiles === 'awaited' ? TILES_WAIT_MS : null,
   );
 
+  function focusChildPin(childId: string) {
+    setChosenId(childId);
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
   return (
     <Page
+      scrollRef={scrollRef}
       owner="parent"
       title={t('location.map.title')}
       kicker={
@@ -101,7 +108,7 @@ export function MapScreen() {
               now={now}
               onShow={
                 mapped && tiles !== 'late'
-                  ? () => setChosenId(child.id)
+                  ? () => focusChildPin(child.id)
                   : undefined
               }
             />
