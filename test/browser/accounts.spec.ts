@@ -197,7 +197,7 @@ test('an owner hands the family over and leaves, and the new owner deletes it', 
   const { parent } = await api.family();
   const newOwner = await api.addGuardian(parent);
   const [ownerPage, guardianPage] = [await newPhone(), await newPhone()];
-  await signInParent(guardianPage, heir.email);
+  await signInParent(guardianPage, newOwner.email);
   await getTab(guardianPage, 'Settings').click();
   await signInParent(ownerPage, parent.email);
   await getTab(ownerPage, 'Settings').click();

@@ -60,7 +60,7 @@ export function InviteScreen({ navigation }: ParentProps<'Invite'>) {
         label={t('guardians.invite.language')}
         options={locales.map(value => ({
           value,
-          text: t(`common.languages.${value}`),
+          text: t(`progress.settings.languages.${value}`),
         }))}
       />
       <LeaveGuard />
