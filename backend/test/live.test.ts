@@ -1,10 +1,14 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { MINUTE_MS } from '@unaga/core';
-import { retry } from 'es-toolkit';
+import { countBy, range, retry } from 'es-toolkit';
 import { completedTest } from '../../core/test/support/records';
 import { START, testApi } from './support/api';
-import { nextEvent, testSockets } from './support/sockets';
+import {
+  nextEvent,
+  testSockets,
+  waitForLocationEvent,
+} from './support/sockets';
 
 const api = testApi();
 const connect = testSockets(api.url);
@@ -185,6 +189,31 @@ describe('with a second server process', () => {
 
     await there.closed;
     expect(there.bodies()).toEqual(['Сайн уу?', '😊'.repeat(500)]);
+  });
+
+  it('applies one flood limit across both processes', async () => {
+    const { parent } = await api.family();
+    const sockets = [await connect(parent), await connect(parent, otherUrl)];
+
+    const outcomes = await Promise.all(
+      sockets.flatMap(socket => range(50).map(() => socket.say('Hello'))),
+    );
+
+    expect(countBy(outcomes, ({ error }) => error?.code ?? 'sent')).toEqual({
+      sent: 60,
+      message_flood: 40,
+    });
+  });
+
+  it('delivers a location event to a guardian on the other process', async () => {
+    const { parent, child } = await api.family();
+    const device = await api.childDevice(child);
+    const socket = await connect(parent, otherUrl);
+    const locationEvent = waitForLocationEvent(socket);
+
+    await device.share();
+
+    expect(await locationEvent).toEqual({ topic: 'location' });
   });
 
   it('stores a message once when its tries reach both at once', async () => {

@@ -5,7 +5,11 @@ import { routes } from '../src/routes';
 import { START, testApi } from './support/api';
 import { apiClient, CITY_SQUARE } from './support/client';
 import { startTestBackend } from './support/server';
-import { nextEvent, testSockets } from './support/sockets';
+import {
+  nextEvent,
+  testSockets,
+  waitForLocationEvent,
+} from './support/sockets';
 
 const api = testApi();
 const connect = testSockets(api.url);
@@ -15,10 +19,6 @@ const getTimestampAtOffset = ms => new Date(START.getTime() + ms).toISOString();
 const getPoint = async () =>
   (await parent.must('GET /locations')).children[0].point;
 const getSharingState = () => device.must(`GET /children/${child.id}/sharing`);
-const waitForLocationEvent = socket =>
-  new Promise(resolve =>
-    socket.on('changed', ({ topic }) => topic === 'location' && resolve()),
-  );
 
 beforeEach(async () => {
   ({ parent, child } = await api.family());

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import type { ErrorCode } from '@unaga/core';
+import { MESSAGES_PER_MINUTE, type ErrorCode } from '@unaga/core';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal } from '../http/errors';
@@ -55,6 +55,13 @@ export const createLimits = (pool: Pool) => ({
   passwordsByNetwork: limit(pool, 'password-network', 100, 15),
   passwordsByAccount: limit(pool, 'password-account', 15, 15),
   pinsByNetwork: limit(pool, 'pin-network', 60, 15),
+  messagesByMember: limit(
+    pool,
+    'message',
+    MESSAGES_PER_MINUTE,
+    1,
+    'message_flood',
+  ),
 });
 
 export type Limits = ReturnType<typeof createLimits>;

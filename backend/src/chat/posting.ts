@@ -7,27 +7,30 @@ import { found, Refusal } from '../http/errors';
 import type { Context } from '../http/route';
 
 /** Stores a message once, however often and on however many servers it arrives. */
-export const postMessage = (
+export async function postMessage(
   sender: Caller,
   outgoing: OutgoingMessage,
-  { pool, now }: Context,
-) =>
-  inTransaction(pool, async db => {
+  { pool, now, limits }: Context,
+) {
+  await limits.messagesByMember.count(sender.id);
+
+  return inTransaction(pool, async db => {
     const { familyId } = inFamily(sender);
     await lockFamily(db, familyId);
-    // The message may have waited its turn while its sender was shut out.
+    // The sender's sign-in or family may have changed while this message was queued.
     if ((await callerOf(db, sender)).familyId !== familyId) {
       throw new Refusal(403, 'not_allowed');
     }
 
-    const earlier = await findMessage(db, outgoing.id);
-    if (earlier && earlier.senderId !== sender.id) {
+    const existing = await findMessage(db, outgoing.id);
+    if (existing && existing.senderId !== sender.id) {
       throw new Refusal(403, 'not_allowed');
     }
     return {
-      isNew: !earlier,
+      isNew: !existing,
       message:
-        earlier ??
+        existing ??
         found(await insertMessage(db, familyId, sender, outgoing, now())),
     };
   });
+}

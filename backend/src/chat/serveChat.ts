@@ -1,4 +1,8 @@
-import { outgoingMessage, type SendOutcome } from '@unaga/core';
+import {
+  MESSAGES_PER_MINUTE,
+  outgoingMessage,
+  type SendOutcome,
+} from '@unaga/core';
 import { isFunction, limitAsync } from 'es-toolkit';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal, refusalFor } from '../http/errors';
@@ -6,28 +10,28 @@ import type { Context } from '../http/route';
 import { rooms, type LiveSocket } from '../live/live';
 import { postMessage } from './posting';
 
-const SENDS_PER_MINUTE = 60;
-
 const justId = outgoingMessage.pick({ id: true });
 
 export function serveChat(context: Context) {
   const { io, listener } = context.live;
-  // In memory, so that turning a flood away costs the database nothing.
-  const pace = new RateLimiterMemory({
-    points: SENDS_PER_MINUTE,
+  // Rejects a flood before it queues up or queries the database. `postMessage` enforces the same limit across servers.
+  const processLimiter = new RateLimiterMemory({
+    points: MESSAGES_PER_MINUTE,
     duration: 60,
   });
-  const keepPace = (memberId: string) =>
-    pace.consume(memberId).catch(({ msBeforeNext }: RateLimiterRes) => {
-      throw new Refusal(429, 'message_flood', {}, msBeforeNext);
-    });
+  const checkProcessLimit = (memberId: string) =>
+    processLimiter
+      .consume(memberId)
+      .catch(({ msBeforeNext }: RateLimiterRes) => {
+        throw new Refusal(429, 'message_flood', {}, msBeforeNext);
+      });
 
   function listenTo(socket: LiveSocket) {
     // One at a time keeps a device's messages in order, and its share of the pool to one connection.
     const post = limitAsync(postMessage, 1);
 
     async function accept(payload: unknown): Promise<SendOutcome> {
-      await keepPace(socket.data.id);
+      await checkProcessLimit(socket.data.id);
       const { message, isNew } = await post(
         socket.data,
         outgoingMessage.parse(payload),

@@ -4,6 +4,15 @@ import { io } from 'socket.io-client';
 export const nextEvent = (socket, event) =>
   new Promise(resolve => socket.once(event, resolve));
 
+export const waitForLocationEvent = socket =>
+  new Promise(resolve =>
+    socket.on('changed', payload => {
+      if (payload.topic === 'location') {
+        resolve(payload);
+      }
+    }),
+  );
+
 /** A plain Socket.IO client that notes all it hears. */
 async function openSocket(url: string, { accessToken: token }) {
   const socket = io(url, {

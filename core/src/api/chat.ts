@@ -4,6 +4,7 @@ import type { Endpoint } from './endpoint';
 import * as fields from './fields';
 
 export const MESSAGES_PER_PAGE = 50;
+export const MESSAGES_PER_MINUTE = 60;
 
 /** Given out in turn, so that a child who cannot read can tell the guardians apart. */
 export const guardianAvatars = [
