@@ -9,6 +9,10 @@ export interface Services {
   mailer: Mailer;
   now(): Date;
   tokenSecret: string;
-  /** Zero means that no forwarded address is believed. */
+  /** The number of trusted proxies. With zero, X-Forwarded-For is ignored. */
   proxyHops: number;
+  /** The limit for one sign-in on one process. */
+  requestsPerMinute: number;
+  /** The limit on new sockets from one network. */
+  connectionsPerMinute: number;
 }

@@ -24,6 +24,9 @@ export async function startBackend(
       now: () => new Date(),
       tokenSecret: 'for development only, never for a real server',
       proxyHops: 0,
+      // Sample data, tests and benchmarks send weeks of traffic in seconds, all from one address.
+      requestsPerMinute: 1e9,
+      connectionsPerMinute: 1e9,
       ...standIns,
     },
     { port, host: '127.0.0.1' },

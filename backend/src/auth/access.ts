@@ -1,9 +1,9 @@
 import type { Guardian } from '@unaga/core';
-import ipaddr from 'ipaddr.js';
 import { childExists } from '../db/children';
 import { findGuardian } from '../db/guardians';
 import type { Db } from '../db/pool';
 import { findCaller } from '../db/signIns';
+import { getClientNetwork } from '../http/clientNetwork';
 import { idIn, Refusal } from '../http/errors';
 import type { Access } from '../http/route';
 import type { Claims } from './tokens';
@@ -35,16 +35,10 @@ function allow<Who>(who: Who, allowed: boolean) {
   return who;
 }
 
-export const anyone: Access<{ network: string }> = async ({ ip = '' }) => {
-  const address = ipaddr.isValid(ip) ? ipaddr.process(ip) : ip;
-  // One IPv6 subscriber holds a whole /64.
-  return {
-    network:
-      address instanceof ipaddr.IPv6
-        ? address.parts.slice(0, 4).join(':')
-        : address.toString(),
-  };
-};
+export const anyone: Access<{ network: string }> = async (
+  request,
+  { proxyHops },
+) => ({ network: getClientNetwork(request, proxyHops) });
 
 export async function callerOf(db: Db, claims: Claims): Promise<Caller> {
   const found = await findCaller(db, claims.signInId);
@@ -54,11 +48,15 @@ export async function callerOf(db: Db, claims: Claims): Promise<Caller> {
   return { ...claims, ...found };
 }
 
-export const signedIn: Access<Caller> = async (request, { tokens, pool }) => {
+export const signedIn: Access<Caller> = async (
+  request,
+  { tokens, limits, pool },
+) => {
   const claims = await tokens.read(
     request.get('Authorization')?.replace(/^Bearer +/i, '') ?? '',
     'access',
   );
+  await limits.requestsBySignIn.count(claims.signInId);
   return callerOf(pool, claims);
 };
 

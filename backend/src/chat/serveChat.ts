@@ -8,6 +8,7 @@ import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal, refusalFor } from '../http/errors';
 import type { Context } from '../http/route';
 import { rooms, type LiveSocket } from '../live/live';
+import { serializeError } from '../logging';
 import { postMessage } from './posting';
 
 const justId = outgoingMessage.pick({ id: true });
@@ -47,7 +48,10 @@ export function serveChat(context: Context) {
     function refuse(payload: unknown, cause: Error): SendOutcome {
       const { status, detail: error, retryAfterMs } = refusalFor(cause);
       if (status >= 500) {
-        context.log.error({ stack: cause.stack }, 'message not stored');
+        context.log.error(
+          { error: serializeError(cause) },
+          'message not stored',
+        );
       }
       const id = justId.safeParse(payload).data?.id ?? null;
       socket.emit('message:refused', { id, error, retryAfterMs });

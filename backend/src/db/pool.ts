@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { memoize } from 'es-toolkit';
+import { memoize, noop } from 'es-toolkit';
 import {
   Pool,
   TypeOverrides,
@@ -22,16 +22,24 @@ apiTypes.setTypeParser(types.builtins.TIMESTAMPTZ, text =>
 );
 
 export function createPool(connectionString: string, log: Logger) {
-  const noteLoss = ({ message }: Error) =>
-    log.warn({ message }, 'database connection lost');
-  // Unheard, the error of a dropped connection would end the process.
-  return new Pool({
+  const pool = new Pool({
     connectionString,
     types: apiTypes,
     connectionTimeoutMillis: 10_000,
-  })
-    .on('error', noteLoss)
-    .on('connect', client => client.on('error', noteLoss));
+    statement_timeout: 30_000,
+    // Enforced by the client, for a server that has stopped responding.
+    query_timeout: 35_000,
+    // Releases the row locks of a process that has lost its network.
+    idle_in_transaction_session_timeout: 60_000,
+  });
+  // An 'error' event without a listener ends the process. The pool re-emits those of its idle clients.
+  return pool
+    .on('error', noop)
+    .on('connect', client =>
+      client.on('error', ({ message }) =>
+        log.warn({ message }, 'database connection lost'),
+      ),
+    );
 }
 
 const statementName = memoize((text: string) => hash('sha1', text));
@@ -61,12 +69,15 @@ export async function inTransaction<Result>(
     await client.query('BEGIN');
     const result = await work(client);
     await client.query('COMMIT');
+    client.release();
     return result;
   } catch (error) {
-    await client.query('ROLLBACK');
+    // Releasing with an error destroys the connection, which may still be inside the transaction.
+    await client.query('ROLLBACK').then(
+      () => client.release(),
+      rollbackError => client.release(rollbackError),
+    );
     throw error;
-  } finally {
-    client.release();
   }
 }
 

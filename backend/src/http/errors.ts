@@ -7,6 +7,10 @@ import {
 } from '@unaga/core';
 import type { ErrorRequestHandler, Request } from 'express';
 import { ZodError } from 'zod';
+import { isForeignKeyViolation, isTransientDatabaseError } from '../db/errors';
+import { serializeError } from '../logging';
+
+const UNAVAILABLE_RETRY_MS = 5000;
 
 /** A request that is turned down, with the reason that the caller is told. */
 export class Refusal extends Error {
@@ -25,6 +29,9 @@ export class Refusal extends Error {
 
 export const fieldRefusal = (status: number, field: string, code: ErrorCode) =>
   new Refusal(status, code, { fields: { [field]: code } });
+
+export const createUnavailableRefusal = () =>
+  new Refusal(503, 'server_fault', {}, UNAVAILABLE_RETRY_MS);
 
 function invalidInput({ issues }: ZodError) {
   const faults = issues.map(({ path, message }) => {
@@ -56,6 +63,13 @@ export function refusalFor(error: Error & { status?: number }) {
   if (error instanceof ZodError) {
     return invalidInput(error);
   }
+  if (isTransientDatabaseError(error)) {
+    return createUnavailableRefusal();
+  }
+  // A concurrent request deleted the referenced row after this one's access check.
+  if (isForeignKeyViolation(error)) {
+    return new Refusal(404, 'not_found');
+  }
   // Express marks a body or an address that it cannot read with a status of its own.
   if (error.status && error.status < 500) {
     return new Refusal(
@@ -66,17 +80,17 @@ export function refusalFor(error: Error & { status?: number }) {
   return new Refusal(500, 'server_fault');
 }
 
-export const answerErrors: ErrorRequestHandler = (
+export const sendErrorResponse: ErrorRequestHandler = (
   error: Error,
-  request,
+  _request,
   response,
   _next,
 ) => {
   const { status, detail, retryAfterMs } = refusalFor(error);
-  if (status >= 500) {
-    // Only the stack: a database error's other fields quote the row.
-    request.log.error({ stack: error.stack }, 'request failed');
-  }
+  // Read by logRequests.
+  response.locals.error =
+    status >= 500 ? serializeError(error) : { code: detail.code };
+  response.set('Cache-Control', 'no-store');
   if (retryAfterMs !== undefined) {
     response.set('Retry-After', String(Math.ceil(retryAfterMs / 1000)));
   }

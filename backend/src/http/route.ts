@@ -25,7 +25,8 @@ interface Call<Api extends Endpoint, Caller> {
 
 export interface Route {
   endpoint: Endpoint;
-  handlerFor(context: Context): RequestHandler;
+  access: Access<unknown>;
+  createHandler(context: Context): RequestHandler;
 }
 
 /** No route can be made without its rule of access, and none sees input that has not been checked. */
@@ -36,7 +37,8 @@ export function route<Api extends Endpoint, Caller>(
 ): Route {
   return {
     endpoint,
-    handlerFor: context => async (request, response) => {
+    access,
+    createHandler: context => async (request, response) => {
       const caller = await access(request, context);
       const input = endpoint.input?.parse(
         endpoint.method === 'get' ? request.query : request.body,

@@ -1,5 +1,6 @@
-import { invariant, mapValues } from 'es-toolkit';
-import { Logger, parseCronItems, run } from 'graphile-worker';
+import { mapValues } from 'es-toolkit';
+import { parseCronItems, run } from 'graphile-worker';
+import { createWorkerLogger, LoggableError, serializeError } from '../logging';
 import type { Services } from '../services';
 import { schedule, tasks } from './tasks';
 
@@ -11,12 +12,14 @@ export async function startJobs(services: Services) {
     noHandleSignals: true,
     // Only when batched is a job's outcome stored before `stop` returns.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    logger: new Logger(
-      () => (level, message) =>
-        services.log[level === 'warning' ? 'warn' : level](message),
-    ),
-    taskList: mapValues(tasks, task => async (payload: unknown) => {
-      await task(services, payload);
+    logger: createWorkerLogger(services.log),
+    taskList: mapValues(tasks, (task, name) => async (payload: unknown) => {
+      await task(services, payload).catch(cause => {
+        const error = serializeError(cause);
+        services.log.error({ task: name, error }, 'job failed');
+        // The runner logs the thrown message and stores it with the job.
+        throw new Error(error.message ?? error.type);
+      });
     }),
     parsedCronItems: parseCronItems(schedule),
   });
@@ -28,9 +31,11 @@ export async function startJobs(services: Services) {
 
   let stopping = false;
   // The runner gives up after a long loss of the database. A server that went on without it would silently send no mail.
-  void runner.promise.then(() =>
-    invariant(stopping, 'The job runner has stopped.'),
-  );
+  void runner.promise.then(() => {
+    if (!stopping) {
+      throw new LoggableError('The job runner has stopped.');
+    }
+  });
 
   return {
     stop() {

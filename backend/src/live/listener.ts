@@ -1,12 +1,12 @@
 import { EventEmitter } from 'node:events';
-import { once } from 'es-toolkit';
-import type { Pool, QueryConfig } from 'pg';
+import { invariant, once } from 'es-toolkit';
+import type { Pool, PoolClient, QueryConfig } from 'pg';
 
 const HEARTBEAT_MS = 20_000;
 const heartbeat = { text: 'SELECT 1', query_timeout: 10_000 } as QueryConfig;
 
 /**
- * Hears the database's triggers on the connection that the Socket.IO adapter takes, and takes again after a loss.
+ * Receives the triggers' notifications on the connection that the Socket.IO adapter acquires, and reacquires after a loss.
  * On one connection, a revocation always arrives before a message that was sent after it.
  */
 export function createListener(pool: Pool) {
@@ -15,25 +15,27 @@ export function createListener(pool: Pool) {
     lost: [];
     notification: [channel: string, payload: string];
   }>();
-  let hangUp: (() => void) | null = null;
+  // The adapter reconnects twice when a connection ends during its own LISTEN.
+  const listeningClients = new Set<PoolClient>();
+  let isStopped = false;
 
   async function connect() {
     const client = await pool.connect();
     const { release } = client;
-    // A connection that died silently would look like one with no news.
+    // Without a heartbeat, a half-open connection looks the same as an idle one.
     const timer = setInterval(
-      () => client.query(heartbeat).catch(discard),
+      () => client.query(heartbeat).catch(destroyClient),
       HEARTBEAT_MS,
     );
-    const discard = once(() => {
+    const destroyClient = once(() => {
       clearInterval(timer);
-      hangUp = null;
+      listeningClients.delete(client);
       release(true);
       events.emit('lost');
     });
-    // The adapter never gives a dead connection back, and gives a live one back still listening.
-    client.release = discard;
-    client.on('end', discard);
+    // The adapter never releases an ended connection, and releases an open one without UNLISTEN.
+    client.release = destroyClient;
+    client.on('end', destroyClient);
     client.on('notification', ({ channel, payload = '' }) =>
       events.emit('notification', channel, payload),
     );
@@ -43,11 +45,12 @@ export function createListener(pool: Pool) {
       await client.query(
         'LISTEN access_changed; LISTEN members_changed; LISTEN sharing_ended',
       );
+      invariant(!isStopped, 'The listener was stopped while connecting.');
     } catch (error) {
-      discard();
+      destroyClient();
       throw error;
     }
-    hangUp = discard;
+    listeningClients.add(client);
     events.emit('listening');
     return client;
   }
@@ -55,7 +58,10 @@ export function createListener(pool: Pool) {
   return {
     events,
     adapterPool: { connect, query: pool.query.bind(pool) } as Pool,
-    isListening: () => hangUp !== null,
-    stop: () => hangUp?.(),
+    isListening: () => listeningClients.size > 0,
+    stop() {
+      isStopped = true;
+      listeningClients.forEach(client => client.release());
+    },
   };
 }

@@ -3,6 +3,8 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type { DeviceEvents, LiveTopic, ServerEvents } from '@unaga/core';
 import { Server, type Socket } from 'socket.io';
 import type { Caller } from '../auth/access';
+import { MAX_PAYLOAD_BYTES } from '../http/body';
+import { serializeError } from '../logging';
 import type { Services } from '../services';
 import { createListener } from './listener';
 
@@ -20,10 +22,12 @@ export async function createLive({ pool, log }: Services) {
   const listener = createListener(pool);
   const io = new Server<DeviceEvents, ServerEvents, {}, Caller>({
     serveClient: false,
-    maxHttpBufferSize: 128 * 1024,
+    maxHttpBufferSize: MAX_PAYLOAD_BYTES,
+    // Closes a connection that has not authenticated.
+    connectTimeout: 20_000,
     adapter: createAdapter(listener.adapterPool, {
-      errorHandler: ({ message }) =>
-        log.warn({ message }, 'other servers not reached'),
+      errorHandler: error =>
+        log.warn({ error: serializeError(error) }, 'socket adapter failed'),
     }),
   });
   await once(listener.events, 'listening');

@@ -2,8 +2,10 @@ import { EventEmitter } from 'node:events';
 import type { Server } from 'node:http';
 import { callerOf } from '../auth/access';
 import { serveChat } from '../chat/serveChat';
-import { Refusal, refusalFor } from '../http/errors';
+import { getClientNetwork } from '../http/clientNetwork';
+import { createUnavailableRefusal, refusalFor } from '../http/errors';
 import type { Context } from '../http/route';
+import { serializeError } from '../logging';
 import { rooms, type LiveSocket } from './live';
 import { relaySharingEnded } from './sharingEnded';
 
@@ -15,12 +17,16 @@ export function serveSockets(server: Server, context: Context) {
   const closing = new EventEmitter().setMaxListeners(0);
 
   async function admit(socket: LiveSocket) {
+    await context.limits.connectionsByNetwork.count(
+      getClientNetwork(socket.request, context.proxyHops),
+    );
     const claims = await context.tokens.read(
       socket.handshake.auth.token,
       'access',
     );
+    await context.limits.requestsBySignIn.count(claims.signInId);
     if (!listener.isListening() || socket.conn.readyState !== 'open') {
-      throw new Refusal(503, 'server_fault');
+      throw createUnavailableRefusal();
     }
 
     // Watched before it is checked, so that no revocation falls between the two.
@@ -54,8 +60,12 @@ export function serveSockets(server: Server, context: Context) {
     admit(socket).then(
       () => next(),
       error => {
-        const { message, detail } = refusalFor(error);
-        next(Object.assign(new Error(message), { data: detail }));
+        const { status, message, detail, retryAfterMs } = refusalFor(error);
+        if (status === 500) {
+          context.log.error({ error: serializeError(error) }, 'socket refused');
+        }
+        const data = { ...detail, retryAfterMs };
+        next(Object.assign(new Error(message), { data }));
       },
     ),
   );

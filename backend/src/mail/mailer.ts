@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { LoggableError } from '../logging';
 
 export interface Letter {
   to: string;
@@ -24,7 +25,7 @@ export function createSmtpMailer(url: string, from: string): Mailer {
         .sendMail(letter)
         .catch(({ code, command, responseCode }) => {
           // The server's own words may quote the address, and this error is logged and kept with the job.
-          throw new Error(
+          throw new LoggableError(
             `SMTP failed: ${JSON.stringify({ code, command, responseCode })}`,
           );
         });

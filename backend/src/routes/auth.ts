@@ -64,8 +64,10 @@ export const authRoutes = [
     ),
   ),
 
-  route(authApi.refresh, anyone, async ({ input }, { pool, tokens, now }) => {
+  route(authApi.refresh, anyone, async ({ input }, context) => {
+    const { pool, tokens, limits, now } = context;
     const claims = await tokens.read(input.refreshToken, 'refresh');
+    await limits.requestsBySignIn.count(claims.signInId);
     const rotated = await rotateSignIn(pool, claims, now());
     if (!rotated) {
       throw await lapsed(pool, claims);

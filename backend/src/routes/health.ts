@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { anyone } from '../auth/access';
-import { Refusal } from '../http/errors';
+import { createUnavailableRefusal } from '../http/errors';
 import { route } from '../http/route';
 
 export const healthRoutes = [
@@ -9,7 +9,7 @@ export const healthRoutes = [
     anyone,
     async (_, { pool }) => {
       await pool.query('SELECT 1').catch(() => {
-        throw new Refusal(503, 'server_fault');
+        throw createUnavailableRefusal();
       });
       return { status: 'ok' };
     },
