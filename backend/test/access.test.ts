@@ -142,3 +142,26 @@ it('shows a guardian no other family’s children', async () => {
     (await ours.parent.must('GET /dashboard')).children.map(({ id }) => id),
   ).toEqual([ours.child.id]);
 });
+
+it('returns no data of this family from any list that another family requests', async () => {
+  const { callers, ids } = await gather();
+  const privateValues = [
+    ids.children(),
+    await ids.invitations(),
+    callers.owner.email,
+    callers.guardian.id,
+  ];
+  const listRequests = Object.keys(admitted).filter(
+    name => name.startsWith('GET') && !name.includes(':id'),
+  );
+
+  for (const request of listRequests) {
+    for (const caller of [callers.otherGuardian, callers.otherChild]) {
+      const responseText = JSON.stringify((await caller.call(request)).body);
+      const leakedValues = privateValues.filter(value =>
+        responseText.includes(value),
+      );
+      expect({ request, leakedValues }).toEqual({ request, leakedValues: [] });
+    }
+  }
+});

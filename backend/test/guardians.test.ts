@@ -2,7 +2,7 @@ import { DAY_MS } from '@unaga/core';
 import { countBy, range } from 'es-toolkit';
 import { testApi } from './support/api';
 import { newAddress, PASSWORD, PIN } from './support/client';
-import { flushMail, otherThan, outcome } from './support/mail';
+import { flushMail, getWrongCode, outcome } from './support/mail';
 import { testSockets } from './support/sockets';
 
 const api = testApi();
@@ -67,7 +67,7 @@ describe('an invitation', () => {
         await api.signIn(owner.email),
       ];
       await Promise.all(
-        range(guesses).map(() => join(granny, otherThan(code))),
+        range(guesses).map(() => join(granny, getWrongCode(code))),
       );
 
       expect(outcome(await join(granny, code))).toBe('mailed_code_wrong');

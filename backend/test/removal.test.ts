@@ -15,8 +15,8 @@ const api = testApi();
 const connect = testSockets(api.url);
 const withPassword = { password: PASSWORD };
 
-/** These change by themselves, so they are searched for traces but not compared. */
-const HOUSEKEEPING = [
+/** Libraries write to these in the background, so they are searched for personal data but not compared. */
+const INFRASTRUCTURE_TABLES = [
   'public.migrations',
   'public.rate_limits',
   'public.socket_io_attachments',
@@ -28,7 +28,7 @@ const HOUSEKEEPING = [
 ];
 
 /** Every row of every table that the database's own catalogue lists. */
-async function everyRow() {
+async function dumpAllTables() {
   const tables = await api.sql(
     `SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
      WHERE schemaname NOT IN ('pg_catalog', 'information_schema')`,
@@ -42,22 +42,31 @@ async function everyRow() {
   return dump;
 }
 
-const records = async () => omit(await everyRow(), HOUSEKEEPING);
-const filled = dump => pickBy(dump, rows => rows.length > 0);
-const addedSince = async before =>
-  filled(
-    mapValues(await records(), (rows, table) =>
+const dumpFamilyTables = async () =>
+  omit(await dumpAllTables(), INFRASTRUCTURE_TABLES);
+const omitEmptyTables = dump => pickBy(dump, rows => rows.length > 0);
+const findRowsAddedSince = async before =>
+  omitEmptyTables(
+    mapValues(await dumpFamilyTables(), (rows, table) =>
       difference(rows, before[table]),
     ),
   );
-const tracesOf = async (...marks) =>
-  filled(
-    mapValues(await everyRow(), rows =>
-      rows.filter(row => marks.some(mark => row.includes(mark))),
+const findRowsContaining = async (...values) =>
+  omitEmptyTables(
+    mapValues(await dumpAllTables(), rows =>
+      rows.filter(row => values.some(value => row.includes(value))),
     ),
   );
 
-async function liveAWeek(child) {
+async function listTablesReferencing(table) {
+  const rows = await api.sql(
+    `SELECT 'public.' || conrelid::regclass AS name FROM pg_constraint WHERE confrelid = $1::regclass`,
+    table,
+  );
+  return rows.map(({ name }) => name);
+}
+
+async function seedChildRecords(child) {
   const device = await api.childDevice(child);
   await device.sync([
     completedTest(START),
@@ -65,6 +74,10 @@ async function liveAWeek(child) {
     session('2027-03-11', 15),
   ]);
   await device.share();
+  await device.must(`PUT /children/${child.id}/reminder`, {
+    reminderTime: '18:00',
+    delivery: 'on_time',
+  });
   await (await connect(device)).say(`Hello from ${child.nickname}`);
   await makeReports({
     pool: api.backend().pool,
@@ -73,46 +86,48 @@ async function liveAWeek(child) {
   return device;
 }
 
-async function livelyFamily(nickname) {
+async function seedFamily(nickname) {
   const { parent: owner, child } = await api.family(7, { nickname });
   const guardian = await api.addGuardian(owner, `Dad of ${nickname}`);
   await (await connect(guardian)).say('Dinner is ready');
-  const invited = newAddress();
-  await guardian.must('POST /invitations', { email: invited });
-  const device = await liveAWeek(child);
+  const invitedAddress = newAddress();
+  await guardian.must('POST /invitations', { email: invitedAddress });
+  const device = await seedChildRecords(child);
   await flushMail(api);
-  return { owner, guardian, child, device, invited };
+  return { owner, guardian, child, device, invitedAddress };
 }
 
-beforeAll(() => livelyFamily('Neighbour'));
+beforeAll(() => seedFamily('Neighbour'));
 afterEach(() => api.backend().inbox.setDown(false));
 
 it('leaves no row of a deleted family, and every row of the others', async () => {
-  const before = await records();
-  const { owner, guardian, child, device, invited } =
-    await livelyFamily('Оюунаа');
-  // A table that this family does not fill would prove nothing.
-  expect(Object.keys(await addedSince(before))).toEqual(Object.keys(before));
+  const before = await dumpFamilyTables();
+  const { owner, guardian, child, device, invitedAddress } =
+    await seedFamily('Оюунаа');
+  // `seedFamily` must write to every table, or the assertions below would not cover it.
+  expect(Object.keys(await findRowsAddedSince(before))).toEqual(
+    Object.keys(before),
+  );
 
   api.backend().inbox.setDown(true);
-  const unmailed = newAddress();
-  await owner.must('POST /invitations', { email: unmailed });
+  const queuedAddress = newAddress();
+  await owner.must('POST /invitations', { email: queuedAddress });
   expect(
     outcome(await owner.call('POST /families/delete', { password: 'not it' })),
   ).toBe('password_incorrect');
   await owner.must('POST /families/delete', withPassword);
 
-  expect(await records()).toEqual(before);
+  expect(await dumpFamilyTables()).toEqual(before);
   expect(
-    await tracesOf(
+    await findRowsContaining(
       child.familyId,
       child.id,
       child.nickname,
       guardian.id,
       guardian.email,
       owner.email,
-      invited,
-      unmailed,
+      invitedAddress,
+      queuedAddress,
     ),
   ).toEqual({});
   // The waiting job finds no record and ends, with the mail server still down.
@@ -123,28 +138,41 @@ it('leaves no row of a deleted family, and every row of the others', async () =>
 });
 
 it('leaves no row of a removed child, and every row of a sibling', async () => {
-  const { owner, child: sibling } = await livelyFamily('Sibling');
-  const before = mapValues(await records(), rows => rows.length);
-  const siblingRows = await tracesOf(sibling.id);
+  const { owner, child: sibling } = await seedFamily('Sibling');
+  const before = mapValues(await dumpFamilyTables(), rows => rows.length);
+  const siblingRows = await findRowsContaining(sibling.id);
   const child = await api.addChild(owner, 7, { nickname: 'Мөнхөө' });
-  await liveAWeek(child);
+  await seedChildRecords(child);
+  expect(Object.keys(await findRowsContaining(child.id))).toEqual(
+    expect.arrayContaining(await listTablesReferencing('children')),
+  );
   await owner.must(`DELETE /children/${child.id}`);
 
-  expect(await tracesOf(child.id, child.nickname)).toEqual({});
-  expect(mapValues(await records(), rows => rows.length)).toEqual(before);
-  expect(await tracesOf(sibling.id)).toEqual(siblingRows);
+  expect(await findRowsContaining(child.id, child.nickname)).toEqual({});
+  expect(mapValues(await dumpFamilyTables(), rows => rows.length)).toEqual(
+    before,
+  );
+  expect(await findRowsContaining(sibling.id)).toEqual(siblingRows);
 });
 
 it('leaves no row of a guardian who deleted their account', async () => {
-  const { guardian, invited } = await livelyFamily('Bilguun');
+  const { guardian, invitedAddress } = await seedFamily('Bilguun');
+  expect(Object.keys(await findRowsContaining(guardian.id))).toContain(
+    'public.messages',
+  );
   await guardian.must('POST /me/delete', withPassword);
   expect(
-    await tracesOf(guardian.id, guardian.email, 'Dad of Bilguun', invited),
+    await findRowsContaining(
+      guardian.id,
+      guardian.email,
+      'Dad of Bilguun',
+      invitedAddress,
+    ),
   ).toEqual({});
 });
 
 it('leaves no row of an account that never had a family', async () => {
   const account = await api.signUp();
   await account.must('POST /me/delete', withPassword);
-  expect(await tracesOf(account.email)).toEqual({});
+  expect(await findRowsContaining(account.email)).toEqual({});
 });
