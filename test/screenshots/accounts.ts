@@ -4,10 +4,16 @@ import { PASSWORD, PIN } from '../../backend/test/support/client';
 import { api } from '../support/test';
 import type { Tour } from './screens';
 
-async function signIn({ page, t, press, fill }: Tour, email: string) {
+const getLocale = ({ page }: Tour) => page.evaluate(() => navigator.language);
+
+async function signIn(tour: Tour, account) {
+  const { page, t, press, fill } = tour;
+  await account.must('PATCH /me', { locale: await getLocale(tour) });
+  // Query results render on an animation frame, which a paused clock withholds.
+  await page.clock.resume();
   await press('welcome.parent');
   await page.getByRole('radio', { name: t('welcome.signIn.tab') }).click();
-  await fill({ 'welcome.email': email, 'welcome.password': PASSWORD });
+  await fill({ 'welcome.email': account.email, 'welcome.password': PASSWORD });
   await press('welcome.signIn.action');
 }
 
@@ -45,7 +51,7 @@ async function captureRecoveryScreens({ page, t, press, fill, shoot }: Tour) {
 
 async function captureNewAccountScreens(tour: Tour) {
   const { press, shoot } = tour;
-  await signIn(tour, (await api.signUp('new.parent@example.com')).email);
+  await signIn(tour, await api.signUp('new.parent@example.com'));
   await shoot('Family setup', 'guardians.join.title');
   await captureScreen(tour, 'Join', 'guardians.join.title');
   await press('parent.tabs.settings');
@@ -84,7 +90,7 @@ async function createFamilyWithAlerts() {
 
 async function captureOwnerScreens(tour: Tour) {
   const { page, t, press, shoot } = tour;
-  await signIn(tour, (await createFamilyWithAlerts()).email);
+  await signIn(tour, await createFamilyWithAlerts());
   await shoot('Dashboard', 'guardians.alerts.seen');
   await press('guardians.alerts.review');
   await shoot('Devices', 'guardians.devices.current');
@@ -121,8 +127,9 @@ async function captureOwnerScreens(tour: Tour) {
   await shoot('Settings, bottom');
 }
 
-async function captureEmails({ page, shots }: Tour) {
-  const locale = await page.evaluate(() => navigator.language);
+async function captureEmails(tour: Tour) {
+  const { page, shots } = tour;
+  const locale = await getLocale(tour);
   for (const [purpose, emailConfirmed, familyName] of [
     ['confirm', false],
     ['reset', true],
