@@ -12,6 +12,8 @@ export interface Caller extends Claims {
   familyId: string | null;
   /** Of the caller's family. */
   childIds: string[];
+  /** The family's child codes when access was checked. */
+  childCodes: string[];
 }
 
 interface InFamily extends Caller {
@@ -46,6 +48,20 @@ export async function callerOf(db: Db, claims: Claims): Promise<Caller> {
     throw await lapsed(db, claims);
   }
   return { ...claims, ...found };
+}
+
+/**
+ * Call before returning `children`. A revocation that commits after the access check also
+ * replaces their codes, and the revoked caller must not receive the new ones.
+ */
+export async function checkCodeAccess(
+  db: Db,
+  caller: Caller,
+  children: { code: string }[],
+) {
+  if (children.some(({ code }) => !caller.childCodes.includes(code))) {
+    await callerOf(db, caller);
+  }
 }
 
 export const signedIn: Access<Caller> = async (

@@ -1,4 +1,5 @@
 import type { ListedGuardian } from '@unaga/core';
+import type { Pool } from 'pg';
 import { alertAboutDeparture } from '../db/alerts';
 import { listChildIds, saveCode, withUnusedCode } from '../db/children';
 import { deleteCodesOf } from '../db/emailCodes';
@@ -8,11 +9,23 @@ import { inSavepoint, inTransaction, type Db } from '../db/pool';
 import { deleteChildSignIns, deleteGuardianSignIns } from '../db/signIns';
 import { Refusal } from '../http/errors';
 import type { Context } from '../http/route';
+import { callerOf, type Caller } from './access';
 
 interface Members {
   self: ListedGuardian;
   guardians: ListedGuardian[];
 }
+
+/** Runs `work` in a transaction that is serialized with `depart`, and only if `caller` is still signed in. */
+export const runAsMember = <Result>(
+  pool: Pool,
+  caller: Caller & { familyId: string },
+  work: (db: Db, currentCaller: Caller) => Promise<Result>,
+) =>
+  inTransaction(pool, async db => {
+    await lockFamily(db, caller.familyId);
+    return work(db, await callerOf(db, caller));
+  });
 
 /**
  * Puts changes to a family's guardians in line, and looks at the caller's standing again once it is their turn.

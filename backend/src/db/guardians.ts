@@ -63,6 +63,15 @@ export const findPasswordHash = async (db: Db, id: string) =>
     )
   )?.hash;
 
+/** Blocks a password change until the transaction ends. Returns nothing if `passwordHash` has already been replaced. */
+export const lockPassword = (db: Db, id: string, passwordHash: string) =>
+  firstRow(
+    db,
+    'SELECT id FROM guardians WHERE id = $1 AND password_hash = $2 FOR SHARE',
+    id,
+    passwordHash,
+  );
+
 export const findGuardian = (db: Db, id: string) =>
   firstRow<Guardian>(
     db,

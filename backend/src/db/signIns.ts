@@ -23,14 +23,18 @@ export async function insertSignIn(
 }
 
 export const findCaller = (db: Db, signInId: string) =>
-  firstRow<{ familyId: string | null; childIds: string[] }>(
+  firstRow<{
+    familyId: string | null;
+    childIds: string[];
+    childCodes: string[];
+  }>(
     db,
-    `SELECT own.family_id AS "familyId",
-            ARRAY(SELECT id FROM children WHERE family_id = own.family_id) AS "childIds"
+    `SELECT own.family_id AS "familyId", coalesce(c.ids, '{}') AS "childIds", coalesce(c.codes, '{}') AS "childCodes"
      FROM sign_ins s,
           LATERAL (SELECT family_id FROM guardians WHERE id = s.guardian_id
                    UNION ALL
-                   SELECT family_id FROM children WHERE id = s.child_id) own
+                   SELECT family_id FROM children WHERE id = s.child_id) own,
+          LATERAL (SELECT array_agg(id) AS ids, array_agg(code) AS codes FROM children WHERE family_id = own.family_id) c
      WHERE s.id = $1`,
     signInId,
   );

@@ -1,5 +1,5 @@
 import { accountApi } from '@unaga/core';
-import { guardian } from '../auth/access';
+import { callerOf, guardian } from '../auth/access';
 import { askToConfirm, confirmAddress } from '../auth/addresses';
 import { checkCode, spendCode, wrongCode } from '../auth/mailedCodes';
 import { changeMembers, depart } from '../auth/membership';
@@ -71,6 +71,8 @@ export const accountRoutes = [
       await inTransaction(context.pool, async db => {
         await deleteCodesOf(db, caller.id, ['reset']);
         await updateGuardian(db, caller.id, { passwordHash });
+        // Rolls back if a concurrent reset or change has signed the caller out.
+        await callerOf(db, caller);
         await deleteGuardianSignIns(db, caller.id, caller.signInId);
       });
     },

@@ -1,12 +1,13 @@
 import { authApi } from '@unaga/core';
-import { anyone, lapsed, signedIn } from '../auth/access';
+import { anyone, checkCodeAccess, lapsed, signedIn } from '../auth/access';
 import { askToConfirm } from '../auth/addresses';
 import { accountWith } from '../auth/passwords';
 import { hashSecret } from '../auth/secrets';
 import { openSignIn, signInChild } from '../auth/signingIn';
 import { asChild, findChild } from '../db/children';
 import { findFamily } from '../db/families';
-import { findGuardian, insertGuardian } from '../db/guardians';
+import { findGuardian, insertGuardian, lockPassword } from '../db/guardians';
+import { inTransaction } from '../db/pool';
 import { deleteSignIn, rotateSignIn } from '../db/signIns';
 import { fieldRefusal, found, Refusal } from '../http/errors';
 import { route } from '../http/route';
@@ -45,15 +46,21 @@ export const authRoutes = [
     return limits.passwordsByNetwork.countFailure(caller.network, () =>
       limits.passwordsByAccount.countFailure(input.email, async () => {
         const account = await accountWith(pool, input.email, input.password);
-        if (!account) {
-          throw new Refusal(401, 'wrong_password');
-        }
-        return openSignIn(
-          pool,
-          context,
-          { kind: 'guardian', id: account.id },
-          input.deviceName,
-        );
+        return inTransaction(pool, async db => {
+          // The password may have been changed while its hash was being verified.
+          if (
+            !account ||
+            !(await lockPassword(db, account.id, account.passwordHash))
+          ) {
+            throw new Refusal(401, 'wrong_password');
+          }
+          return openSignIn(
+            db,
+            context,
+            { kind: 'guardian', id: account.id },
+            input.deviceName,
+          );
+        });
       }),
     );
   }),
@@ -79,16 +86,17 @@ export const authRoutes = [
     await deleteSignIn(pool, caller.signInId);
   }),
 
-  route(
-    authApi.profile,
-    signedIn,
-    async ({ caller: { kind, id, familyId } }, { pool, now }) =>
-      kind === 'child'
-        ? { kind, child: asChild(found(await findChild(pool, id)), now()) }
-        : {
-            kind,
-            guardian: found(await findGuardian(pool, id)),
-            family: (await findFamily(pool, familyId)) ?? null,
-          },
-  ),
+  route(authApi.profile, signedIn, async ({ caller }, { pool, now }) => {
+    const { kind, id, familyId } = caller;
+    if (kind === 'guardian') {
+      return {
+        kind,
+        guardian: found(await findGuardian(pool, id)),
+        family: (await findFamily(pool, familyId)) ?? null,
+      };
+    }
+    const child = found(await findChild(pool, id));
+    await checkCodeAccess(pool, caller, [child]);
+    return { kind, child: asChild(child, now()) };
+  }),
 ];

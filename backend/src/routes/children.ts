@@ -6,10 +6,12 @@ import {
   type Day,
 } from '@unaga/core';
 import {
+  checkCodeAccess,
   familyGuardian,
   guardianOfChild,
   theChildOrGuardian,
 } from '../auth/access';
+import { runAsMember } from '../auth/membership';
 import { hashPin } from '../auth/secrets';
 import {
   asChild,
@@ -22,13 +24,12 @@ import {
   withUnusedCode,
 } from '../db/children';
 import { findGuardian } from '../db/guardians';
-import { inTransaction } from '../db/pool';
 import { deleteChildSignIns } from '../db/signIns';
 import { fieldRefusal, found, Refusal } from '../http/errors';
 import { route } from '../http/route';
 
 const ULAANBAATAR_OFFSET_MIN = 8 * 60;
-const MOST_CHILDREN = 20;
+const MAX_CHILD_COUNT = 20;
 
 function checkAge(birthDate: Day, today: Day) {
   if (!isAgeAdmitted(ageOn(birthDate, today))) {
@@ -41,9 +42,6 @@ export const childRoutes = [
     childrenApi.add,
     familyGuardian,
     async ({ input: { pin, ...input }, caller }, { pool, now, live }) => {
-      if (caller.childIds.length >= MOST_CHILDREN) {
-        throw new Refusal(409, 'family_full');
-      }
       const details = {
         locale: found(await findGuardian(pool, caller.id)).locale,
         reminderTime: null,
@@ -56,7 +54,12 @@ export const childRoutes = [
 
       const hashes = await hashPin(pin);
       const child = await withUnusedCode(code =>
-        insertChild(pool, { ...details, ...hashes, code }, now()),
+        runAsMember(pool, caller, (db, { childIds }) => {
+          if (childIds.length >= MAX_CHILD_COUNT) {
+            throw new Refusal(409, 'family_full');
+          }
+          return insertChild(db, { ...details, ...hashes, code }, now());
+        }),
       );
       live.tellGuardians(caller.familyId, 'children');
       return asChild(child, now());
@@ -66,8 +69,11 @@ export const childRoutes = [
   route(
     childrenApi.read,
     theChildOrGuardian,
-    async ({ caller }, { pool, now }) =>
-      asChild(found(await findChild(pool, caller.childId)), now()),
+    async ({ caller }, { pool, now }) => {
+      const child = found(await findChild(pool, caller.childId));
+      await checkCodeAccess(pool, caller, [child]);
+      return asChild(child, now());
+    },
   ),
 
   route(
@@ -79,7 +85,11 @@ export const childRoutes = [
         checkAge(changes.birthDate, todayOf(child, now()));
       }
       const hashes = pin ? await hashPin(pin) : null;
-      const changed = found(await updateChild(pool, child.id, changes, hashes));
+      const changed = found(
+        await runAsMember(pool, caller, db =>
+          updateChild(db, child.id, changes, hashes),
+        ),
+      );
       live.tellGuardians(caller.familyId, 'children');
       live.tellChild(child.id, 'children');
       return asChild(changed, now());
@@ -90,18 +100,24 @@ export const childRoutes = [
     childrenApi.remove,
     guardianOfChild,
     async ({ caller }, { pool, live }) => {
-      await deleteChild(pool, caller.childId);
+      await runAsMember(pool, caller, db => deleteChild(db, caller.childId));
       live.tellGuardians(caller.familyId, 'children');
     },
   ),
 
-  route(childrenApi.regenerateCode, guardianOfChild, ({ caller }, { pool }) =>
-    withUnusedCode(code =>
-      inTransaction(pool, async db => {
-        await saveCode(db, caller.childId, code);
-        await deleteChildSignIns(db, caller.childId);
-        return { code };
-      }),
-    ),
+  route(
+    childrenApi.regenerateCode,
+    guardianOfChild,
+    async ({ caller }, { pool, live }) => {
+      const reply = await withUnusedCode(code =>
+        runAsMember(pool, caller, async db => {
+          await saveCode(db, caller.childId, code);
+          await deleteChildSignIns(db, caller.childId);
+          return { code };
+        }),
+      );
+      live.tellGuardians(caller.familyId, 'children');
+      return reply;
+    },
   ),
 ];

@@ -5,7 +5,7 @@ import {
   MINUTE_MS,
   streakOn,
 } from '@unaga/core';
-import { familyGuardian, guardian } from '../auth/access';
+import { checkCodeAccess, familyGuardian, guardian } from '../auth/access';
 import { asChild, todayOf } from '../db/children';
 import { readDashboard } from '../db/dashboard';
 import { insertFamily } from '../db/families';
@@ -34,6 +34,7 @@ export const familyRoutes = [
   route(familiesApi.dashboard, familyGuardian, async ({ caller }, context) => {
     const now = context.now();
     const children = await readDashboard(context.pool, caller.familyId, now);
+    await checkCodeAccess(context.pool, caller, children);
 
     return {
       children: children.map(({ sessions, skills, syncedAt, ...child }) => {

@@ -1,5 +1,5 @@
 import { practiceApi } from '@unaga/core';
-import { theChild } from '../auth/access';
+import { checkCodeAccess, theChild } from '../auth/access';
 import { inTransaction } from '../db/pool';
 import { route } from '../http/route';
 import { takeUpload } from '../practice/upload';
@@ -12,6 +12,7 @@ export const practiceRoutes = [
       const reply = await inTransaction(pool, db =>
         takeUpload(db, caller.childId, input, now()),
       );
+      await checkCodeAccess(pool, caller, [reply.child]);
       // A device that is told syncs the children it holds, and that must not be news in turn.
       if (!input.repeat) {
         live.tellGuardians(caller.familyId, 'children');

@@ -1,5 +1,6 @@
 import { sharedDeviceApi } from '@unaga/core';
 import { guardian, guardianOfChild, theChild } from '../auth/access';
+import { runAsMember } from '../auth/membership';
 import { requirePassword } from '../auth/passwords';
 import { openSignIn } from '../auth/signingIn';
 import { alertAboutChild } from '../db/alerts';
@@ -10,18 +11,16 @@ export const sharedDeviceRoutes = [
   route(
     sharedDeviceApi.handOver,
     guardianOfChild,
-    async (
-      { input: { deviceName }, caller: { childId, familyId } },
-      context,
-    ) => {
-      const { pool, live } = context;
-      const tokens = await openSignIn(
-        pool,
-        context,
-        { kind: 'child', id: childId },
-        deviceName,
+    async ({ input, caller }, context) => {
+      const tokens = await runAsMember(context.pool, caller, db =>
+        openSignIn(
+          db,
+          context,
+          { kind: 'child', id: caller.childId },
+          input.deviceName,
+        ),
       );
-      live.tellGuardians(familyId, 'family');
+      context.live.tellGuardians(caller.familyId, 'family');
       return tokens;
     },
   ),

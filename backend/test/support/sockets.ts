@@ -14,9 +14,10 @@ export const waitForLocationEvent = socket =>
   );
 
 /** A plain Socket.IO client that notes all it hears. */
-async function openSocket(url: string, { accessToken: token }) {
+export async function openSocket(url: string, { accessToken: token, headers }) {
   const socket = io(url, {
     auth: { token },
+    extraHeaders: headers,
     transports: ['websocket'],
     forceNew: true,
     reconnection: false,
