@@ -39,6 +39,9 @@ export async function startTour(browser: Browser, viewport, locale) {
   const shots: Shot[] = [];
   await holdClock(page);
   await openApp(page);
+  await page
+    .getByRole('radio', { name: t(`common.languages.${locale}`) })
+    .click();
 
   return {
     page,

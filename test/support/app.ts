@@ -115,6 +115,8 @@ export const pondering =
       sight.phase.ms === undefined &&
       sight.tapCount === 0
     ) {
+      // A touch outside every target resets the idle timeout.
+      await page.touchscreen.tap(1, 1);
       await page.clock.fastForward(ms);
     }
   };
