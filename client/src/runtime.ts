@@ -3,29 +3,30 @@ import { createApi } from './api/api';
 import { createFamilyChat } from './chat/familyChat';
 import type { Device } from './device/types';
 import { createTranslator } from './i18n';
+import { persistProfiles } from './profiles/persistProfiles';
 import { keepRoster } from './profiles/roster';
 import { createSwitching } from './profiles/switching';
 import { startReminders } from './reminders/reminders';
 import { keepSharing } from './sharing/sharingKeeper';
+import { openBufferedStorage } from './storage/bufferedStorage';
 import { familyData } from './store/familyData';
 import { selectAskedProfile, selectOpenProfile } from './store/profiles';
+import { storageStatus } from './store/storageStatus';
 import { createStore, watch, type State } from './store/store';
 import { keepDashboards } from './sync/keepDashboards';
 import { startLiveChannel } from './sync/liveChannel';
-import { parseStored, storageKey } from './sync/stored';
-
-const PROFILES_KEY = storageKey('profiles');
 
 /** The app without its screens. It starts from the device's storage alone and never waits for the network. */
-export async function startRuntime(device: Device) {
-  const { storage } = device;
-  const stored = parseStored<State['profiles']>(
-    (await storage.read([PROFILES_KEY]))[PROFILES_KEY],
-  );
-  const api = createApi(device, (id, because) => {
+export async function startRuntime(platform: Device) {
+  const api = createApi(platform, (id, because) => {
     roster.forget(id, because).catch(noop);
   });
-  const store = createStore(api, stored ? { profiles: stored } : {});
+  const store = createStore(api);
+  const storage = await openBufferedStorage(platform.storage, outcome =>
+    store.dispatch(storageStatus.actions.flushed(outcome)),
+  );
+  const device = { ...platform, storage };
+  const stopPersisting = await persistProfiles(storage, store);
   const chat = createFamilyChat(storage, api, store);
 
   const selectLocale = (state: State) =>
@@ -36,6 +37,7 @@ export async function startRuntime(device: Device) {
 
   /** For whenever the server may have become reachable, or may have news. */
   function catchUp() {
+    storage.requestFlush();
     sharing.catchUp();
     live.wake();
     chat.catchUp();
@@ -49,13 +51,6 @@ export async function startRuntime(device: Device) {
     store,
     state => state.profiles.openId,
     () => store.dispatch(familyData.util.resetApiState()),
-  );
-  // A write that fails is made good by the next change, which writes everything again.
-  watch(
-    store,
-    state => state.profiles,
-    value =>
-      storage.write({ [PROFILES_KEY]: JSON.stringify(value) }).catch(noop),
   );
 
   const roster = await keepRoster(device, api, store, chat.forget);
@@ -89,6 +84,8 @@ export async function startRuntime(device: Device) {
     stopWaking();
     reminders.stop();
     roster.stop();
+    stopPersisting();
+    storage.stop();
   }
 
   return {

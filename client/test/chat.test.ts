@@ -205,7 +205,7 @@ it('says when a message cannot be saved, and sends it all the same', async () =>
   write('no room');
 
   await waitUntil(() => expect(shown()).toContain('no room'));
-  expect(state().chat.saveFailed).toBe(true);
+  expect(state().storageStatus.saveFailed).toBe(true);
 });
 
 it('hears of a setting that a guardian changed, without asking', async () => {

@@ -36,16 +36,13 @@ it('outlasts a restart, and leaves the device with the guardian', async () => {
 });
 
 it('is cleared at the next start if the app was killed while signing out', async () => {
-  phone.storage.entries.delete('v1/profiles');
+  phone.storage.entries.delete(`v1/profiles/${guardianId}`);
   await phone.launch();
   expect(onDisk()).not.toContain(child.code);
 });
 
 it('is dropped when damaged', async () => {
-  phone.storage.entries.set(
-    'v1/dashboards',
-    `{"${guardianId}":{"children":[{}]}}`,
-  );
+  phone.storage.entries.set(`v1/dashboards/${guardianId}`, '{"children":[{}]}');
   await phone.launch();
   expect(lastDashboard()).toBeUndefined();
 });

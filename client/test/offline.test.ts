@@ -79,7 +79,7 @@ afterEach(() => {
 });
 
 it('plays five weeks with no server, restarting daily, and then agrees with it', async () => {
-  for (const _ of range(35)) {
+  for (let day = 0; day < 35; day++) {
     api.wait(DAY_MS);
     playExercises(7);
     await sync();
@@ -178,7 +178,7 @@ it('says when the disk is full, and still gets the practice to the server', asyn
   playExercises(2);
   line.fault = () => null;
   expect(await sync()).toBe('sent');
-  expect(state().practices[child.id].saveFailed).toBe(true);
+  expect(state().storageStatus.saveFailed).toBe(true);
   expect(await attemptsOnServer()).toBe(2);
 });
 

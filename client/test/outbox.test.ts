@@ -14,7 +14,7 @@ const fault = { error: { code: 'server_fault' } };
 
 beforeEach(() => {
   jest.useFakeTimers();
-  store = createStore(null, {});
+  store = createStore(null);
   socket = new MemorySocket();
   deliverOutbox({ socket, drop: () => socket.setConnected(false) }, store);
 });

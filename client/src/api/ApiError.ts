@@ -11,11 +11,15 @@ export class ApiError extends Error {
   }
 }
 
-export const unreachable = () =>
-  new ApiError(null, {
-    code: 'unreachable',
-    message: 'The server could not be reached.',
-  });
+export const unreachable = (retryAfterMs = 0) =>
+  new ApiError(
+    null,
+    {
+      code: 'unreachable',
+      message: 'The server could not be reached.',
+    },
+    retryAfterMs,
+  );
 
 export const detailOf = (error: unknown): ErrorDetail =>
   error instanceof ApiError

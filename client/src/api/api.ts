@@ -1,6 +1,7 @@
 import { authApi, type Endpoint, type Tokens } from '@unaga/core';
 import { Mutex } from 'es-toolkit';
 import type { Device } from '../device/types';
+import { parseStored } from '../storage/records';
 import { ApiError, isUnauthorised } from './ApiError';
 import { createHttp, type CallParts } from './http';
 
@@ -21,11 +22,29 @@ export function createApi(
     return tokens;
   }
 
+  async function rotateTokens(
+    profileId: string,
+    current: Tokens,
+    fresh: Tokens,
+  ) {
+    try {
+      return await keepTokens(profileId, fresh);
+    } catch {
+      // On a full disk the stored refresh token stays in use, so syncing continues and a restart finds a valid token.
+      const tokens = { ...current, accessToken: fresh.accessToken };
+      held.set(profileId, tokens);
+      return tokens;
+    }
+  }
+
   async function storedTokens(profileId: string) {
     if (!held.has(profileId)) {
-      const stored = await secrets.read(secretName(profileId));
+      const stored = parseStored(
+        authApi.refresh.reply,
+        await secrets.read(secretName(profileId)),
+      );
       if (stored && !held.has(profileId)) {
-        held.set(profileId, JSON.parse(stored));
+        held.set(profileId, stored);
       }
     }
     return held.get(profileId);
@@ -56,7 +75,7 @@ export function createApi(
       });
       // The profile may have signed out, or in again, while the reply was on its way.
       return held.get(profileId) === refused
-        ? await keepTokens(profileId, fresh)
+        ? await rotateTokens(profileId, current, fresh)
         : fresh;
     } catch (error) {
       if (isUnauthorised(error) && held.get(profileId) === refused) {

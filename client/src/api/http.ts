@@ -1,5 +1,5 @@
 import { errorReply, type Endpoint, type Reply, type Sent } from '@unaga/core';
-import axios from 'axios';
+import axios, { type AxiosResponse } from 'axios';
 import { ApiError, unreachable } from './ApiError';
 
 const TIMEOUT_MS = 15_000;
@@ -8,6 +8,15 @@ export interface CallParts<Api extends Endpoint> {
   input?: Sent<Api>;
   /** Fills `:id` in the path. */
   id?: string;
+}
+
+/** Retry-After is either seconds or a date. A date is compared with the Date header, since the device's clock may be wrong. */
+function parseRetryAfterMs(headers: AxiosResponse['headers']) {
+  const retryAfter = String(headers['retry-after']);
+  const delayMs = /^\d+$/.test(retryAfter)
+    ? Number(retryAfter) * 1000
+    : Date.parse(retryAfter) - Date.parse(String(headers.date));
+  return delayMs > 0 ? delayMs : 0;
 }
 
 /** Believes a reply only if it has the form that the API promises. */
@@ -34,13 +43,10 @@ export function createHttp(baseURL: string) {
 
     if (status >= 400) {
       const refusal = errorReply.safeParse(data);
+      const retryAfterMs = parseRetryAfterMs(headers);
       throw refusal.success
-        ? new ApiError(
-            status,
-            refusal.data.error,
-            Number(headers['retry-after'] ?? 0) * 1000,
-          )
-        : unreachable();
+        ? new ApiError(status, refusal.data.error, retryAfterMs)
+        : unreachable(retryAfterMs);
     }
     const reply = endpoint.reply?.safeParse(data);
     if (reply ? !reply.success : status !== 204) {

@@ -1,7 +1,11 @@
-import { limitAsync } from 'es-toolkit';
+import { chatApi } from '@unaga/core';
+import { compact, keyBy, union } from 'es-toolkit';
+import { z } from 'zod';
 import type { KeyValueStorage } from '../device/types';
+import { settleChanges } from '../storage/bufferedStorage';
+import { createCollection } from '../storage/collection';
+import { parseStored, storageKey } from '../storage/records';
 import type { OwnChat } from '../store/chat';
-import { parseStored, storageKey } from '../sync/stored';
 import { newestOf, type Thread } from './thread';
 
 const KEPT_MESSAGES = 100;
@@ -11,32 +15,73 @@ export interface Chatter {
   familyId: string;
 }
 
+const threadSchema = chatApi.page.reply
+  .pick({ messages: true, members: true, hasOlder: true })
+  .extend({ wholeToSeq: z.int() });
+
+const unsentSchema = z.object({
+  id: z.string(),
+  body: z.string(),
+  status: z.enum(['sending', 'failed']),
+  failedTries: z.int(),
+});
+
+const ownSchema = z.object({
+  /** In sending order. */
+  outboxIds: z.array(z.string()),
+  draft: z.string(),
+  readSeq: z.int(),
+  reminded: z.boolean(),
+});
+
+const defaultOwn = { outboxIds: [], draft: '', readSeq: 0, reminded: false };
+
 // One copy serves a family's profiles, so what one of them learns has been deleted is gone for all.
-const threadKey = (familyId: string) => storageKey('chat', familyId, 'thread');
+const threadKey = ({ familyId }: Chatter) =>
+  storageKey('chat', familyId, 'thread');
 const ownKey = ({ id, familyId }: Chatter) => storageKey('chat', familyId, id);
 
-/** The chat in the device's storage. Calls take effect in order, so a late write never brings back what was removed. */
-export function createChatArchive(storage: KeyValueStorage) {
-  const inTurn = limitAsync(<Result>(work: () => Promise<Result>) => work(), 1);
-  const write = (key: string, value: unknown) =>
-    inTurn(() => storage.write({ [key]: JSON.stringify(value) }));
+/** One profile's chat in buffered storage. Each unsent message has its own key. */
+export function createChatArchive(storage: KeyValueStorage, chatter: Chatter) {
+  const outboxRecords = createCollection(storage, {
+    path: ['chat', chatter.familyId, chatter.id, 'outbox'],
+    schema: unsentSchema,
+  });
+  const writeJson = (key: string, value: unknown) =>
+    settleChanges(storage.write({ [key]: JSON.stringify(value) }));
 
   return {
-    async read(chatter: Chatter) {
-      const keys = [ownKey(chatter), threadKey(chatter.familyId)];
-      const stored = await inTurn(() => storage.read(keys));
+    async read(): Promise<{ own: OwnChat; thread: Thread | null }> {
+      const [stored, unsentById] = await Promise.all([
+        storage.read([ownKey(chatter), threadKey(chatter)]),
+        outboxRecords.load(),
+      ]);
+      const { outboxIds, ...own } =
+        parseStored(ownSchema, stored[ownKey(chatter)]) ?? defaultOwn;
+      const outbox = compact(
+        union(outboxIds, Object.keys(unsentById)).map(id => unsentById[id]),
+      );
       return {
-        own: parseStored<OwnChat>(stored[keys[0]]),
-        thread: parseStored<Thread>(stored[keys[1]]),
+        own: { ...own, outbox },
+        thread: parseStored(threadSchema, stored[threadKey(chatter)]),
       };
     },
-    saveOwn: (chatter: Chatter, own: OwnChat) => write(ownKey(chatter), own),
-    saveThread: ({ familyId }: Chatter, thread: Thread) =>
-      write(threadKey(familyId), newestOf(thread, KEPT_MESSAGES)),
-    removeThread: ({ familyId }: Chatter) =>
-      inTurn(() => storage.remove([threadKey(familyId)])),
-    removeOwn: (chatter: Chatter) =>
-      inTurn(() => storage.remove([ownKey(chatter)])),
+    saveOwn({ outbox, ...own }: OwnChat) {
+      void outboxRecords.save(keyBy(outbox, ({ id }) => id));
+      void writeJson(ownKey(chatter), {
+        ...own,
+        outboxIds: outbox.map(({ id }) => id),
+      });
+    },
+    saveThread: (thread: Thread) =>
+      writeJson(threadKey(chatter), newestOf(thread, KEPT_MESSAGES)),
+    removeThread: () => settleChanges(storage.remove([threadKey(chatter)])),
+    async removeOwn() {
+      const keys = await storage.keys();
+      await settleChanges(
+        storage.remove(keys.filter(key => key.startsWith(ownKey(chatter)))),
+      );
+    },
   };
 }
 

@@ -34,7 +34,7 @@ export function keepChat(
   const catchUp = retrying(async () => {
     try {
       if (!current().opened) {
-        note(chat.actions.opened(await archive.read(chatter)));
+        note(chat.actions.opened(await archive.read()));
       }
       if (!closed) {
         const page = await api.sendAs(chatter.id, chatApi.page, { input: {} });
@@ -65,25 +65,19 @@ export function keepChat(
       }
     });
 
-  // Redux calls a listener once more if it stops listening during a dispatch, and by then the chat is empty.
-  const save = (write: () => Promise<void>) =>
-    closed ||
-    write().then(
-      () => note(conditionsChanged({ saveFailed: false })),
-      () => note(conditionsChanged({ saveFailed: true })),
-    );
   const running = [
     catchUp.stop,
     readMark.stop,
     watch(
       store,
       state => state.chat.own,
-      own => save(() => archive.saveOwn(chatter, own)),
+      // Redux calls a listener once more if it stops listening during a dispatch, and by then the chat is empty.
+      own => closed || archive.saveOwn(own),
     ),
     watch(
       store,
       state => state.chat.thread,
-      thread => thread && save(() => archive.saveThread(chatter, thread)),
+      thread => thread && archive.saveThread(thread),
     ),
     deliverOutbox(line, store),
   ];

@@ -18,14 +18,22 @@ export function createFamilyChat(
   api: Api,
   store: Store,
 ) {
-  const archive = createChatArchive(storage);
   let keeper: ChatKeeper | null = null;
 
   return {
     follow(profile: HeldProfile | undefined, line: LiveLine | null) {
       const chatter = chatterOf(profile);
       keeper?.close();
-      keeper = chatter && line && keepChat(chatter, line, archive, api, store);
+      keeper =
+        chatter &&
+        line &&
+        keepChat(
+          chatter,
+          line,
+          createChatArchive(storage, chatter),
+          api,
+          store,
+        );
     },
     catchUp: () => keeper?.catchUp(),
     markRead: (seq: number) => keeper?.markRead(seq),
@@ -40,9 +48,10 @@ export function createFamilyChat(
         ({ familyId }) => familyId === chatter?.familyId,
       );
       if (chatter) {
+        const archive = createChatArchive(storage, chatter);
         await Promise.all([
-          (removed || !stillRead) && archive.removeThread(chatter),
-          removed && archive.removeOwn(chatter),
+          (removed || !stillRead) && archive.removeThread(),
+          removed && archive.removeOwn(),
         ]);
       }
     },

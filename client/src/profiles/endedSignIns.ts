@@ -1,18 +1,21 @@
-import { authApi, type Profile } from '@unaga/core';
+import { authApi } from '@unaga/core';
+import { z } from 'zod';
 import type { Api } from '../api/api';
 import { isUnauthorised } from '../api/ApiError';
 import type { SecretStore } from '../device/types';
+import { parseStored } from '../storage/records';
 import { oneAtATime } from '../sync/oneAtATime';
 import { retrying } from '../sync/retrying';
-import { parseStored } from '../sync/stored';
 
 const SECRET_NAME = 'ended';
 
-interface Ended {
-  id: string;
-  kind: Profile['kind'];
-  refreshToken: string;
-}
+const endedSchema = z.object({
+  id: z.string(),
+  kind: z.enum(['guardian', 'child']),
+  refreshToken: z.string(),
+});
+
+type Ended = z.infer<typeof endedSchema>;
 
 /**
  * Keeps the last token of each profile that has left the device, and opens nothing with it.
@@ -25,7 +28,7 @@ export function keepEndedSignIns(
 ) {
   const inTurn = oneAtATime();
   const read = async () =>
-    parseStored<Ended[]>(await secrets.read(SECRET_NAME)) ?? [];
+    parseStored(z.array(endedSchema), await secrets.read(SECRET_NAME)) ?? [];
   const change = (edit: (all: Ended[]) => Ended[]) =>
     inTurn(async () =>
       secrets.write(SECRET_NAME, JSON.stringify(edit(await read()))),

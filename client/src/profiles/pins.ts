@@ -1,12 +1,17 @@
 import { matchesDevicePin, pinLock, sharedDeviceApi } from '@unaga/core';
+import { z } from 'zod';
 import type { Api } from '../api/api';
 import type { Device } from '../device/types';
+import { parseStored } from '../storage/records';
 import { oneAtATime } from '../sync/oneAtATime';
-import { parseStored } from '../sync/stored';
 
-interface KeptPin extends pinLock.PinMisses {
-  pinHash: string;
-}
+const keptPinSchema = z.object({
+  pinHash: z.string(),
+  failedPins: z.int(),
+  lockedUntil: z.iso.datetime().nullable(),
+});
+
+type KeptPin = z.infer<typeof keptPinSchema>;
 
 const secretName = (childId: string) => `pin.${childId}`;
 
@@ -26,7 +31,10 @@ export function keepPins(
       : 0;
 
   async function read(childId: string) {
-    const kept = parseStored<KeptPin>(await secrets.read(secretName(childId)));
+    const kept = parseStored(
+      keptPinSchema,
+      await secrets.read(secretName(childId)),
+    );
     // A clock that was set back must not lock a child out for days.
     if (kept && waitOf(kept) > pinLock.LOCK_MS) {
       kept.lockedUntil = new Date(

@@ -2,6 +2,7 @@ import { authApi, type Profile, type Tokens } from '@unaga/core';
 import { noop, withTimeout } from 'es-toolkit';
 import type { Api } from '../api/api';
 import type { Device } from '../device/types';
+import { settleChanges } from '../storage/bufferedStorage';
 import { memberOf, profiles, selectHeldProfiles } from '../store/profiles';
 import type { Store } from '../store/store';
 import { keepPractice, type PracticeKeeper } from '../sync/practiceKeeper';
@@ -50,8 +51,10 @@ export async function keepRoster(
 
   /** Whatever is stored for one profile has its id in the key. */
   const wipe = async (id: string) =>
-    storage.remove(
-      (await storage.keys()).filter(key => key.split('/').includes(id)),
+    settleChanges(
+      storage.remove(
+        (await storage.keys()).filter(key => key.split('/').includes(id)),
+      ),
     );
 
   /** A child's unsent practice stays for their next sign-in, unless the child no longer exists. */

@@ -1,39 +1,40 @@
-import { noop, pickBy } from 'es-toolkit';
+import { pickBy } from 'es-toolkit';
+import { z } from 'zod';
 import type { KeyValueStorage } from '../device/types';
+import { createCollection } from '../storage/collection';
 import {
   reportsHere,
   selectSharing,
   sharing,
   type ChildSharing,
 } from '../store/sharing';
-import { watch, type State, type Store } from '../store/store';
-import { parseStored, storageKey } from '../sync/stored';
+import { watch, type Store } from '../store/store';
 
-const KEY = storageKey('sharing');
+const sharingSchema = z.object({
+  switchOffs: z.int().nullable(),
+  offOwed: z.boolean(),
+  onMap: z.boolean(),
+  viewers: z.array(z.string()),
+  access: z.enum(['refused', 'inFront', 'always']).nullable(),
+  trouble: z.enum(['noFix', 'unsent']).nullable(),
+});
 
 /** The switch of each child on this device, kept in storage so that a background run finds it. */
 export async function openSwitches(storage: KeyValueStorage, store: Store) {
   const isSignedIn = (childId: string) =>
     store.getState().profiles.held[childId]?.kind === 'child';
 
-  const stored = parseStored<State['sharing']>(
-    (await storage.read([KEY]))[KEY],
+  // On a full disk, an old "on" must not outlive a switch-off.
+  const records = createCollection(storage, {
+    path: ['sharing'],
+    schema: sharingSchema,
+    removeIfStale: true,
+  });
+  const stored = await records.load();
+  const stop = watch(store, state => state.sharing, records.save);
+  store.dispatch(
+    sharing.actions.restored(pickBy(stored, (_, id) => isSignedIn(id))),
   );
-  const stop = watch(
-    store,
-    state => state.sharing,
-    value =>
-      storage
-        .write({ [KEY]: JSON.stringify(value) })
-        // On a full disk, an old "on" must not outlive a switch-off.
-        .catch(() => storage.remove([KEY]))
-        .catch(noop),
-  );
-  if (stored) {
-    store.dispatch(
-      sharing.actions.restored(pickBy(stored, (_, id) => isSignedIn(id))),
-    );
-  }
 
   const of = (childId: string) => selectSharing(store.getState(), childId);
 

@@ -34,7 +34,6 @@ interface Chat {
   /** The server has asked for a pause in sending. */
   slowed: boolean;
   loadFailed: boolean;
-  saveFailed: boolean;
 }
 
 type Conditions = Omit<Chat, 'opened' | 'own' | 'thread'>;
@@ -46,7 +45,6 @@ const initialState: Chat = {
   offline: false,
   slowed: false,
   loadFailed: false,
-  saveFailed: false,
 };
 
 function takeFromOutbox({ own }: Chat, gone: { id: string }[]) {

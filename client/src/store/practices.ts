@@ -4,7 +4,6 @@ import { profiles } from './profiles';
 
 interface ChildPractice {
   practice: Practice;
-  saveFailed: boolean;
   uploadFailed: boolean;
 }
 
@@ -20,7 +19,6 @@ export const practices = createSlice({
     ) {
       state[payload.childId] = {
         practice: payload.practice,
-        saveFailed: false,
         uploadFailed: false,
       };
     },

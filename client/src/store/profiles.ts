@@ -61,6 +61,16 @@ export const profiles = createSlice({
     ),
   },
   reducers: {
+    restored(state, { payload }: PayloadAction<Partial<Profiles>>) {
+      Object.assign(state, payload);
+      // The selected profile's record may have been damaged.
+      const selectedId = state.openId ?? state.askedId;
+      if (selectedId !== null && !state.held[selectedId]) {
+        state.openId = null;
+        state.askedId = null;
+        state.closedBecause = 'signed_out';
+      }
+    },
     signedIn(state, { payload: profile }: PayloadAction<Profile>) {
       const { id, locale } = memberOf(profile);
       const before = state.held[id];

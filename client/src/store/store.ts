@@ -6,6 +6,7 @@ import { lastDashboards } from './lastDashboards';
 import { practices } from './practices';
 import { profiles } from './profiles';
 import { sharing } from './sharing';
+import { storageStatus } from './storageStatus';
 
 const reducer = combineSlices(
   profiles,
@@ -13,15 +14,15 @@ const reducer = combineSlices(
   chat,
   sharing,
   lastDashboards,
+  storageStatus,
   familyData,
 );
 
 export type State = ReturnType<typeof reducer>;
 
-export const createStore = (api: Api, preloadedState: Partial<State>) =>
+export const createStore = (api: Api) =>
   configureStore({
     reducer,
-    preloadedState,
     devTools: false,
     middleware: defaults =>
       // The development checks walk the whole state on every answer, which stutters a game.

@@ -1,128 +1,147 @@
-import {
-  newPractice,
-  type Change,
-  type Practice,
-  type PracticeRecord,
-} from '@unaga/core';
-import { difference, noop, union } from 'es-toolkit';
+import { newPractice, type Change } from '@unaga/core';
+import { omit, pick, union } from 'es-toolkit';
+import { z } from 'zod';
 import type { KeyValueStorage } from '../device/types';
+import { settleChanges } from '../storage/bufferedStorage';
+import { parseStored, storageKey } from '../storage/records';
 import { newId } from './newId';
-import { parseStored, storageKey } from './stored';
+import { practiceSchema } from './practiceSchema';
 
-interface Saved {
-  practice: Practice;
+const SEQUENCE_DIGITS = 9;
+
+const stateSchema = z.object({
+  practice: practiceSchema,
   /** Tells the server which records were played one after another. */
-  deviceId: string;
-  queuedEver: number;
-}
+  deviceId: z.uuid(),
+  /** The sequence number of the next queued record. */
+  nextSequence: z.int(),
+  /**
+   * Copies, by key, of the queue records that may not be on disk yet.
+   * The state and its records thus commit in one entry, and an interrupted write neither loses nor repeats an attempt.
+   */
+  journal: z.record(z.string(), z.string()),
+});
 
-export interface Queued {
+// The server validates the other fields.
+const queuedRecordSchema = z.looseObject({ id: z.string() });
+
+export interface QueueEntry {
   key: string;
-  record: PracticeRecord;
+  record: z.infer<typeof queuedRecordSchema>;
 }
 
 /**
- * One child's practice on this device, and the queue of what the server has not confirmed.
- * Each record has its own key, so neither starting nor saving reads the queue, and a damaged one harms no other.
+ * One child's practice in buffered storage, and the queue of records that the server has not acknowledged.
+ * Each record has its own key, so neither starting nor saving reads the queue, and a damaged one affects no other.
  */
 export async function openArchive(storage: KeyValueStorage, childId: string) {
-  const keyOf = (...parts: string[]) =>
-    storageKey('practice', childId, ...parts);
-  const stateKey = keyOf('state');
-  let saved: Saved = parseStored<Saved>(
-    (await storage.read([stateKey]))[stateKey],
-  ) ?? {
-    practice: newPractice,
-    deviceId: newId(),
-    queuedEver: 0,
-  };
-  // Holds what a failed write left behind, until a later write or an upload takes it.
-  const unwritten = new Map<string, string>();
+  const childPrefix = storageKey('practice', childId, '');
+  const stateKey = `${childPrefix}state`;
+  const queuePrefix = `${childPrefix}queue/`;
+  const asidePrefix = `${childPrefix}aside/`;
 
-  let lastTask: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(task: () => Promise<Result>) {
-    const result = lastTask.then(task);
-    lastTask = result.catch(noop);
-    return result;
+  const listKeys = async (prefix: string) =>
+    (await storage.keys()).filter(key => key.startsWith(prefix)).sort();
+
+  /** A queue can outlive a damaged state, and new records must sort after it. */
+  async function createState() {
+    const lastKey = (await listKeys(queuePrefix)).at(-1);
+    return {
+      practice: newPractice,
+      deviceId: newId(),
+      nextSequence: lastKey
+        ? parseInt(lastKey.slice(queuePrefix.length), 10) + 1
+        : 0,
+      journal: {},
+    };
   }
 
-  async function keysUnder(...parts: string[]) {
-    return union(await storage.keys(), [...unwritten.keys()])
-      .filter(key => key.startsWith(keyOf(...parts, '')))
-      .sort();
+  let state: z.infer<typeof stateSchema> =
+    parseStored(stateSchema, (await storage.read([stateKey]))[stateKey]) ??
+    (await createState());
+
+  function removeFromJournal(keys: string[]) {
+    state = { ...state, journal: omit(state.journal, keys) };
   }
 
-  async function read(keys: string[]) {
+  async function writeState() {
+    const journalKeys = Object.keys(state.journal);
+    await storage.write({ [stateKey]: JSON.stringify(state) });
+    if (journalKeys.length > 0) {
+      await storage.write(pick(state.journal, journalKeys));
+      removeFromJournal(journalKeys);
+    }
+  }
+
+  async function readTexts(keys: string[]) {
+    const { journal } = state;
     const stored = await storage.read(keys);
-    return keys.map(key => ({
-      key,
-      text: unwritten.get(key) ?? stored[key] ?? '',
-    }));
+    return keys
+      .map(key => ({ key, text: journal[key] ?? stored[key] }))
+      .filter(({ text }) => text !== null);
   }
 
-  async function remove(keys: string[]) {
-    keys.forEach(key => unwritten.delete(key));
-    await storage.remove(keys);
+  function removeRecords(keys: string[]) {
+    removeFromJournal(keys);
+    return settleChanges(storage.remove(keys));
   }
 
   async function setAside(keys: string[]) {
     if (keys.length > 0) {
-      const moved = (await read(keys)).map(({ key, text }) => [
-        key.replace('/queue/', '/aside/'),
+      const copies = (await readTexts(keys)).map(({ key, text }) => [
+        key.replace(queuePrefix, asidePrefix),
         text,
       ]);
-      await storage.write(Object.fromEntries(moved));
-      await remove(keys);
+      await settleChanges(storage.write(Object.fromEntries(copies)));
+      await removeRecords(keys);
     }
   }
 
+  let lastSave = Promise.resolve();
+
   return {
-    current: () => saved,
+    getState: () => state,
 
     save({ practice, records }: Change) {
-      records.forEach((record, index) => {
-        const place = String(saved.queuedEver + index).padStart(9, '0');
-        unwritten.set(
-          keyOf('queue', `${place}-${record.id}`),
-          JSON.stringify(record),
-        );
-      });
-      saved = {
-        ...saved,
-        practice,
-        queuedEver: saved.queuedEver + records.length,
-      };
-
-      return inTurn(async () => {
-        const writing = [...unwritten];
-        await storage.write({
-          ...Object.fromEntries(writing),
-          [stateKey]: JSON.stringify(saved),
-        });
-        writing.forEach(([key]) => unwritten.delete(key));
-      });
+      const journal = { ...state.journal };
+      let { nextSequence } = state;
+      for (const record of records) {
+        const sequence = String(nextSequence++).padStart(SEQUENCE_DIGITS, '0');
+        journal[`${queuePrefix}${sequence}-${record.id}`] =
+          JSON.stringify(record);
+      }
+      state = { ...state, practice, nextSequence, journal };
+      lastSave = settleChanges(writeState());
     },
 
-    /** The oldest unsent records, and whether more wait behind them. */
-    oldest: (limit: number) =>
-      inTurn(async () => {
-        const keys = await keysUnder('queue');
-        const entries = (await read(keys.slice(0, limit))).map(
-          ({ key, text }) => ({
-            key,
-            record: parseStored<PracticeRecord>(text),
-          }),
-        );
-        const queued = entries.filter((entry): entry is Queued =>
-          entry.key.endsWith(`-${entry.record?.id}`),
-        );
-        await setAside(difference(entries, queued).map(({ key }) => key));
-        return { queued, more: keys.length > limit };
-      }),
+    /** Returns up to `limit` of the oldest unsent records, and sets the damaged ones aside. */
+    async readOldest(limit: number) {
+      // A record uploaded before its state is saved would be created again, with a new id, after a crash.
+      const journalKeys = Object.keys(state.journal);
+      await lastSave;
+      const keys = union(await listKeys(queuePrefix), journalKeys).sort();
 
-    confirm: (keys: string[]) => inTurn(() => remove(keys)),
-    setAside: (keys: string[]) => inTurn(() => setAside(keys)),
-    wipe: () => inTurn(async () => remove(await keysUnder())),
+      const entries: QueueEntry[] = [];
+      const damagedKeys: string[] = [];
+      for (const { key, text } of await readTexts(keys.slice(0, limit))) {
+        const record = parseStored(queuedRecordSchema, text);
+        if (record && key.endsWith(`-${record.id}`)) {
+          entries.push({ key, record });
+        } else {
+          damagedKeys.push(key);
+        }
+      }
+      await setAside(damagedKeys);
+      return { entries, hasMore: keys.length > limit };
+    },
+
+    acknowledge: removeRecords,
+    setAside,
+
+    async wipe() {
+      state = { ...state, journal: {} };
+      await removeRecords(await listKeys(childPrefix));
+    },
   };
 }
 

@@ -1,33 +1,23 @@
 import { familiesApi } from '@unaga/core';
-import { noop, pick } from 'es-toolkit';
-import { z } from 'zod';
+import { pick } from 'es-toolkit';
 import type { KeyValueStorage } from '../device/types';
+import { createCollection } from '../storage/collection';
 import { familyData } from '../store/familyData';
 import { lastDashboards } from '../store/lastDashboards';
 import { watch, type Store } from '../store/store';
-import { parseStored, storageKey } from './stored';
 
-const KEY = storageKey('dashboards');
-const byGuardian = z.record(z.string(), familiesApi.dashboard.reply).catch({});
 const selectDashboard = familyData.endpoints.dashboard.select();
 
 /** Keeps a guardian's last Dashboard on the device for as long as their profile is there. */
 export async function keepDashboards(store: Store, storage: KeyValueStorage) {
   const { kept } = lastDashboards.actions;
-  const stored = byGuardian.parse(
-    parseStored((await storage.read([KEY]))[KEY]),
-  );
+  const dashboards = createCollection(storage, {
+    path: ['dashboards'],
+    schema: familiesApi.dashboard.reply,
+  });
+  const stored = await dashboards.load();
 
-  watch(
-    store,
-    state => state.lastDashboards,
-    value =>
-      storage
-        .write({ [KEY]: JSON.stringify(value) })
-        // On a full disk, no copy is better than that of a guardian who has left.
-        .catch(() => storage.remove([KEY]))
-        .catch(noop),
-  );
+  watch(store, state => state.lastDashboards, dashboards.save);
   watch(
     store,
     state => selectDashboard(state).data,

@@ -28,7 +28,7 @@ export async function keepPractice(
   onPinHash: (devicePinHash: string) => Promise<void>,
 ) {
   const archive = await openArchive(storage, childId);
-  let practice = reopened(archive.current().practice);
+  let practice = reopened(archive.getState().practice);
   let closed = false;
   let lastOpen: PracticeRecord[] | null = null;
   dispatch(practices.actions.opened({ childId, practice }));
@@ -70,9 +70,7 @@ export async function keepPractice(
     practice = change.practice;
     dispatch(practices.actions.changed({ childId, practice }));
 
-    const noteSave = (saveFailed: boolean) => () =>
-      dispatch(practices.actions.changed({ childId, saveFailed }));
-    archive.save(change).then(noteSave(false), noteSave(true));
+    archive.save(change);
     if (change.records.length > 0) {
       sync.request();
     }

@@ -1,58 +1,67 @@
 import { noop } from 'es-toolkit';
 import { ApiError } from '../api/ApiError';
 
-const FIRST_WAIT_MS = 5000;
-const LONGEST_WAIT_MS = 5 * 60_000;
+const FIRST_BACKOFF_MS = 5000;
+const MAX_BACKOFF_MS = 5 * 60_000;
+/** A misconfigured proxy must not suspend syncing for days. */
+const MAX_RETRY_AFTER_MS = 60 * 60_000;
 
-/** Runs `task` when asked, one run at a time, and again after a failure, waiting longer each time. */
+/** Runs `task` on request, one run at a time, and retries a failure with exponential backoff. */
 export function retrying(task: () => Promise<void>) {
-  let underWay: Promise<unknown> = Promise.resolve();
-  let next: Promise<void> | null = null;
+  let lastRun: Promise<unknown> = Promise.resolve();
+  let queuedRun: Promise<void> | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let failures = 0;
-  let toldToWait = false;
+  let failureCount = 0;
+  /** Set until the delay of its Retry-After header has passed. */
+  let retryAfterError: ApiError | null = null;
   let stopped = false;
 
-  function retryLater(error: unknown) {
-    const askedMs = error instanceof ApiError ? error.retryAfterMs : 0;
-    toldToWait = askedMs > 0;
-    // The random part keeps every phone from coming back at once after an outage.
-    const waitMs =
-      Math.min(FIRST_WAIT_MS * 2 ** failures++, LONGEST_WAIT_MS) *
+  function scheduleRetry(error: unknown) {
+    retryAfterError =
+      error instanceof ApiError && error.retryAfterMs > 0 ? error : null;
+    const retryAfterMs = Math.min(
+      retryAfterError?.retryAfterMs ?? 0,
+      MAX_RETRY_AFTER_MS,
+    );
+    // The jitter keeps every phone from coming back at once after an outage.
+    const backoffMs =
+      Math.min(FIRST_BACKOFF_MS * 2 ** failureCount++, MAX_BACKOFF_MS) *
       (0.5 + Math.random() / 2);
     timer = setTimeout(
       () => {
-        toldToWait = false;
+        retryAfterError = null;
         request();
       },
-      Math.max(askedMs, waitMs),
+      Math.max(retryAfterMs, backoffMs),
     );
   }
 
   async function runOnce() {
-    next = null;
+    queuedRun = null;
+    if (retryAfterError) {
+      throw retryAfterError;
+    }
     clearTimeout(timer);
-    toldToWait = false;
     try {
       await task();
-      failures = 0;
+      failureCount = 0;
     } catch (error) {
       if (!stopped) {
-        retryLater(error);
+        scheduleRetry(error);
       }
       throw error;
     }
   }
 
-  /** Settles with a run that begins after this call. */
+  /** Settles with a run that begins after this call. During a Retry-After delay, rejects without running `task`. */
   function run() {
-    next ??= underWay.then(runOnce);
-    underWay = next.catch(noop);
-    return next;
+    queuedRun ??= lastRun.then(runOnce);
+    lastRun = queuedRun.catch(noop);
+    return queuedRun;
   }
 
   function request() {
-    if (!toldToWait && !stopped) {
+    if (!stopped) {
       run().catch(noop);
     }
   }

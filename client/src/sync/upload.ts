@@ -1,17 +1,43 @@
 import {
+  BYTES_PER_UPLOAD,
   openRecords,
   practiceApi,
   RECORDS_PER_UPLOAD,
   utcOffsetOf,
   type PracticeRecord,
 } from '@unaga/core';
-import { isEqual } from 'es-toolkit';
+import { isEqual, takeWhile } from 'es-toolkit';
 import type { Api } from '../api/api';
 import { unreachable } from '../api/ApiError';
 import type { Clock } from '../device/types';
 import type { Archive } from './archive';
 
-const MOST_OPEN_RECORDS = 2;
+// Room in each upload for the open test, the open session and the envelope.
+const RESERVED_RECORDS = 2;
+const RESERVED_BYTES = 4096;
+
+/** encodeURI writes each UTF-8 byte as one character or one escape. */
+const countJsonBytes = (value: unknown) =>
+  encodeURI(JSON.stringify(value)).replace(/%../g, '%').length;
+
+/** Returns the oldest queued records that fit one upload. A record that fits none is set aside. */
+async function readBatch(archive: Archive) {
+  for (;;) {
+    const { entries, hasMore } = await archive.readOldest(
+      RECORDS_PER_UPLOAD - RESERVED_RECORDS,
+    );
+    let byteCount = RESERVED_BYTES;
+    const batch = takeWhile(entries, ({ record }) => {
+      byteCount += countJsonBytes(record);
+      return byteCount <= BYTES_PER_UPLOAD;
+    });
+
+    if (batch.length > 0 || entries.length === 0) {
+      return { batch, hasMore: hasMore || batch.length < entries.length };
+    }
+    await archive.setAside([entries[0].key]);
+  }
+}
 
 /**
  * Sends the queue in batches until it is empty, and returns the server's last reply.
@@ -25,10 +51,8 @@ export async function uploadAll(
   lastOpen: PracticeRecord[] | null,
 ) {
   for (;;) {
-    const { practice, deviceId, queuedEver } = archive.current();
-    const { queued, more } = await archive.oldest(
-      RECORDS_PER_UPLOAD - MOST_OPEN_RECORDS,
-    );
+    const { practice, deviceId, nextSequence } = archive.getState();
+    const { batch, hasMore } = await readBatch(archive);
     const now = clock.now();
     const open = openRecords(practice);
     const reply = await api.sendAs(childId, practiceApi.sync, {
@@ -37,27 +61,27 @@ export async function uploadAll(
         deviceId,
         sentAt: now.toISOString(),
         utcOffsetMin: utcOffsetOf(now),
-        records: [...queued.map(({ record }) => record), ...open],
-        repeat: queued.length === 0 && isEqual(open, lastOpen),
+        records: [...batch.map(({ record }) => record), ...open],
+        repeat: batch.length === 0 && isEqual(open, lastOpen),
       },
     });
 
-    const keysOf = (ids: string[]) =>
-      queued
+    const findKeys = (ids: string[]) =>
+      batch
         .filter(({ record }) => ids.includes(record.id))
         .map(({ key }) => key);
-    const refused = keysOf(reply.rejected.map(({ id }) => id));
-    const confirmed = keysOf(reply.accepted);
-    await archive.setAside(refused);
-    await archive.confirm(confirmed);
-    if (refused.length + confirmed.length < queued.length) {
+    const rejectedKeys = findKeys(reply.rejected.map(({ id }) => id));
+    const acceptedKeys = findKeys(reply.accepted);
+    await archive.setAside(rejectedKeys);
+    await archive.acknowledge(acceptedKeys);
+    if (rejectedKeys.length + acceptedKeys.length < batch.length) {
       throw unreachable();
     }
-    if (!more) {
+    if (!hasMore) {
       return {
         ...reply,
         open,
-        isCurrent: () => archive.current().queuedEver === queuedEver,
+        isCurrent: () => archive.getState().nextSequence === nextSequence,
       };
     }
   }

@@ -10,6 +10,7 @@ import type { Endpoint } from './endpoint';
 import * as fields from './fields';
 
 export const RECORDS_PER_UPLOAD = 200;
+export const BYTES_PER_UPLOAD = 128 * 1024;
 
 const level = z.int().min(LEVEL_MIN).max(LEVEL_MAX);
 
@@ -61,7 +62,7 @@ const session = sessionTime.extend({
 });
 
 /** Carries the answers, not the levels: the server works those out itself. */
-const test = z
+export const testRecord = z
   .object({
     kind: z.literal('test'),
     id: fields.id,
@@ -82,7 +83,7 @@ const test = z
 export const practiceRecord = z.discriminatedUnion('kind', [
   attempt,
   session,
-  test,
+  testRecord,
 ]);
 
 const skillLevel = z.object({
@@ -138,7 +139,7 @@ export type Attempt = z.infer<typeof attempt>;
 export type SessionTime = z.infer<typeof sessionTime>;
 export type PlannedSkill = z.infer<typeof plannedSkill>;
 export type SessionRecord = z.infer<typeof session>;
-export type TestRecord = z.infer<typeof test>;
+export type TestRecord = z.infer<typeof testRecord>;
 export type PracticeRecord = z.infer<typeof practiceRecord>;
 export type SkillLevel = z.infer<typeof skillLevel>;
 export type Progress = z.infer<typeof progress>;

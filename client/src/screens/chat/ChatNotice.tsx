@@ -26,9 +26,10 @@ const notices = [
 /** Says why messages are waiting. */
 export function ChatNotice({ wordless }: { wordless: boolean }) {
   const { t } = useTranslation();
-  const notice = useAppSelector(({ chat }) =>
-    notices.find(({ when }) => chat[when]),
-  );
+  const notice = useAppSelector(({ chat, storageStatus }) => {
+    const conditions = { ...chat, ...storageStatus };
+    return notices.find(({ when }) => conditions[when]);
+  });
 
   return (
     notice && (

@@ -4,10 +4,12 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSpokenLine } from '../../../audio/useSpokenLine';
 import { Banner } from '../../../components/Banner';
+import { SaveFailedBanner } from '../../../components/SaveFailedBanner';
 import { ScenicPage } from '../../../components/ScenicPage';
 import type { ChildProps } from '../../../navigation/routes';
 import { useReminderPermission } from '../../../reminders/useReminderPermission';
 import { useAppSelector, useChildProfile } from '../../../store/hooks';
+import { selectSaveFailed } from '../../../store/storageStatus';
 import { usePractice } from '../usePractice';
 import { HomeBar } from './HomeBar';
 import { OwnSteppe } from './OwnSteppe';
@@ -18,8 +20,10 @@ function Home({ navigation }: ChildProps<'Home'>) {
   const { t } = useTranslation();
   const { id } = useChildProfile();
   const { practice, today, band, apply, sync } = usePractice();
-  const { saveFailed, uploadFailed } =
-    useAppSelector(state => state.practices[id]) ?? {};
+  const saveFailed = useAppSelector(selectSaveFailed);
+  const uploadFailed = useAppSelector(
+    state => state.practices[id]?.uploadFailed,
+  );
   const { skills, streak, sessions } = practice.progress;
 
   const greeting = skills
@@ -43,7 +47,7 @@ function Home({ navigation }: ChildProps<'Home'>) {
       )}
       bar={<HomeBar streak={streakOn(streak, today)} />}
     >
-      {saveFailed && <Banner text={t('child.home.saveFailed')} />}
+      <SaveFailedBanner reader="child" />
       {skills ? (
         <PracticeDay
           skills={skills}

@@ -8,6 +8,7 @@ import { Foal } from '../../../components/foal/Foal';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
+import { SaveFailedBanner } from '../../../components/SaveFailedBanner';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { formatDate } from '../../../i18n/dates';
@@ -59,6 +60,7 @@ export function DashboardScreen({ navigation }: ParentTabProps<'Dashboard'>) {
         />
       }
     >
+      <SaveFailedBanner reader="parent" />
       <QueryState of={query} />
 
       <ConfirmEmailBanner />
