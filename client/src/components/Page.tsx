@@ -34,15 +34,20 @@ export function PageFrame({
   kicker,
   onBack,
   actions,
+  keyboardVerticalOffset,
   children,
-}: Props) {
+}: Props & { keyboardVerticalOffset?: number }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const focused = useIsFocused();
   const ink = owner === 'parent' ? 'onDark' : 'text';
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardVerticalOffset}
+      style={styles.page}
+    >
       {focused && owner === 'parent' && <StatusBar barStyle="light-content" />}
       <View
         style={[

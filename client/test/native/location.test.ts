@@ -77,6 +77,11 @@ test('Android 9 and iOS need only one permission request', async () => {
   expect(await createLocator(null, ios, false).ask()).toBe('always');
 });
 
+test('on iOS, a blocked permission gives refused', async () => {
+  const permissions = createPermissionsMock([], { [WHEN_IN_USE]: 'blocked' });
+  expect(await createLocator(null, permissions, false).ask()).toBe('refused');
+});
+
 test('locate() returns a fresh position with its timestamp', async () => {
   expect(await createLocator(createGeolocationMock()).locate()).toEqual({
     lat: 47.9,
@@ -130,13 +135,16 @@ test('each pin is a marker on a Google map with the toolbar disabled', () => {
   });
 });
 
-test('Android gets the map key, and one version of the location services', () => {
+test('Android reads the Maps key from the build settings', () => {
   expect(read('android/app/build.gradle')).toMatch(
     /"mapsKey".*"MAPS_KEY_ANDROID"/,
   );
   expect(read('android/app/src/main/AndroidManifest.xml')).toMatch(
     /geo\.API_KEY.*\{mapsKey}/,
   );
+});
+
+test('both Android libraries get the same play-services-location version', () => {
   const versions = read('android/build.gradle').match(
     /(?<=ServicesLocationVersion = ).+/g,
   );
@@ -156,6 +164,19 @@ test('iOS declares background location, with usage descriptions in both language
     expect(read('ios/Unaga/mn.lproj/InfoPlist.strings')).toContain(key);
   }
 });
+
+test.each(['PreciseLocation', 'EmailsOrTextMessages'])(
+  'the iOS privacy manifest declares %s',
+  dataType => {
+    const manifest = plist.parse(read('ios/Unaga/PrivacyInfo.xcprivacy'));
+    expect(manifest.NSPrivacyCollectedDataTypes).toContainEqual(
+      expect.objectContaining({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        NSPrivacyCollectedDataTypeTracking: false,
+      }),
+    );
+  },
+);
 
 test('the files that set up permissions and the map on iOS exist', () => {
   const podfile = read('ios/Podfile');

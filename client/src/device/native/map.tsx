@@ -1,9 +1,10 @@
+import { isEqual } from 'es-toolkit';
 import { Fragment, useEffect, useRef } from 'react';
 import type * as Maps from 'react-native-maps';
 import type { MapProps } from '../location';
 
 const MAP_STYLE = { flex: 1 };
-const TIP = { x: 0.5, y: 1 };
+const BOTTOM_CENTRE = { x: 0.5, y: 1 };
 
 /** Null without a key, since Google's map would then crash the app on both systems. */
 export function createMapView(maps: typeof Maps, key = '') {
@@ -11,16 +12,15 @@ export function createMapView(maps: typeof Maps, key = '') {
 
   function MapView({ region, pins, onTilesDrawn }: MapProps) {
     const map = useRef<Maps.default>(null);
-    const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
+    const previousRegion = useRef(region);
 
+    // Skips the mount: `initialRegion` covers it, and the native view may still have no size to fit a region into.
     useEffect(() => {
-      map.current?.animateToRegion({
-        latitude,
-        longitude,
-        latitudeDelta,
-        longitudeDelta,
-      });
-    }, [latitude, longitude, latitudeDelta, longitudeDelta]);
+      if (!isEqual(previousRegion.current, region)) {
+        previousRegion.current = region;
+        map.current?.animateToRegion(region);
+      }
+    }, [region]);
 
     return (
       <GoogleMap
@@ -36,22 +36,22 @@ export function createMapView(maps: typeof Maps, key = '') {
         rotateEnabled={false}
         pitchEnabled={false}
       >
-        {pins.map((pin, layer) => {
-          const place = { latitude: pin.lat, longitude: pin.lng };
+        {pins.map((pin, index) => {
+          const coordinate = { latitude: pin.lat, longitude: pin.lng };
           return (
             <Fragment key={pin.id}>
               <Circle
-                center={place}
+                center={coordinate}
                 radius={pin.accuracyM}
                 fillColor={pin.halo}
                 strokeColor={pin.halo}
               />
               <Marker
-                // The map keeps a snapshot of the drawing, so a pin that changes colour is made anew.
-                key={pin.halo}
-                coordinate={place}
-                anchor={TIP}
-                zIndex={layer}
+                // Android caches `drawing` as a bitmap, so the marker remounts when its name, time or staleness changes.
+                key={pin.label}
+                coordinate={coordinate}
+                anchor={BOTTOM_CENTRE}
+                zIndex={index}
                 accessibilityLabel={pin.label}
                 onPress={pin.onPress}
               >

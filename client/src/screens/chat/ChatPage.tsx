@@ -30,7 +30,11 @@ function NoMessages({ reader }: Pick<Props, 'reader'>) {
 
   return (
     <ScrollView contentContainerStyle={styles.empty}>
-      <Foal pose={loadFailed && !arrived ? 'thinking' : 'waiting'} size={140} />
+      {loadFailed && !arrived ? (
+        <Foal pose="thinking" size={104} />
+      ) : (
+        <Foal pose="waiting" size={140} />
+      )}
       {!arrived && (
         <QueryState
           of={{
@@ -57,8 +61,8 @@ function NoMessages({ reader }: Pick<Props, 'reader'>) {
 export function ChatPage({ reader, readerId, onBack, children }: Props) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const paddingBottom =
-    (use(BottomTabBarHeightContext) ? 0 : bottom) + space.gap;
+  const bottomInset = use(BottomTabBarHeightContext) ? 0 : bottom;
+  const paddingBottom = bottomInset + space.gap;
   const opened = useAppSelector(state => state.chat.opened);
   const empty = useAppSelector(
     ({ chat }) => !chat.thread?.messages.length && !chat.own.outbox.length,
@@ -69,6 +73,8 @@ export function ChatPage({ reader, readerId, onBack, children }: Props) {
       owner={reader === 'parent' ? 'parent' : 'child'}
       title={t('chat.name')}
       onBack={onBack}
+      // The keyboard covers the bottom inset, so the tray's inset padding stays behind it.
+      keyboardVerticalOffset={-bottomInset}
       actions={<Members edge={reader === 'parent' ? 'parent' : 'child'} />}
     >
       {empty ? (
