@@ -1,6 +1,12 @@
 import { noop } from 'es-toolkit';
 import type { Locator } from '../../client/src/device/location';
 
+// `?location=foreground` simulates Android with the background permission refused.
+const grantedAccess =
+  new URLSearchParams(location.search).get('location') === 'foreground'
+    ? 'inFront'
+    : 'always';
+
 const position = () =>
   new Promise<GeolocationPosition>((resolve, reject) =>
     navigator.geolocation.getCurrentPosition(resolve, reject, {
@@ -13,14 +19,14 @@ export const browserLocator: Locator = {
     const { state } = await navigator.permissions.query({
       name: 'geolocation',
     });
-    return state === 'denied' ? 'refused' : 'always';
+    return state === 'denied' ? 'refused' : grantedAccess;
   },
   // A browser asks only when it is asked for a position.
   ask: () =>
     position().then(
-      () => 'always',
+      () => grantedAccess,
       ({ code, PERMISSION_DENIED }: GeolocationPositionError) =>
-        code === PERMISSION_DENIED ? 'refused' : 'always',
+        code === PERMISSION_DENIED ? 'refused' : grantedAccess,
     ),
   askForAlways: () => browserLocator.access(),
   locate: () =>

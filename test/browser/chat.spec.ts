@@ -77,6 +77,20 @@ test('a 4-year-old finds a new message by its badge, and answers without a keybo
   await expect(button(phone, 'Chat')).toBeVisible();
 });
 
+test('a 13-year-old sends a quick reply with one tap', async ({ newPhone }) => {
+  const { parent, child } = await chattingFamily(13);
+  const phone = await newPhone();
+  await signInChild(phone, child.code);
+  await button(phone, 'Chat').click();
+
+  await button(phone, 'Send: Yes!').click();
+
+  await expect(picture(phone, 'Sent')).toBeVisible();
+  expect((await parent.must('GET /messages')).messages).toMatchObject([
+    { body: '👍' },
+  ]);
+});
+
 test('a bad message says why, and a failed one goes again at a tap after a restart', async ({
   newPhone,
 }) => {

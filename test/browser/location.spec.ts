@@ -46,6 +46,31 @@ test('check 9: a pin appears when the child switches on, and goes when the child
   await expect(getVisibleText(parentPhone, 'Sharing off')).toBeVisible();
 });
 
+test('the explanation is spoken when the Sharing screen opens', async ({
+  newPhone,
+}) => {
+  const phone = await newPhone();
+  // Headless Chromium has no voices, so this installs one that records its text.
+  await phone.addInitScript(() => {
+    window.spokenTexts = [];
+    window.SpeechSynthesisUtterance = class {
+      constructor(text) {
+        this.text = text;
+      }
+    };
+    window.speechSynthesis.getVoices = () => [
+      { lang: 'en-GB', localService: true },
+    ];
+    window.speechSynthesis.speak = ({ text }) => window.spokenTexts.push(text);
+  });
+
+  await openSharing(phone, (await api.family(4)).child);
+
+  await expect
+    .poll(() => phone.evaluate(() => window.spokenTexts.at(-1)))
+    .toContain('Press the switch to show the grown-ups in your family.');
+});
+
 test('a refusal returns the switch to off with "Allow location in Settings"', async ({
   newPhone,
 }) => {
@@ -57,6 +82,24 @@ test('a refusal returns the switch to off with "Allow location in Settings"', as
     getVisibleText(phone, 'Allow location in Settings'),
   ).toBeVisible();
   await expect(toggle).not.toBeChecked();
+});
+
+test('without the background permission, sharing works and the screen offers to request it', async ({
+  newPhone,
+}) => {
+  const { parent, child } = await api.family();
+  const phone = await newPhone(locationGranted);
+  const toggle = await openSharing(phone, child);
+  await phone.goto('phone.html?location=foreground');
+  await button(phone, 'Sharing').click();
+
+  await toggle.click();
+
+  await expect(getVisibleText(phone, 'Press the switch to stop')).toBeVisible();
+  await expect(button(phone, 'Share when closed too')).toBeVisible();
+  expect(await parent.must(`GET /children/${child.id}/location`)).toMatchObject(
+    { lat: CITY_SQUARE.lat, lng: CITY_SQUARE.lng },
+  );
 });
 
 test('the point updates every 5 minutes, and an offline switch-off deletes it on reconnection', async ({

@@ -4,6 +4,7 @@ import { sayAs } from '../../backend/test/support/sockets';
 import { button, enterPin } from '../support/app';
 import { chattingFamily, interceptSends } from '../support/chat';
 import { api } from '../support/test';
+import { applyPageLocale } from './locale';
 import type { Tour } from './screens';
 
 const say = (member, ...bodies) =>
@@ -27,9 +28,7 @@ async function write({ page, t, fill }: Tour, text: string) {
 async function parentTour(tour: Tour) {
   const { page, t, press, fill, shoot } = tour;
   const family = await chattingFamily(8);
-  await family.parent.must('PATCH /me', {
-    locale: await page.evaluate(() => navigator.language),
-  });
+  await applyPageLocale(page, family);
   const tab = key => page.getByRole('tab', { name: t(key) }).click();
   const sends = await interceptSends(page);
   await page.reload();
@@ -69,6 +68,7 @@ async function parentTour(tour: Tour) {
 const childTour = (age: number) => async (tour: Tour) => {
   const { page, t, press, fill, shoot } = tour;
   const family = await chattingFamily(age);
+  await applyPageLocale(page, family);
   await talk(family);
   await press('welcome.child');
   await fill({ 'welcome.code': family.child.code });

@@ -4,12 +4,14 @@ import { completedTest } from '../../core/test/support/records';
 import { samplePlace } from '../../dev/sample/places';
 import { enterPin } from '../support/app';
 import { api } from '../support/test';
+import { applyPageLocale } from './locale';
 import type { Tour } from './screens';
 
 const sharingTour =
   (age: number) =>
   async ({ page, t, press, fill, shoot }: Tour) => {
-    const { child } = await api.family(age);
+    const { parent, child } = await api.family(age);
+    await applyPageLocale(page, { parent, child });
     const yesterday = new Date(Date.now() - DAY_MS).toISOString();
     await (await api.childDevice(child)).sync([completedTest(yesterday)]);
     await press('welcome.child');
@@ -37,17 +39,22 @@ const sharingTour =
     await shoot('Explanation');
     await press('common.back');
     await shoot('Home, sharing', 'location.tileOn');
+    await page.goto('phone.html?location=foreground');
     await press('location.tileOn');
+    await page.getByText(t('location.always.ask')).scrollIntoViewIfNeeded();
+    await shoot('Foreground only');
     await phone.setOffline(true);
     await flip();
     await shoot('Off while offline', 'location.say.offOwed');
   };
 
 async function mapTour({ page, t, press, fill, shoot }: Tour) {
-  const { parent } = await api.family(4, {
+  const family = await api.family(4, {
     nickname: 'Ану',
     avatar: 'rabbit-face',
   });
+  const { parent } = family;
+  await applyPageLocale(page, family);
   const openMap = () =>
     page.getByRole('tab', { name: t('location.map.tab') }).click();
   await page.clock.resume();
@@ -87,6 +94,8 @@ async function mapTour({ page, t, press, fill, shoot }: Tour) {
   await page.context().setOffline(true);
   await page.clock.fastForward(41_000);
   await shoot('Offline', 'common.stale');
+  await page.getByText(t('location.map.off')).scrollIntoViewIfNeeded();
+  await shoot('Coordinates');
 }
 
 export const locationTours = {
