@@ -15,6 +15,8 @@ interface Props {
   detail?: string;
   icon?: IconName;
   picture?: PictureName;
+  /** A custom element at the row's start, instead of `icon` or `picture`. */
+  leading?: ReactNode;
   /** For an action that cannot be undone. */
   danger?: boolean;
   /** With it, the whole row is a button and ends in an arrow. */
@@ -29,12 +31,14 @@ export function ListRow({
   detail,
   icon,
   picture,
+  leading,
   danger = false,
   onPress,
   children,
 }: Props) {
   const content = (
     <>
+      {leading}
       {picture && <Medallion picture={picture} size={DISC} />}
       {icon && (
         <View style={[styles.disc, danger && styles.dangerDisc]}>

@@ -6,7 +6,7 @@ import { BigKey } from '../../../components/BigKey';
 import { Card } from '../../../components/Card';
 import { Icon, type IconName } from '../../../components/Icon';
 import { RoundButton } from '../../../components/RoundButton';
-import { Fill, Row } from '../../../components/Row';
+import { Fill } from '../../../components/Row';
 import { ScenicPage } from '../../../components/ScenicPage';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../device/context';
@@ -19,7 +19,7 @@ import { Explanation } from './Explanation';
 import { SharingScene } from './SharingScene';
 import { useSharing, type SharingStatus } from './useSharing';
 
-const hitchIcons: Partial<Record<SharingStatus, IconName>> = {
+const warningIcons: Partial<Record<SharingStatus, IconName>> = {
   refused: 'map-marker-off',
   noFix: 'map-marker-question',
   unsent: 'wifi-off',
@@ -35,7 +35,7 @@ export function SharingScreen({ navigation }: ChildProps<'Sharing'>) {
   const { band } = usePractice();
   const { on, status, viewers, onlyInFront, flip, askForAlways } = useSharing();
   const line = `location.say.${status}` as const;
-  const hitch = hitchIcons[status];
+  const warningIcon = warningIcons[status];
 
   useSpokenLine(muted ? null : line, band);
 
@@ -75,7 +75,12 @@ export function SharingScreen({ navigation }: ChildProps<'Sharing'>) {
         </>
       }
     >
-      <Card style={[styles.control, hitch && styles.hitch]}>
+      <Card style={[styles.control, warningIcon && styles.warning]}>
+        {warningIcon && (
+          <View style={styles.warningIcon}>
+            <Icon name={warningIcon} />
+          </View>
+        )}
         <BigSwitch
           label={t('location.switch')}
           on={on}
@@ -83,12 +88,9 @@ export function SharingScreen({ navigation }: ChildProps<'Sharing'>) {
           onPress={flip}
         />
         <View role="status" aria-live="polite" style={styles.status}>
-          <Row gap="small">
-            {hitch && <Icon name={hitch} />}
-            <Text variant="heading" centered style={styles.title}>
-              {t(`location.status.${status}`)}
-            </Text>
-          </Row>
+          <Text variant="heading" centered>
+            {t(`location.status.${status}`)}
+          </Text>
           <Text centered>{t(line)}</Text>
         </View>
       </Card>
@@ -100,10 +102,10 @@ export function SharingScreen({ navigation }: ChildProps<'Sharing'>) {
           onPress={() => locator.openSettings()}
         />
       )}
-      <Explanation viewers={viewers} />
       {onlyInFront && (
         <Card>
-          <Text>{t('location.always.disclosure')}</Text>
+          <Text variant="strong">{t('location.always.title')}</Text>
+          <Text color="quiet">{t('location.always.disclosure')}</Text>
           <BigKey
             quiet
             icon="cellphone-marker"
@@ -112,13 +114,14 @@ export function SharingScreen({ navigation }: ChildProps<'Sharing'>) {
           />
         </Card>
       )}
+      <Explanation viewers={viewers} />
     </ScenicPage>
   );
 }
 
 const styles = StyleSheet.create({
   control: { alignItems: 'center', gap: space.gap },
-  hitch: { backgroundColor: colors.tileYellow },
+  warning: { backgroundColor: colors.tileYellow },
   status: { alignSelf: 'stretch', alignItems: 'center', gap: space.tiny },
-  title: { flexShrink: 1 },
+  warningIcon: { position: 'absolute', top: space.gap, right: space.gap },
 });

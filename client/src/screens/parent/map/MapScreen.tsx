@@ -68,7 +68,7 @@ export function MapScreen() {
       owner="parent"
       title={t('location.map.title')}
       kicker={
-        children.length > 0
+        sharing.length > 0
           ? t('location.map.count', {
               sharing: sharing.length,
               children: children.length,

@@ -1,6 +1,7 @@
 import type { Whereabouts } from '@unaga/core';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { AvatarPin } from '../../../components/AvatarPin';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { RoundButton } from '../../../components/RoundButton';
@@ -47,15 +48,11 @@ export function PlaceRow({ child, now, onShow }: Props) {
 
   return (
     <ListRow
-      picture={avatar}
+      leading={<AvatarPin avatar={avatar} width={40} grey={stale} />}
       title={nickname}
       detail={compact(lines).join('\n')}
       onPress={onShow}
     >
-      <Icon
-        name={stale ? 'clock-outline' : 'map-marker'}
-        color={stale ? 'quiet' : 'parent'}
-      />
       {!onShow && (
         <RoundButton
           icon="content-copy"
