@@ -1,32 +1,14 @@
 import type { Page } from '@playwright/test';
+import { NEW_PASSWORD } from '../../backend/test/support/accounts';
+import { newAddress, PASSWORD, PIN } from '../../backend/test/support/client';
 import {
-  birthDateAt,
-  newAddress,
-  PASSWORD,
-  PIN,
-} from '../../backend/test/support/client';
-import {
-  button,
-  field,
-  fillIn,
-  openApp,
-  signInParent,
-  submitChild,
-} from '../support/app';
+  getTab,
+  getVisibleText,
+  getWelcomeButton,
+  openSettings,
+} from '../support/accounts';
+import { button, enterPin, field, fillIn, signInParent } from '../support/app';
 import { api, expect, test } from '../support/test';
-
-const NEW_PASSWORD = 'another long password';
-const getTab = (page: Page, name: string) => page.getByRole('tab', { name });
-const getVisibleText = (page: Page, text: string) =>
-  page.getByText(text).filter({ visible: true });
-const getWelcomeButton = (page: Page) => button(page, /I’m a parent/);
-
-async function signUp(page: Page, email: string) {
-  await openApp(page);
-  await getWelcomeButton(page).click();
-  await fillIn(page, { 'E-mail address': email, Password: PASSWORD });
-  await button(page, 'Create account').click();
-}
 
 test('a forgotten password is reset with the code from the mail', async ({
   newPhone,
@@ -57,64 +39,6 @@ test('a forgotten password is reset with the code from the mail', async ({
   await api.signIn(parent.email, NEW_PASSWORD);
 });
 
-test('a guardian is invited, has equal rights, cannot delete the family, and is locked out on removal', async ({
-  newPhone,
-}) => {
-  const { parent } = await api.family();
-  const [ownerPage, guardianPage] = [await newPhone(), await newPhone()];
-  const email = newAddress();
-  await signInParent(ownerPage, parent.email);
-  await getTab(ownerPage, 'Settings').click();
-  await button(ownerPage, 'Invite a guardian').click();
-  await fillIn(ownerPage, {
-    'Their e-mail address': email,
-    'The address again': `x${email}`,
-  });
-  await button(ownerPage, 'Send the invitation').click();
-  await expect(ownerPage.getByRole('alert')).toHaveText(
-    'The two addresses are not the same.',
-  );
-  await field(ownerPage, 'The address again').fill(email.toUpperCase());
-  await button(ownerPage, 'Send the invitation').click();
-  await expect(getVisibleText(ownerPage, 'Mailed · works until')).toBeVisible();
-
-  await signUp(guardianPage, email);
-  await button(guardianPage, /^Join with an invitation/).click();
-  await fillIn(guardianPage, {
-    'Invitation code': await api.mailedCode(email, /invited/),
-    'Your name': 'Dad',
-  });
-  await guardianPage.getByRole('checkbox').click();
-  await button(guardianPage, 'Join the family').click();
-  await button(guardianPage, 'Add a child').click();
-  await submitChild(guardianPage, 'Naran', birthDateAt(5));
-  await button(guardianPage, 'Done').click();
-  expect((await parent.must('GET /dashboard')).children).toHaveLength(2);
-
-  await getTab(guardianPage, 'Settings').click();
-  await expect(
-    getVisibleText(guardianPage, 'Only the family’s owner can do this.'),
-  ).toBeVisible();
-  await expect(button(guardianPage, /Delete the family/)).toHaveCount(0);
-  const guardianClient = await api.signIn(email);
-  expect(
-    (await guardianClient.call('POST /families/delete', { password: PASSWORD }))
-      .status,
-  ).toBe(403);
-
-  await button(ownerPage, /^Dad/).click();
-  await button(ownerPage, 'Remove from the family').click();
-  await button(ownerPage, 'Remove').click();
-  await expect(getWelcomeButton(guardianPage)).toBeVisible();
-  expect((await guardianClient.call('GET /dashboard')).status).toBe(401);
-  await expect(button(ownerPage, /^Dad/)).toHaveCount(0);
-  await button(ownerPage, 'Back').click();
-  await getTab(ownerPage, 'Dashboard').click();
-  await expect(
-    getVisibleText(ownerPage, 'A guardian has left the family'),
-  ).toBeVisible();
-});
-
 test('the Dashboard asks until a mistyped address is corrected and confirmed', async ({
   newPhone,
 }) => {
@@ -142,32 +66,6 @@ test('the Dashboard asks until a mistyped address is corrected and confirmed', a
   await expect(banner).toHaveCount(0);
 });
 
-test('a guardian sees a new child device at once, and signs it out', async ({
-  newPhone,
-}) => {
-  const { parent, child } = await api.family(7, { nickname: 'Naran' });
-  const page = await newPhone();
-  await signInParent(page, parent.email);
-  await button(page, 'Add a child').waitFor();
-  const { body } = await api.call('POST /auth/child', {
-    body: { code: child.code, pin: PIN, deviceName: 'iPad' },
-  });
-  await expect(
-    getVisibleText(page, 'Naran signed in on a new device'),
-  ).toBeVisible();
-
-  await button(page, 'See devices').click();
-  await button(page, 'Sign out: Naran · iPad').click();
-  await button(page, 'Sign this device out').click();
-  await expect(getVisibleText(page, 'No child is signed in')).toBeVisible();
-  expect((await api.signedIn(body).call('GET /me')).status).toBe(401);
-  await button(page, 'Back').click();
-  await button(page, 'Got it').click();
-  await expect(
-    getVisibleText(page, 'Naran signed in on a new device'),
-  ).toHaveCount(0);
-});
-
 test('a language chosen offline reaches the account later', async ({
   newPhone,
 }) => {
@@ -177,8 +75,7 @@ test('a language chosen offline reaches the account later', async ({
     (await parent.must('GET /me')).guardian.locale;
   const selectLanguage = (name: RegExp) =>
     page.getByRole('radio', { name }).click();
-  await signInParent(page, parent.email);
-  await getTab(page, 'Settings').click();
+  await openSettings(page, parent.email);
   await page.context().setOffline(true);
   await selectLanguage(/^MN/);
   await expect(getTab(page, 'Тохиргоо')).toBeVisible();
@@ -191,40 +88,106 @@ test('a language chosen offline reaches the account later', async ({
   await expect(getTab(page, 'Settings')).toBeVisible();
 });
 
-test('an owner hands the family over and leaves, and the new owner deletes it', async ({
+test('the banner disappears when the address is confirmed on another device', async ({
   newPhone,
 }) => {
   const { parent } = await api.family();
-  const newOwner = await api.addGuardian(parent);
-  const [ownerPage, guardianPage] = [await newPhone(), await newPhone()];
-  await signInParent(guardianPage, newOwner.email);
-  await getTab(guardianPage, 'Settings').click();
-  await signInParent(ownerPage, parent.email);
-  await getTab(ownerPage, 'Settings').click();
+  const page = await newPhone();
+  const banner = button(page, /^Confirm your address/);
+  await signInParent(page, parent.email);
+  await expect(banner).toBeVisible();
+  await api.confirmAddress(parent);
+  await expect(banner).toHaveCount(0);
+});
 
-  await button(ownerPage, 'Delete my account').click();
-  await button(ownerPage, 'Choose a new owner').click();
-  await button(ownerPage, /^Dad/).click();
-  await button(ownerPage, 'Hand the family over').click();
-  await field(ownerPage, 'Password').fill(PASSWORD);
-  await button(ownerPage, 'Hand it over').click();
-  await expect(
-    ownerPage.getByRole('heading', { name: 'Guardians' }),
-  ).toBeVisible();
-  await button(ownerPage, 'Back').click();
-  await button(ownerPage, 'Leave the family').click();
-  await ownerPage
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Leave the family' })
-    .click();
-  await expect(getWelcomeButton(ownerPage)).toBeVisible();
+test('changing the password signs out only the other devices', async ({
+  newPhone,
+}) => {
+  const { parent } = await api.family();
+  const page = await newPhone();
+  await openSettings(page, parent.email);
+  await button(page, 'Change your password').click();
+  await fillIn(page, {
+    'Current password': PASSWORD,
+    'New password': NEW_PASSWORD,
+  });
+  await button(page, 'Save').click();
 
-  await button(guardianPage, 'Delete the family').click();
-  await field(guardianPage, 'Password').fill(PASSWORD);
-  await button(guardianPage, 'Delete everything').click();
-  await expect(getWelcomeButton(guardianPage)).toBeVisible();
-  await expect(api.signIn(newOwner.email)).rejects.toThrow('wrong_password');
-  await expect
-    .poll(() => guardianPage.evaluate(() => JSON.stringify(localStorage)))
-    .not.toContain(newOwner.id);
+  await button(page, 'Signed-in devices').click();
+  await expect(getVisibleText(page, 'This device')).toBeVisible();
+  await expect(button(page, /^Sign out: /)).toHaveCount(0);
+  expect((await parent.call('GET /me')).status).toBe(401);
+});
+
+test('a guardian deletes their account, and the family remains', async ({
+  newPhone,
+}) => {
+  const { parent } = await api.family();
+  const guardian = await api.addGuardian(parent);
+  const page = await newPhone();
+  await openSettings(page, guardian.email);
+  await button(page, 'Delete my account').click();
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Delete for good').click();
+
+  await expect(getWelcomeButton(page)).toBeVisible();
+  await expect(api.signIn(guardian.email)).rejects.toThrow('wrong_password');
+  expect((await parent.must('GET /dashboard')).children).toHaveLength(1);
+});
+
+/** Leaves `page` holding both profiles, at the guardian's password prompt. */
+async function shareDeviceWithChild(
+  page: Page,
+  email: string,
+  childCode: string,
+) {
+  await signInParent(page, email);
+  await button(page, 'Account').click();
+  await button(page, 'Switch profile').click();
+  await button(page, 'Add someone').click();
+  await button(page, /I’m a child/).click();
+  await field(page, 'Child code').fill(childCode);
+  await button(page, 'Next').click();
+  await enterPin(page, PIN);
+  await button(page, 'My profile').click();
+  await button(page, 'Switch profile').click();
+  await button(page, 'Mum, needs a password').click();
+}
+
+test('a password is reset from the prompt on a shared device', async ({
+  newPhone,
+}) => {
+  const { parent, child } = await api.family();
+  await api.confirmAddress(parent);
+  const page = await newPhone();
+  await shareDeviceWithChild(page, parent.email, child.code);
+  await button(page, 'Forgot your password?').click();
+  await button(page, 'Send the code').click();
+  await fillIn(page, {
+    'Code from the mail': await api.mailedCode(parent.email, /^Reset/),
+    'New password': NEW_PASSWORD,
+  });
+  await button(page, 'Save and sign in').click();
+
+  await expect(page.getByRole('heading', { name: 'Our family' })).toBeVisible();
+});
+
+test('deleting the family erases the child profiles on the same device', async ({
+  newPhone,
+}) => {
+  const { parent, child } = await api.family();
+  const page = await newPhone();
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  await shareDeviceWithChild(page, parent.email, child.code);
+  expect(await readStorage()).toContain(child.id);
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Open').click();
+  await getTab(page, 'Settings').click();
+  await button(page, 'Delete the family').click();
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Delete everything').click();
+
+  await expect(getWelcomeButton(page)).toBeVisible();
+  await expect.poll(readStorage).not.toContain(child.id);
+  await expect.poll(readStorage).not.toContain(child.familyId);
 });

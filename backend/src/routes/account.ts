@@ -10,19 +10,20 @@ import { deleteGuardian, findGuardian, updateGuardian } from '../db/guardians';
 import { inTransaction } from '../db/pool';
 import { deleteGuardianSignIns } from '../db/signIns';
 import { found } from '../http/errors';
-import { route } from '../http/route';
+import { route, type Context } from '../http/route';
+
+/** Makes the family's guardians, including the caller's other devices, refetch their account data. */
+function notifyAccountChanged({ live }: Context, familyId: string | null) {
+  if (familyId) {
+    live.tellGuardians(familyId, 'family');
+  }
+}
 
 export const accountRoutes = [
-  route(
-    accountApi.change,
-    guardian,
-    async ({ input, caller }, { pool, live }) => {
-      await updateGuardian(pool, caller.id, input);
-      if (caller.familyId) {
-        live.tellGuardians(caller.familyId, 'family');
-      }
-    },
-  ),
+  route(accountApi.change, guardian, async ({ input, caller }, context) => {
+    await updateGuardian(context.pool, caller.id, input);
+    notifyAccountChanged(context, caller.familyId);
+  }),
 
   route(
     accountApi.changeEmail,
@@ -31,6 +32,7 @@ export const accountRoutes = [
       await requirePassword(context, caller.id, input.password);
       const account = found(await findGuardian(context.pool, caller.id));
       await askToConfirm(context, account, input.email);
+      notifyAccountChanged(context, caller.familyId);
     },
   ),
 
@@ -59,6 +61,7 @@ export const accountRoutes = [
         await spendCode(db, code);
         await confirmAddress(db, caller.id, input.email);
       });
+      notifyAccountChanged(context, caller.familyId);
     },
   ),
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ProfileMenu } from '../../components/ProfileMenu';
 import { RoundButton } from '../../components/RoundButton';
 import { useGuardianProfile } from '../../store/hooks';
+import { getSignOutWarningKey } from './account/signOutWarning';
 
 export function AccountButton() {
   const { t } = useTranslation();
@@ -22,7 +23,7 @@ export function AccountButton() {
         <ProfileMenu
           profileId={id}
           title={guardian.displayName ?? guardian.email}
-          signOutWarning={t('parent.signOutWarning')}
+          signOutWarning={t(getSignOutWarningKey(guardian))}
           onClose={() => setOpen(false)}
         />
       )}

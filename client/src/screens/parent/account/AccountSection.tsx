@@ -6,6 +6,7 @@ import { ListSection } from '../../../components/ListSection';
 import { useParentNavigation } from '../../../navigation/routes';
 import { useGuardianProfile, useRuntime } from '../../../store/hooks';
 import { getUnconfirmedEmail } from './ConfirmEmailBanner';
+import { getSignOutWarningKey } from './signOutWarning';
 
 export function AccountSection() {
   const { t } = useTranslation();
@@ -50,11 +51,7 @@ export function AccountSection() {
       {isDialogOpen && (
         <ConfirmDialog
           title={t('common.signOutQuestion')}
-          text={t(
-            guardian.emailConfirmed
-              ? 'parent.signOutWarning'
-              : 'account.signOutUnconfirmed',
-          )}
+          text={t(getSignOutWarningKey(guardian))}
           confirmLabel={t('common.signOut')}
           onConfirm={() => signOut(id)}
           onClose={() => setDialogOpen(false)}

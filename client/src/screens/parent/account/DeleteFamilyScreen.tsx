@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/Toasts';
 import { useGuardianProfile, useRuntime } from '../../../store/hooks';
 import { PasswordConfirmation } from './PasswordConfirmation';
+import { useSignOutAfterDeparture } from './useSignOutAfterDeparture';
 
 export function DeleteFamilyScreen() {
   const { t } = useTranslation();
-  const { api, signOut } = useRuntime();
+  const { api } = useRuntime();
+  const signOut = useSignOutAfterDeparture();
   const { id, family } = useGuardianProfile();
 
   return (
@@ -14,9 +16,10 @@ export function DeleteFamilyScreen() {
       operation="deleteFamily"
       picture="wastebasket"
       subject={family?.name}
+      warning={t('account.deleteFamily.warning')}
       onConfirm={async input => {
         await api.sendAs(id, guardiansApi.deleteFamily, { input });
-        await signOut(id);
+        await signOut();
         showToast(t('account.deleteFamily.done'));
       }}
     />

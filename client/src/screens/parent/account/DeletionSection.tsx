@@ -9,11 +9,13 @@ import { ListSection } from '../../../components/ListSection';
 import { Text } from '../../../components/Text';
 import { useParentNavigation } from '../../../navigation/routes';
 import { useGuardianProfile, useRuntime } from '../../../store/hooks';
+import { useSignOutAfterDeparture } from './useSignOutAfterDeparture';
 
 export function DeletionSection() {
   const { t } = useTranslation();
   const navigation = useParentNavigation();
-  const { api, signOut } = useRuntime();
+  const { api } = useRuntime();
+  const signOut = useSignOutAfterDeparture();
   const { id, guardian, family } = useGuardianProfile();
   const [dialog, setDialog] = useState<'leave' | 'transferRequired' | null>(
     null,
@@ -28,7 +30,7 @@ export function DeletionSection() {
 
   async function leaveFamily() {
     await api.sendAs(id, guardiansApi.remove, { id });
-    await signOut(id);
+    await signOut();
   }
 
   return (

@@ -11,6 +11,7 @@ interface Props {
   operation: 'deleteAccount' | 'deleteFamily' | 'transferOwnership';
   picture: PictureName;
   subject?: string;
+  warning: string;
   onConfirm(input: { password: string }): Promise<void>;
 }
 
@@ -19,6 +20,7 @@ export function PasswordConfirmation({
   operation,
   picture,
   subject,
+  warning,
   onConfirm,
 }: Props) {
   const { t } = useTranslation();
@@ -38,7 +40,7 @@ export function PasswordConfirmation({
       submission={submission}
       submitLabel={t(`account.${operation}.action`)}
     >
-      <Banner icon="alert-outline" text={t(`account.${operation}.warning`)} />
+      <Banner icon="alert-outline" text={warning} />
       <PasswordField />
     </FormPage>
   );

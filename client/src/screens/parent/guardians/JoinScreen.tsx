@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { MailedCodeField } from '../../../components/form/credentials';
 import { FormPage } from '../../../components/form/FormPage';
+import { LeaveGuard } from '../../../components/form/LeaveGuard';
 import { useSubmit } from '../../../components/form/useSubmit';
 import type { ParentProps } from '../../../navigation/routes';
 import { useGuardianProfile } from '../../../store/hooks';
@@ -47,6 +48,7 @@ export function JoinScreen({ navigation }: ParentProps<'Join'>) {
         onSubmitEditing={() => form.setFocus('displayName')}
       />
       <NewGuardianFields />
+      <LeaveGuard />
     </FormPage>
   );
 }

@@ -1,4 +1,5 @@
 import { guardiansApi } from '@unaga/core';
+import { useTranslation } from 'react-i18next';
 import type { ParentProps } from '../../../navigation/routes';
 import { PasswordConfirmation } from '../account/PasswordConfirmation';
 import { useAccountMutation } from '../account/useAccountMutation';
@@ -7,6 +8,7 @@ export function TransferOwnershipScreen({
   navigation,
   route,
 }: ParentProps<'TransferOwnership'>) {
+  const { t } = useTranslation();
   const { id, displayName } = route.params.guardian;
   const sendMutation = useAccountMutation();
 
@@ -15,6 +17,7 @@ export function TransferOwnershipScreen({
       operation="transferOwnership"
       picture="crown"
       subject={displayName}
+      warning={t('account.transferOwnership.warning')}
       onConfirm={input =>
         sendMutation(guardiansApi.handOver, { id, input }).then(
           navigation.goBack,
