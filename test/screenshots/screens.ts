@@ -20,6 +20,7 @@ import { api } from '../support/test';
 import { accountTours } from './accounts';
 import { chatTours } from './chat';
 import { locationTours } from './location';
+import { profilesTour } from './profiles';
 import { progressTour } from './progress';
 import type { Shot } from './sheet';
 
@@ -221,6 +222,7 @@ export const tours = {
   ...accountTours,
   chat: chatTours,
   parent: [parentTour],
+  profiles: [profilesTour],
   progress: [progressTour],
   signIn: [signInTour],
   ...locationTours,

@@ -19,9 +19,16 @@ interface Props {
   now: Date;
   onOpen(): void;
   onShowCode(): void;
+  onHandOver(): void;
 }
 
-export function ChildSummary({ child, now, onOpen, onShowCode }: Props) {
+export function ChildSummary({
+  child,
+  now,
+  onOpen,
+  onShowCode,
+  onHandOver,
+}: Props) {
   const { t, i18n } = useTranslation();
   const { width } = useSafeAreaFrame();
   const { skills, today, syncedAt } = child;
@@ -68,27 +75,37 @@ export function ChildSummary({ child, now, onOpen, onShowCode }: Props) {
           />
         )}
         {skills ? (
+          <Row gap="small">
+            <StatTile
+              picture="fire"
+              fill="tileYellow"
+              value={t('common.days', { count: child.streak })}
+              caption={t('common.streak')}
+            />
+            <StatTile
+              picture={today.completed ? 'star' : 'stopwatch'}
+              fill="tileGreen"
+              value={`${Math.floor(today.activeSeconds / 60)} / ${today.targetMin}`}
+              caption={
+                new Date(today.endsAt) > now
+                  ? t('common.minutesToday')
+                  : t('progress.minutesOn', {
+                      date: formatDay(i18n, today.date, 'dayShort'),
+                    })
+              }
+            />
+          </Row>
+        ) : (
+          <Banner icon="flag-outline" text={t('parent.dashboard.untested')} />
+        )}
+        <Button
+          tone="soft"
+          icon="cellphone-play"
+          label={t('profiles.handOver.action')}
+          onPress={onHandOver}
+        />
+        {skills && (
           <>
-            <Row gap="small">
-              <StatTile
-                picture="fire"
-                fill="tileYellow"
-                value={t('common.days', { count: child.streak })}
-                caption={t('common.streak')}
-              />
-              <StatTile
-                picture={today.completed ? 'star' : 'stopwatch'}
-                fill="tileGreen"
-                value={`${Math.floor(today.activeSeconds / 60)} / ${today.targetMin}`}
-                caption={
-                  new Date(today.endsAt) > now
-                    ? t('common.minutesToday')
-                    : t('progress.minutesOn', {
-                        date: formatDay(i18n, today.date, 'dayShort'),
-                      })
-                }
-              />
-            </Row>
             <Radar skills={skills} size={Math.min(width - 80, 280)} />
             <Text variant="caption" color="quiet" centered>
               {t(
@@ -100,8 +117,6 @@ export function ChildSummary({ child, now, onOpen, onShowCode }: Props) {
             </Text>
             <SkillList skills={skills} />
           </>
-        ) : (
-          <Banner icon="flag-outline" text={t('parent.dashboard.untested')} />
         )}
         {!syncedAt && (
           <Button

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@unaga/core';
+import { MINUTE_MS, type ChildCard } from '@unaga/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
@@ -15,6 +15,7 @@ import { formatDate } from '../../../i18n/dates';
 import type { ParentTabProps } from '../../../navigation/routes';
 import { useGuardianProfile } from '../../../store/hooks';
 import { radius, space } from '../../../theme';
+import { HandOverDialog } from '../../profiles/HandOverDialog';
 import { ConfirmEmailBanner } from '../account/ConfirmEmailBanner';
 import { AccountButton } from '../AccountButton';
 import { UnreadAlerts } from '../devices/UnreadAlerts';
@@ -28,6 +29,7 @@ export function DashboardScreen({ navigation }: ParentTabProps<'Dashboard'>) {
   const query = useChildren();
   const { data, refetch } = query;
   const [pulled, setPulled] = useState(false);
+  const [handOverChild, setHandOverChild] = useState<ChildCard | null>(null);
   const addChild = () => navigation.navigate('AddChild');
 
   // Nothing is sent at a child's midnight, yet the minutes and the streak change.
@@ -92,8 +94,15 @@ export function DashboardScreen({ navigation }: ParentTabProps<'Dashboard'>) {
             navigation.navigate('ChildDetail', { childId: child.id })
           }
           onShowCode={() => navigation.navigate('ShareCode', { child })}
+          onHandOver={() => setHandOverChild(child)}
         />
       ))}
+      {handOverChild && (
+        <HandOverDialog
+          child={handOverChild}
+          onClose={() => setHandOverChild(null)}
+        />
+      )}
       {data && data.children.length > 0 && (
         <Button
           tone="soft"

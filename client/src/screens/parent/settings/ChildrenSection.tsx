@@ -1,8 +1,10 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
 import { useParentNavigation } from '../../../navigation/routes';
 import { useChildren } from '../useChildren';
+import { ReminderStatus } from './ReminderStatus';
 import { settingsInBrief } from './settingsInBrief';
 
 export function ChildrenSection() {
@@ -13,15 +15,17 @@ export function ChildrenSection() {
   return (
     <ListSection title={t('progress.settings.children')}>
       {data?.children.map(child => (
-        <ListRow
-          key={child.id}
-          picture={child.avatar}
-          title={child.nickname}
-          detail={settingsInBrief(t, child)}
-          onPress={() =>
-            navigation.navigate('ChildSettings', { childId: child.id })
-          }
-        />
+        <Fragment key={child.id}>
+          <ListRow
+            picture={child.avatar}
+            title={child.nickname}
+            detail={settingsInBrief(t, child)}
+            onPress={() =>
+              navigation.navigate('ChildSettings', { childId: child.id })
+            }
+          />
+          <ReminderStatus childId={child.id} />
+        </Fragment>
       ))}
       <ListRow
         icon="plus"

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Fill, Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { useReminderPermission } from '../../../reminders/useReminderPermission';
 import { reminderData } from '../../../store/reminderData';
+import { space } from '../../../theme';
 
 const looks = {
   waiting: { icon: 'timer-sand', color: 'quiet' },
@@ -24,7 +26,7 @@ export function ReminderStatus({ childId }: { childId: string }) {
   }
   const { icon, color } = looks[status];
   return (
-    <Row role="status" aria-live="polite" gap="small">
+    <Row role="status" aria-live="polite" gap="small" style={styles.status}>
       <Icon name={icon} size={20} color={color} />
       <Fill>
         <Text variant="caption" color={color}>
@@ -34,3 +36,7 @@ export function ReminderStatus({ childId }: { childId: string }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { paddingHorizontal: space.inset, paddingBottom: space.gap },
+});
