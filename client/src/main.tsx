@@ -1,8 +1,9 @@
 import * as Notifee from '@notifee/react-native';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
+import * as Pickers from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
-import { AppState, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import Config from 'react-native-config';
 import Geolocation from 'react-native-geolocation-service';
@@ -12,6 +13,7 @@ import Permissions from 'react-native-permissions';
 import Sound from 'react-native-sound';
 import Tts from 'react-native-tts';
 import { App } from './App';
+import { Button } from './components/Button';
 import { createBackground } from './device/native/background';
 import { createClipPlayer } from './device/native/clips';
 import { createLocator } from './device/native/locator';
@@ -21,6 +23,7 @@ import { createPush } from './device/native/push';
 import { createSecretStore } from './device/native/secrets';
 import { apiUrlFrom, localeFrom } from './device/native/settings';
 import { createStorage } from './device/native/storage';
+import { createTimePicker } from './device/native/timePicker';
 import { createVoice } from './device/native/voice';
 import type { Device } from './device/types';
 import { holdRuntime } from './holdRuntime';
@@ -45,7 +48,8 @@ const device: Device = {
   background: createBackground(BackgroundFetch, AppState, () =>
     holdRuntime(device),
   ),
-  push: createPush(Notifee, isAndroid),
+  push: createPush(Notifee, Linking, isAndroid),
+  TimePicker: createTimePicker(Pickers, Button, isAndroid),
   locator: createLocator(Geolocation, Permissions, isAndroid),
   MapView: createMapView(
     Maps,

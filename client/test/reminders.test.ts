@@ -121,7 +121,7 @@ it('shares 48 slots among children, and frees those of one who leaves', async ()
   expect(phone.push.mostPending).toBe(48);
 });
 
-it('takes a tap to that child’s PIN, and never past it', async () => {
+it('asks for the PIN on a tap while a sibling’s profile is open', async () => {
   phone.push.tap(child.id);
   expect(phone.profiles().openId).toBe(child.id);
 
@@ -129,6 +129,19 @@ it('takes a tap to that child’s PIN, and never past it', async () => {
   phone.push.tap(sibling.id);
   expect(phone.profiles().openId).toBe(child.id);
   await phone.signInChild(sibling);
+  phone.push.tap(child.id);
+  expect(phone.profiles()).toMatchObject({ openId: null, askedId: child.id });
+});
+
+it('opens the child without a PIN on a tap while their guardian’s profile is open', async () => {
+  await phone.app.signIn(await api.signIn(parent.email));
+  phone.push.tap(child.id);
+  expect(phone.profiles().openId).toBe(child.id);
+});
+
+it('asks for the PIN on a tap while another family’s guardian’s profile is open', async () => {
+  const otherFamily = await api.family();
+  await phone.app.signIn(await api.signIn(otherFamily.parent.email));
   phone.push.tap(child.id);
   expect(phone.profiles()).toMatchObject({ openId: null, askedId: child.id });
 });

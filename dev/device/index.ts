@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@unaga/core';
 import { noop } from 'es-toolkit';
 import type { Device } from '../../client/src/device/types';
+import { BrowserTimePicker } from './BrowserTimePicker';
 import { browserLocator } from './locator';
 import { browserMap } from './SchematicMap';
 import { browserPush } from './push';
@@ -33,6 +34,7 @@ export function browserDevice(phone: string): Device {
     locator: browserLocator,
     MapView: browserMap(),
     push: browserPush(phone),
+    TimePicker: BrowserTimePicker,
     background: {
       isInFront: () => !document.hidden,
       onWake(task) {

@@ -88,6 +88,10 @@ export function browserPush(phone: string): PushService {
     async registerToken() {
       await Notification.requestPermission();
     },
+    // A page cannot open the browser's settings.
+    async openSettings() {
+      await Notification.requestPermission();
+    },
     delivery: async () =>
       Notification.permission === 'denied' ? 'blocked' : 'on_time',
     schedule: async (reminderTime, { childId, days, title, body }) =>

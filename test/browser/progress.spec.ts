@@ -166,12 +166,12 @@ test('a child’s settings reach the child’s open device', async ({
   await button(phone, /Сүхээ No reminder/).click();
 
   await phone.getByRole('switch', { name: 'Daily reminder' }).click();
-  await fillIn(phone, { Hour: '25', Minute: '30' });
+  await fillIn(phone, { Time: '' });
   await phone.getByRole('radio', { name: '18 min' }).click();
   await phone.getByRole('radio', { name: 'Монгол' }).click();
   await button(phone, 'Save').click();
   await expect(phone.getByRole('alert')).toHaveText('Enter a time like 18:00.');
-  await fillIn(phone, { Hour: '7' });
+  await fillIn(phone, { Time: '07:30' });
   await button(phone, 'Save').click();
 
   await expect(button(phone, /07:30 · 18 min · Монгол/)).toBeVisible();

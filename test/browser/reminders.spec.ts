@@ -77,6 +77,8 @@ test('check 8: no reminder arrives after a completed session, and the next day�
   );
   await holdClock(tablet);
   await signInChild(tablet, child.code);
+  // Only the tablet's clock advances, and a sync would correct that as clock skew.
+  await tablet.context().setOffline(true);
 
   const finishButton = button(tablet, 'That’s all for today');
   await button(tablet, 'Today’s practice').click();
@@ -127,5 +129,17 @@ test('Settings show why a reminder cannot be delivered', async ({
   ).toBeVisible();
 
   await signInChild(await newPhone(NOTIFICATIONS_DENIED), child.code);
-  await expect(phone.getByText('Notifications are off there.')).toBeVisible();
+  await expect(
+    phone.getByText('Notifications are off on the child’s device.'),
+  ).toBeVisible();
+});
+
+test('the profile menu offers to allow reminders that the device blocks', async ({
+  newPhone,
+}) => {
+  const { child } = await api.family(7, { reminderTime: '18:00' });
+  const tablet = await newPhone(NOTIFICATIONS_DENIED);
+  await signInChild(tablet, child.code);
+  await button(tablet, 'My profile').click();
+  await expect(button(tablet, 'Allow reminders')).toBeVisible();
 });

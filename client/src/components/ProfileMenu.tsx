@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AllowRemindersButton } from '../reminders/AllowRemindersButton';
 import { useRuntime } from '../store/hooks';
 import { BigKey } from './BigKey';
 import { Button } from './Button';
@@ -45,6 +46,7 @@ export function ProfileMenu({
         </Fill>
         <LanguageToggle />
       </Row>
+      <AllowRemindersButton />
       <Button
         tone="soft"
         icon="logout"

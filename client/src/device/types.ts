@@ -76,12 +76,21 @@ export interface PushService {
   /** Asks the person for permission, if the system still will. */
   registerToken(): Promise<void>;
   delivery(): Promise<Delivery>;
+  /** Opens the system settings page for the permission that causes `delivery`. */
+  openSettings(delivery: Exclude<Delivery, 'on_time'>): Promise<void>;
   /** Replaces the child's notifications, pending and shown, with these. The time is `HH:mm` on the device's clock. */
   schedule(reminderTime: string, reminder: Reminder): Promise<void>;
   cancel(childId: string): Promise<void>;
   scheduledChildren(): Promise<string[]>;
   /** Hears whose reminder was tapped, also if the tap launched the app. */
   onReceive(listener: (childId: string) => void): () => void;
+}
+
+export interface TimePickerProps {
+  label: string;
+  /** A 24-hour time, as `HH:mm`. */
+  value: string;
+  onChange(value: string): void;
 }
 
 /** Everything that the app needs from the phone. The entry point hands it in. */
@@ -103,4 +112,5 @@ export interface Device {
   /** Null in a build without a map key. */
   MapView: ComponentType<MapProps> | null;
   push: PushService;
+  TimePicker: ComponentType<TimePickerProps>;
 }

@@ -2,7 +2,7 @@ import { changed, reopened, sharedDeviceApi } from '@unaga/core';
 import type { Api } from '../api/api';
 import { ApiError } from '../api/ApiError';
 import type { Device } from '../device/types';
-import { profiles } from '../store/profiles';
+import { profiles, selectOpenProfile } from '../store/profiles';
 import type { Store } from '../store/store';
 import type { Roster } from './roster';
 
@@ -45,8 +45,18 @@ export function createSwitching(
 
     /** For a tapped reminder, which may have outlived its profile. */
     goTo(childId: string) {
-      const { held, openId } = getState().profiles;
-      if (held[childId] && openId !== childId) {
+      const target = getState().profiles.held[childId];
+      const openProfile = selectOpenProfile(getState());
+      if (target?.kind !== 'child' || openProfile?.id === childId) {
+        return;
+      }
+      // The child's own guardian could hand the device over without the PIN too.
+      const isOwnGuardianOpen =
+        openProfile?.kind === 'guardian' &&
+        openProfile.guardian.familyId === target.child.familyId;
+      if (isOwnGuardianOpen) {
+        dispatch(profiles.actions.opened(childId));
+      } else {
         askFor(childId);
       }
     },

@@ -41,16 +41,17 @@ test('the classes that the manifest names exist, and open the registered app', (
   expect(read(sourceOf(application.activity))).toContain(`"${app.name}"`);
 });
 
-test.each(['android/settings.gradle', 'android/app/build.gradle'])(
-  'every path in %s exists',
-  script => {
-    expectToExist(
-      [...read(script).matchAll(/(?:file|includeBuild)\("(.+?)"\)/g)].map(
-        ([, file]) => inClient(script, '..', file),
-      ),
-    );
-  },
-);
+test.each([
+  'android/settings.gradle',
+  'android/build.gradle',
+  'android/app/build.gradle',
+])('every path in %s exists', script => {
+  expectToExist(
+    [...read(script).matchAll(/(?:file|includeBuild)\("(.+?)"\)/g)].map(
+      ([, file]) => inClient(script, '..', file),
+    ),
+  );
+});
 
 test('the app asks only for the permissions that it uses', () => {
   expect(
@@ -62,6 +63,8 @@ test('the app asks only for the permissions that it uses', () => {
     'android.permission.ACCESS_COARSE_LOCATION',
     'android.permission.ACCESS_FINE_LOCATION',
     'android.permission.ACCESS_BACKGROUND_LOCATION',
+    'android.permission.POST_NOTIFICATIONS',
+    'android.permission.SCHEDULE_EXACT_ALARM',
   ]);
 });
 

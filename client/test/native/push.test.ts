@@ -25,6 +25,7 @@ function notifeeDouble() {
       authorizationStatus: notifee.authorizationStatus,
       android: { alarm: notifee.alarm },
     }),
+    openAlarmPermissionSettings: jest.fn(),
     isChannelBlocked: async () => notifee.channelBlocked,
     createChannel: async ({ id }) => (notifee.channelId = id),
     getTriggerNotificationIds: async () => [...notifee.listed.keys()],
@@ -50,7 +51,7 @@ function notifeeDouble() {
   return notifee;
 }
 
-let notifee, push;
+let notifee, linking, push;
 const DAYS = ['2027-03-11', '2027-03-12'];
 const setTime = time => jest.setSystemTime(new Date(`${DAYS[0]}T${time}`));
 const schedule = (childId, days = DAYS, title = 'Anu') =>
@@ -70,6 +71,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   setTime('12:00');
   notifee = notifeeDouble();
+  linking = { openSettings: jest.fn() };
   push = createPush(
     {
       ...notificationTypes,
@@ -77,6 +79,7 @@ beforeEach(() => {
       ...triggerTypes,
       default: notifee,
     },
+    linking,
     true,
   );
 });
@@ -145,4 +148,43 @@ test('a tap is heard in front, before the app has started, and as its launch', a
   leave();
   await notifee.inFront(event(EventType.PRESS, 'late'));
   expect(listener.mock.calls.flat()).toEqual(['early', 'launch', 'front']);
+});
+
+test('the launch tap is not replayed to a later subscriber', async () => {
+  notifee.launchedBy = event(EventType.PRESS, 'anu').detail;
+  const unsubscribe = push.onReceive(jest.fn());
+  await jest.runAllTimersAsync();
+  unsubscribe();
+
+  const laterListener = jest.fn();
+  push.onReceive(laterListener);
+  await jest.runAllTimersAsync();
+  expect(laterListener).not.toHaveBeenCalled();
+});
+
+test('a launch tap from an earlier day is ignored', async () => {
+  const listener = jest.fn();
+  notifee.launchedBy = event(EventType.PRESS, 'anu').detail;
+  jest.setSystemTime(new Date(`${DAYS[1]}T08:00`));
+  push.onReceive(listener);
+  await jest.runAllTimersAsync();
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('a displayed notification expires at the end of its day', async () => {
+  await schedule('anu');
+  const [{ timestamp, android }] = notifee.listed.values();
+  expect(new Date(timestamp + android.timeoutAfter)).toEqual(
+    new Date(`${DAYS[0]}T23:59:59.999`),
+  );
+});
+
+test('openSettings opens the exact alarm permission for late delivery', async () => {
+  await push.openSettings('late');
+  expect(notifee.openAlarmPermissionSettings).toHaveBeenCalled();
+});
+
+test('openSettings opens the app’s settings for blocked delivery', async () => {
+  await push.openSettings('blocked');
+  expect(linking.openSettings).toHaveBeenCalled();
 });

@@ -1,5 +1,16 @@
 import type * as Notifee from '@notifee/react-native';
-import { compact, difference, escape, noop, union, uniq } from 'es-toolkit';
+import { localDay } from '@unaga/core';
+import { endOfDay } from 'date-fns';
+import {
+  compact,
+  difference,
+  escape,
+  noop,
+  once,
+  union,
+  uniq,
+} from 'es-toolkit';
+import type { Linking } from 'react-native';
 import { ringsAt } from '../../reminders/plan';
 import { colors } from '../../theme';
 import type { PushService } from '../types';
@@ -9,6 +20,7 @@ const CHANNEL = 'reminders';
 const MARGIN_MS = 1000;
 
 const childOf = (notificationId: string) => notificationId.split('/')[0];
+const getDay = (notificationId: string) => notificationId.split('/')[1];
 
 /** Make it as the bundle loads: a tap may arrive before any screen exists. */
 export function createPush(
@@ -21,6 +33,7 @@ export function createPush(
     EventType,
     TriggerType,
   }: typeof Notifee,
+  linking: Pick<Linking, 'openSettings'>,
   isAndroid: boolean,
 ): PushService {
   let onTap: ((childId: string) => void) | null = null;
@@ -41,6 +54,15 @@ export function createPush(
   }
   notifee.onForegroundEvent(hear);
   notifee.onBackgroundEvent(hear);
+
+  // Android retains the last tap for the life of the process and in the task's intent.
+  // Replaying it would close whichever profile is open by then.
+  const handleLaunchTap = once(async () => {
+    const notification = (await notifee.getInitialNotification())?.notification;
+    if (notification?.id && getDay(notification.id) === localDay(new Date())) {
+      noteTap(notification);
+    }
+  });
 
   const allIds = async () =>
     union(
@@ -74,6 +96,11 @@ export function createPush(
       }
       return (await allowsExactAlarms()) ? 'on_time' : 'late';
     },
+
+    openSettings: delivery =>
+      delivery === 'late'
+        ? notifee.openAlarmPermissionSettings()
+        : linking.openSettings(),
 
     async schedule(reminderTime, { childId, days, title, body, channelName }) {
       const rings = days.map(day => ({
@@ -110,6 +137,8 @@ export function createPush(
                 smallIcon: 'ic_notification',
                 color: colors.childDeep,
                 pressAction: { id: 'default' },
+                // Expires at midnight, so that ignored reminders do not accumulate.
+                timeoutAfter: endOfDay(timestamp).getTime() - timestamp,
               },
               ios: { sound: 'default' },
             },
@@ -127,9 +156,7 @@ export function createPush(
       noteTap();
       // iOS reports the tap that launched the app as an event.
       if (isAndroid) {
-        notifee
-          .getInitialNotification()
-          .then(initial => noteTap(initial?.notification), noop);
+        handleLaunchTap().catch(noop);
       }
       return () => {
         onTap = onTap === listener ? null : onTap;

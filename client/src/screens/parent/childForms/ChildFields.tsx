@@ -3,7 +3,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { AvatarField } from '../../../components/form/AvatarField';
-import { DateField } from '../../../components/form/DigitFields';
+import { DateField } from '../../../components/form/DateField';
 import { TextField } from '../../../components/form/TextField';
 
 export const childFields = childrenApi.add.input.pick({

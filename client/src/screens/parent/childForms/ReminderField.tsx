@@ -2,19 +2,23 @@ import type { Child } from '@unaga/core';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Switch } from 'react-native';
-import { TimeField } from '../../../components/form/DigitFields';
+import { Labelled } from '../../../components/form/Labelled';
 import { Fill, Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import { useDevice } from '../../../device/context';
 import { colors, space } from '../../../theme';
 
-const USUAL_TIME = '18:00';
+const DEFAULT_TIME = '18:00';
 
 export function ReminderField() {
   const { t } = useTranslation();
-  const { field, formState } = useController<Pick<Child, 'reminderTime'>>({
+  const { TimePicker } = useDevice();
+  const { field, fieldState, formState } = useController<
+    Pick<Child, 'reminderTime'>
+  >({
     name: 'reminderTime',
   });
-  const timeWhenOn = formState.defaultValues?.reminderTime ?? USUAL_TIME;
+  const timeWhenOn = formState.defaultValues?.reminderTime ?? DEFAULT_TIME;
 
   return (
     <>
@@ -34,7 +38,21 @@ export function ReminderField() {
         />
       </Row>
       {field.value !== null && (
-        <TimeField name={field.name} hint={t('progress.settings.timeHint')} />
+        <Labelled
+          hint={t('progress.settings.timeHint')}
+          error={fieldState.error}
+        >
+          <Row>
+            <Fill>
+              <Text variant="strong">{t('progress.settings.time')}</Text>
+            </Fill>
+            <TimePicker
+              label={t('progress.settings.time')}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </Row>
+        </Labelled>
       )}
     </>
   );
