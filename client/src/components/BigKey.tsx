@@ -10,6 +10,8 @@ interface Props {
   wordless?: boolean;
   /** The smaller, white key beside a main one. */
   quiet?: boolean;
+  /** Takes an equal share of a row, with the label under the icon. */
+  inRow?: boolean;
   onPress(): void;
 }
 
@@ -19,8 +21,11 @@ export function BigKey({
   label,
   wordless = false,
   quiet = false,
+  inRow = false,
   onPress,
 }: Props) {
+  const isCompact = !wordless && (quiet || inRow);
+
   return (
     <Pressable
       role="button"
@@ -29,18 +34,23 @@ export function BigKey({
       style={({ pressed }) => [
         styles.key,
         quiet && styles.quiet,
+        inRow && styles.inRow,
         pressed && styles.pressed,
       ]}
     >
-      <View style={!quiet && styles.disc}>
+      <View style={!quiet && !isCompact && styles.disc}>
         <Icon
           name={icon}
-          size={quiet && !wordless ? 26 : 36}
-          color="childDeep"
+          size={isCompact ? 26 : 34}
+          color={isCompact && !quiet ? 'text' : 'childDeep'}
         />
       </View>
       {!wordless && (
-        <Text variant={quiet ? 'strong' : 'heading'} style={styles.label}>
+        <Text
+          variant={isCompact ? 'strong' : 'heading'}
+          centered={inRow}
+          style={styles.label}
+        >
           {label}
         </Text>
       )}
@@ -70,10 +80,19 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  inRow: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minHeight: 96,
+    flexDirection: 'column',
+    gap: 0,
+    paddingHorizontal: space.small,
+    borderRadius: radius.header,
+  },
   pressed: { transform: [{ translateY: 3 }, { scale: 0.985 }], opacity: 0.9 },
   disc: {
-    width: 60,
-    height: 60,
+    width: 54,
+    height: 54,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

@@ -16,6 +16,8 @@ import { OwnSteppe } from './OwnSteppe';
 import { PracticeDay } from './PracticeDay';
 import { TestInvitation } from './TestInvitation';
 
+const practiceContentHeights = { little: 380, middle: 380, teen: 640 };
+
 function Home({ navigation }: ChildProps<'Home'>) {
   const { t } = useTranslation();
   const { id } = useChildProfile();
@@ -41,7 +43,7 @@ function Home({ navigation }: ChildProps<'Home'>) {
 
   return (
     <ScenicPage
-      contentHeight={skills ? 380 : 330}
+      contentHeight={skills ? practiceContentHeights[band] : 330}
       renderScenery={size => (
         <OwnSteppe {...size} band={band} completedDays={streak.completedDays} />
       )}

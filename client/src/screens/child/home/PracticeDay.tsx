@@ -18,6 +18,7 @@ import { useChildProfile } from '../../../store/hooks';
 import { space } from '../../../theme';
 import { usePractice } from '../usePractice';
 import { FamilyTiles } from './FamilyTiles';
+import { PlanTiles } from './PlanTiles';
 import { TodayCard } from './TodayCard';
 
 export function PracticeDay({
@@ -45,11 +46,15 @@ export function PracticeDay({
         seconds={seconds}
         targetMin={targetMin ?? child.dailyTargetMin}
         completed={completed}
-        plan={
-          session?.plan ?? (completed ? [] : planSession(skills, age, today))
-        }
-        played={session?.results.length ?? 0}
-      />
+      >
+        <PlanTiles
+          plan={
+            session?.plan ?? (completed ? [] : planSession(skills, age, today))
+          }
+          playedCount={session?.results.length ?? 0}
+          showsNames={band === 'teen'}
+        />
+      </TodayCard>
       {!completed && (
         <BigKey icon="play" label={t('child.home.practise')} onPress={start} />
       )}

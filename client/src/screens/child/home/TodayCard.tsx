@@ -1,61 +1,32 @@
-import type { PlannedExercise } from '@unaga/core';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Fill } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme';
-import { SkillTile } from '../SkillTile';
 import { MinutesRing } from './MinutesRing';
 
 interface Props {
   seconds: number;
   targetMin: number;
   completed: boolean;
-  plan: PlannedExercise[];
-  played: number;
+  children: ReactNode;
 }
 
-export function TodayCard({
-  seconds,
-  targetMin,
-  completed,
-  plan,
-  played,
-}: Props) {
+export function TodayCard({ seconds, targetMin, completed, children }: Props) {
   const { t } = useTranslation();
-  const tileSize = useSafeAreaFrame().width < 360 ? 32 : 42;
 
   return (
     <Card style={styles.card}>
       <MinutesRing seconds={seconds} targetMin={targetMin} />
-      <Fill style={styles.beside}>
+      <Fill style={styles.plan}>
         {completed && (
           <Text variant="strong" color="childDeep">
             {t('child.home.completed')}
           </Text>
         )}
-        <View role="list" aria-label={t('child.home.plan')} style={styles.plan}>
-          {plan.map(({ skillKey }, place) => (
-            <View
-              key={place}
-              accessible
-              role="listitem"
-              aria-label={
-                place < played
-                  ? t('child.home.played', { skill: t(`skills.${skillKey}`) })
-                  : t(`skills.${skillKey}`)
-              }
-            >
-              <SkillTile
-                skill={skillKey}
-                size={tileSize}
-                badge={place < played ? 'check-bold' : null}
-              />
-            </View>
-          ))}
-        </View>
+        {children}
       </Fill>
     </Card>
   );
@@ -68,6 +39,5 @@ const styles = StyleSheet.create({
     gap: space.gap,
     padding: space.gap,
   },
-  beside: { gap: space.small },
-  plan: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
+  plan: { gap: space.small },
 });

@@ -37,7 +37,7 @@ export function SummaryScreen({ navigation }: ChildProps<'Summary'>) {
 
   return (
     <ScenicPage
-      contentHeight={reads ? 640 : 480}
+      contentHeight={reads ? 640 : 360}
       renderScenery={size => (
         <OwnSteppe
           {...size}
@@ -62,10 +62,11 @@ export function SummaryScreen({ navigation }: ChildProps<'Summary'>) {
         )
       }
       footer={
-        <>
+        <Row gap="small">
           {offersExtraRound(practice, today) && (
             <BigKey
               quiet
+              inRow
               icon="play-circle"
               label={t('child.extraRound')}
               wordless={!reads}
@@ -73,17 +74,18 @@ export function SummaryScreen({ navigation }: ChildProps<'Summary'>) {
             />
           )}
           <BigKey
+            inRow
             icon="home"
             label={t('child.summary.stop')}
             wordless={!reads}
             onPress={navigation.goBack}
           />
-        </>
+        </Row>
       }
     >
       {reads && (
         <>
-          <Text role="heading" variant="title" centered>
+          <Text role="heading" variant="heading" centered>
             {t('child.summary.title')}
           </Text>
           <Row gap="small">
