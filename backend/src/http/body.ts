@@ -1,8 +1,7 @@
+import { MAX_PAYLOAD_BYTES } from '@unaga/core';
 import express, { type RequestHandler } from 'express';
 import { Refusal } from './errors';
 
-/** Applies to a decompressed request body and to a socket packet. */
-export const MAX_PAYLOAD_BYTES = 128 * 1024;
 const MAX_DEPTH = 10;
 const MAX_ENTRY_COUNT = 1000;
 

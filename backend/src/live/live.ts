@@ -1,9 +1,13 @@
 import { once } from 'node:events';
 import { createAdapter } from '@socket.io/postgres-adapter';
-import type { DeviceEvents, LiveTopic, ServerEvents } from '@unaga/core';
+import {
+  MAX_PAYLOAD_BYTES,
+  type DeviceEvents,
+  type LiveTopic,
+  type ServerEvents,
+} from '@unaga/core';
 import { Server, type Socket } from 'socket.io';
 import type { Caller } from '../auth/access';
-import { MAX_PAYLOAD_BYTES } from '../http/body';
 import { serializeError } from '../logging';
 import type { Services } from '../services';
 import { createListener } from './listener';

@@ -43,9 +43,10 @@ export async function takeSessions(
   const longestOfEach = Object.values(
     keyBy(sortBy(records, ['activeSeconds']), record => record.id),
   );
+  const uploadDays = records.map(record => record.date);
   const sent = longestOfEach.map(record => ({
     ...record,
-    date: clock.playedOn(record.date),
+    date: clock.playedOn(record.date, uploadDays),
   }));
 
   const before = await readSessionsAround(

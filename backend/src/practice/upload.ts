@@ -103,7 +103,12 @@ export async function takeUpload(
   now: Date,
 ) {
   const { records, accepted, rejected } = sortOut(upload.records);
-  const clock = deviceClock(upload.sentAt, upload.utcOffsetMin, now.getTime());
+  const clock = deviceClock(
+    upload.sentAt,
+    upload.utcOffsetMin,
+    now.getTime(),
+    upload.playedAfter,
+  );
   const { reportedUntil, devicePinHash, ...child } = found(
     await noteUpload(db, childId, upload.utcOffsetMin, now),
   );
@@ -130,6 +135,7 @@ export async function takeUpload(
   return {
     accepted,
     rejected,
+    receivedAt: now.toISOString(),
     progress: clock.forDevice({ skills, streak, sessions }),
     child: asChild(child, now),
     devicePinHash,

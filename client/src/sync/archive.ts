@@ -13,6 +13,8 @@ const stateSchema = z.object({
   practice: practiceSchema,
   /** Tells the server which records were played one after another. */
   deviceId: z.uuid(),
+  /** The server time at which nothing was unsent. The server corrects a changed clock with it. */
+  playedAfter: z.iso.datetime().nullable(),
   /** The sequence number of the next queued record. */
   nextSequence: z.int(),
   /**
@@ -49,6 +51,7 @@ export async function openArchive(storage: KeyValueStorage, childId: string) {
     return {
       practice: newPractice,
       deviceId: newId(),
+      playedAfter: null,
       nextSequence: lastKey
         ? parseInt(lastKey.slice(queuePrefix.length), 10) + 1
         : 0,
@@ -101,6 +104,11 @@ export async function openArchive(storage: KeyValueStorage, childId: string) {
 
   return {
     getState: () => state,
+
+    /** Takes effect on disk with the next `save`. */
+    setPlayedAfter(playedAfter: string) {
+      state = { ...state, playedAfter };
+    },
 
     save({ practice, records }: Change) {
       const journal = { ...state.journal };

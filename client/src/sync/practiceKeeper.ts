@@ -35,12 +35,16 @@ export async function keepPractice(
 
   async function upload() {
     try {
-      const { progress, child, devicePinHash, open, isCurrent } =
+      const { progress, child, devicePinHash, receivedAt, open, isCurrent } =
         await uploadAll(api, clock, childId, archive, lastOpen);
       lastOpen = open;
       dispatch(profiles.actions.refreshed({ kind: 'child', child }));
       dispatch(practices.actions.changed({ childId, uploadFailed: false }));
       if (isCurrent()) {
+        // The answers of an unfinished exercise are still unsent.
+        if (!practice.session?.tally.total) {
+          archive.setPlayedAfter(receivedAt);
+        }
         apply(before => adoptProgress(before, progress));
       }
       return devicePinHash;

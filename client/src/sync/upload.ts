@@ -1,5 +1,5 @@
 import {
-  BYTES_PER_UPLOAD,
+  MAX_PAYLOAD_BYTES,
   openRecords,
   practiceApi,
   RECORDS_PER_UPLOAD,
@@ -29,7 +29,7 @@ async function readBatch(archive: Archive) {
     let byteCount = RESERVED_BYTES;
     const batch = takeWhile(entries, ({ record }) => {
       byteCount += countJsonBytes(record);
-      return byteCount <= BYTES_PER_UPLOAD;
+      return byteCount <= MAX_PAYLOAD_BYTES;
     });
 
     if (batch.length > 0 || entries.length === 0) {
@@ -51,7 +51,8 @@ export async function uploadAll(
   lastOpen: PracticeRecord[] | null,
 ) {
   for (;;) {
-    const { practice, deviceId, nextSequence } = archive.getState();
+    const { practice, deviceId, playedAfter, nextSequence } =
+      archive.getState();
     const { batch, hasMore } = await readBatch(archive);
     const now = clock.now();
     const open = openRecords(practice);
@@ -59,6 +60,7 @@ export async function uploadAll(
       id: childId,
       input: {
         deviceId,
+        playedAfter,
         sentAt: now.toISOString(),
         utcOffsetMin: utcOffsetOf(now),
         records: [...batch.map(({ record }) => record), ...open],

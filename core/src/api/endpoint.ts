@@ -21,3 +21,6 @@ export type Received<Call extends Endpoint> = Call extends { input: z.ZodType }
 export type Reply<Call extends Endpoint> = Call extends { reply: z.ZodType }
   ? z.output<Call['reply']>
   : void;
+
+/** Applies to a decompressed request body and to a socket packet. */
+export const MAX_PAYLOAD_BYTES = 128 * 1024;

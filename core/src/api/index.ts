@@ -3,7 +3,7 @@ export * from './auth';
 export * from './chat';
 export * from './children';
 export * from './devices';
-export type * from './endpoint';
+export * from './endpoint';
 export * from './errors';
 export * from './families';
 export * as fields from './fields';

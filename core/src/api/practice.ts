@@ -10,7 +10,6 @@ import type { Endpoint } from './endpoint';
 import * as fields from './fields';
 
 export const RECORDS_PER_UPLOAD = 200;
-export const BYTES_PER_UPLOAD = 128 * 1024;
 
 const level = z.int().min(LEVEL_MIN).max(LEVEL_MAX);
 
@@ -111,6 +110,8 @@ const progress = z.object({
 const upload = z.object({
   deviceId: fields.id,
   sentAt: fields.instant,
+  /** The `receivedAt` of the last upload that left nothing unsent on this device. */
+  playedAfter: fields.instant.nullish(),
   utcOffsetMin: fields.utcOffsetMin,
   /** In the order they were played. Each is checked on its own, so that a bad one blocks no other. */
   records: z
@@ -128,6 +129,7 @@ export const practiceApi = {
     reply: z.object({
       accepted: z.array(z.string()),
       rejected: z.array(z.object({ id: z.string(), reason: z.string() })),
+      receivedAt: fields.instant,
       progress,
       child: childReply,
       devicePinHash: z.string(),
