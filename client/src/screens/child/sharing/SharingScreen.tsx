@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import { Icon, type IconName } from '../../../components/Icon';
 import { RoundButton } from '../../../components/RoundButton';
 import { Fill } from '../../../components/Row';
+import { SaveFailedBanner } from '../../../components/SaveFailedBanner';
 import { ScenicPage } from '../../../components/ScenicPage';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../device/context';
@@ -75,6 +76,7 @@ export function SharingScreen({ navigation }: ChildProps<'Sharing'>) {
         </>
       }
     >
+      <SaveFailedBanner reader="child" />
       <Card style={[styles.control, warningIcon && styles.warning]}>
         {warningIcon && (
           <View style={styles.warningIcon}>
