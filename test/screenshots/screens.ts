@@ -19,6 +19,7 @@ import { holdClock, look } from '../support/player';
 import { api } from '../support/test';
 import { accountTours } from './accounts';
 import { chatTours } from './chat';
+import { faultTours } from './faults';
 import { locationTours } from './location';
 import { profilesTour } from './profiles';
 import { progressTour } from './progress';
@@ -221,6 +222,7 @@ const sessionTour = (age: number) => async (tour: Tour) => {
 export const tours = {
   ...accountTours,
   chat: chatTours,
+  faults: faultTours,
   parent: [parentTour],
   profiles: [profilesTour],
   progress: [progressTour],

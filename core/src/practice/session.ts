@@ -155,6 +155,21 @@ export function endExercise(practice: Practice, { newId }: Moment) {
   );
 }
 
+/** Ends the exercise at `index` of the plan after a crash. Its minutes count, but its answers may be the fault's and adapt nothing. */
+export function skipExercise(
+  practice: Practice,
+  index: number,
+  moment: Moment,
+) {
+  const { session } = practice;
+  return session?.results.length === index
+    ? endExercise(
+        { ...practice, session: { ...session, tally: emptyTally } },
+        moment,
+      )
+    : changed(practice);
+}
+
 /** Closes a session of another date. Unfinished, it expires and keeps its attempts and minutes. */
 export function turnDay(practice: Practice, moment: Moment): Change {
   const { session } = practice;

@@ -1,8 +1,9 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues, range } from 'es-toolkit';
 import type { TestRecord } from '../api/practice';
 import { placementExerciseFor } from '../exercises';
 import {
   currentBlock,
+  ITEMS_PER_BLOCK,
   PLACEMENT_ITEMS,
   placementBlock,
   placementResults,
@@ -97,4 +98,16 @@ export function answerTest(
       completedAt: now,
     },
   );
+}
+
+/** Ends `block` after a crash. The interrupted item counts as right, so the child is placed no lower than the level reached. */
+export function skipBlock(practice: Practice, block: number, moment: Moment) {
+  const record = practice.test?.record;
+  if (!record || currentBlock(record) !== block) {
+    return changed(practice);
+  }
+  const remainingCount =
+    ITEMS_PER_BLOCK - placementBlock(record, block).answered;
+  const results = range(remainingCount).map(index => index === 0);
+  return answerTest(practice, { results, reactionMs: null }, moment);
 }

@@ -7,10 +7,12 @@ import {
   placementBlock,
   placementExerciseFor,
   skillKeys,
+  skipBlock,
   startTest,
 } from '@unaga/core';
 import { noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import type { ChildProps } from '../../../navigation/routes';
 import { ExerciseRun } from '../../../player/ExerciseRun';
 import { PlayerFrame } from '../../../player/PlayerFrame';
@@ -18,6 +20,7 @@ import { ProgressPips } from '../../../player/ProgressPips';
 import { sceneOf } from '../../exercises';
 import { usePractice } from '../usePractice';
 import { BlockIntro } from './BlockIntro';
+import { CrashCard } from './CrashCard';
 import { usePauseOnBack } from './usePauseOnBack';
 import { useSoundChoice } from './useSoundChoice';
 
@@ -72,18 +75,25 @@ export function PlacementTestScreen({
       onLeave={navigation.goBack}
     >
       {playing ? (
-        <ExerciseRun
-          exercise={exercise}
-          level={nextLevel}
-          purpose="placement"
-          isTaught={() => false}
-          closing={placed || answered === ITEMS_PER_BLOCK}
-          onTaught={noop}
-          onScored={scored =>
-            apply((before, moment) => answerTest(before, scored, moment))
+        <ErrorBoundary
+          fallback={<CrashCard onDone={endBlock} />}
+          onError={() =>
+            apply((before, moment) => skipBlock(before, block, moment))
           }
-          onDone={endBlock}
-        />
+        >
+          <ExerciseRun
+            exercise={exercise}
+            level={nextLevel}
+            purpose="placement"
+            isTaught={() => false}
+            closing={placed || answered === ITEMS_PER_BLOCK}
+            onTaught={noop}
+            onScored={scored =>
+              apply((before, moment) => answerTest(before, scored, moment))
+            }
+            onDone={endBlock}
+          />
+        </ErrorBoundary>
       ) : (
         <BlockIntro
           block={block}

@@ -6,6 +6,7 @@ import {
   exerciseClock,
   noteTaught,
   setRunning,
+  skipExercise,
   type BySkill,
   type Practice,
   type Scored,
@@ -13,11 +14,13 @@ import {
   type SkillLevel,
 } from '@unaga/core';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { ExerciseRun } from '../../../player/ExerciseRun';
 import { PlayerFrame } from '../../../player/PlayerFrame';
 import { ProgressPips } from '../../../player/ProgressPips';
 import type { Rule } from '../../../sync/practiceKeeper';
 import { sceneOf } from '../../exercises';
+import { CrashCard } from './CrashCard';
 import { StarsCard, TitleCard } from './ExerciseCards';
 import { usePauseOnBack } from './usePauseOnBack';
 import { useSessionClock } from './useSessionClock';
@@ -43,6 +46,7 @@ export function SessionPlayer({
   // The session moves on when an exercise ends; the screen follows after its stars.
   const [place, setPlace] = useState(session.results.length);
   const [titled, setTitled] = useState(false);
+  const [crashed, setCrashed] = useState(false);
   const { cut, closing, share, nextDeadlineMs } = exerciseClock(
     practice,
     session,
@@ -65,10 +69,16 @@ export function SessionPlayer({
     catchUp();
   }
 
+  function handleCrash() {
+    setCrashed(true);
+    applyNow((before, moment) => skipExercise(before, place, moment));
+  }
+
   function goOn() {
     if (place + 1 < session.plan.length) {
       setPlace(place + 1);
       setTitled(false);
+      setCrashed(false);
     } else {
       onFinish();
     }
@@ -99,21 +109,24 @@ export function SessionPlayer({
       onResume={() => applyNow(before => setRunning(before, true))}
       onLeave={onLeave}
     >
-      {result && <StarsCard result={result} onDone={goOn} />}
+      {crashed && <CrashCard onDone={goOn} />}
+      {result && !crashed && <StarsCard result={result} onDone={goOn} />}
       {!result && !titled && (
         <TitleCard planned={planned} onDone={() => setTitled(true)} />
       )}
       {!result && titled && (
-        <ExerciseRun
-          exercise={exerciseById(planned.exerciseId)}
-          level={level}
-          purpose="practice"
-          isTaught={lesson => practice.taught.includes(lesson)}
-          closing={closing}
-          onTaught={lesson => apply(before => noteTaught(before, lesson))}
-          onScored={score}
-          onDone={() => applyNow(endExercise)}
-        />
+        <ErrorBoundary fallback={null} onError={handleCrash}>
+          <ExerciseRun
+            exercise={exerciseById(planned.exerciseId)}
+            level={level}
+            purpose="practice"
+            isTaught={lesson => practice.taught.includes(lesson)}
+            closing={closing}
+            onTaught={lesson => apply(before => noteTaught(before, lesson))}
+            onScored={score}
+            onDone={() => applyNow(endExercise)}
+          />
+        </ErrorBoundary>
       )}
     </PlayerFrame>
   );
