@@ -29,11 +29,12 @@ const settingsSchema = z.object({
     .regex(/^postgres(ql)?:\/\//),
   PORT: createIntegerSchema(0, 65_535).default(3000),
   TOKEN_SECRET: z.string(SECRET_HINT).refine(isStrongSecret, SECRET_HINT),
-  SMTP_URL: z.url({
-    protocol: /^smtps?$/,
-    hostname: /./,
-    error: 'Set it to a mail server, such as smtps://user:password@host:465.',
-  }),
+  SMTP_URL: z
+    .url({
+      error: 'Set it to a mail server, such as smtps://user:password@host:465.',
+      abort: true,
+    })
+    .regex(/^smtps?:\/\/./),
   MAIL_FROM: z
     .string('Set it to a sender, such as Unaga <hello@example.com>.')
     .includes('@'),
