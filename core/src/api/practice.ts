@@ -104,7 +104,7 @@ const progress = z.object({
     completedDays: z.int(),
   }),
   /** The latest only: enough to add up today's minutes. */
-  sessions: z.array(sessionTime),
+  sessions: z.array(sessionTime.extend({ date: z.iso.date() })),
 });
 
 const upload = z.object({
