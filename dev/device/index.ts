@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@unaga/core';
 import { noop } from 'es-toolkit';
 import type { Device } from '../../client/src/device/types';
 import { BrowserTimePicker } from './BrowserTimePicker';
+import { browserClock } from './clock';
 import { browserLocator } from './locator';
 import { browserMap } from './SchematicMap';
 import { browserPush } from './push';
@@ -14,7 +15,7 @@ export function browserDevice(phone: string): Device {
     apiUrl: `${location.origin}/phones/${phone}/api`,
     name: 'Browser preview',
     locale: navigator.language.startsWith('mn') ? 'mn' : 'en',
-    clock: { now: () => new Date(), monotonic: () => performance.now() },
+    clock: browserClock,
     storage: browserStorage(phone),
     secrets: browserSecrets(phone),
     network: {

@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 import type { Locator } from '../../client/src/device/location';
+import { browserClock } from './clock';
 
 // `?location=foreground` simulates Android with the background permission refused.
 const grantedAccess =
@@ -35,7 +36,7 @@ export const browserLocator: Locator = {
         lat: coords.latitude,
         lng: coords.longitude,
         accuracyM: coords.accuracy,
-        recordedAt: new Date().toISOString(),
+        recordedAt: browserClock.now().toISOString(),
       }),
       () => null,
     ),

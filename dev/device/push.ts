@@ -1,6 +1,7 @@
 import { partition, uniq } from 'es-toolkit';
 import type { PushService } from '../../client/src/device/types';
 import { ringsAt } from '../../client/src/reminders/plan';
+import { browserClock } from './clock';
 import './push.css';
 
 interface Ring {
@@ -9,6 +10,8 @@ interface Ring {
   title: string;
   body: string;
 }
+
+const getNowMs = () => browserClock.now().getTime();
 
 const element = (tag: string, textContent = '') =>
   Object.assign(document.createElement(tag), { textContent });
@@ -59,14 +62,14 @@ export function browserPush(phone: string): PushService {
   }
 
   function arm(rings: Ring[]) {
-    const [due, ahead] = partition(rings, ({ at }) => at <= Date.now());
+    const [due, ahead] = partition(rings, ({ at }) => at <= getNowMs());
     localStorage.setItem(key, JSON.stringify(ahead));
     due.forEach(show);
     clearTimeout(timer);
     if (ahead.length > 0) {
       timer = setTimeout(
         () => arm(read()),
-        Math.min(...ahead.map(({ at }) => at)) - Date.now(),
+        Math.min(...ahead.map(({ at }) => at)) - getNowMs(),
       );
     }
   }
@@ -78,7 +81,7 @@ export function browserPush(phone: string): PushService {
     }
     const [own, others] = partition(read(), ring => ring.childId === childId);
     const isToCome = ({ at }: Ring) =>
-      at > Date.now() || own.some(ring => ring.at === at);
+      at > getNowMs() || own.some(ring => ring.at === at);
     arm([...others, ...rings.filter(isToCome)]);
   }
 

@@ -38,7 +38,7 @@
 .desk aside {
   flex: 0 0 290px;
 }
-.desk aside a + h2 {
+.desk aside * + h2 {
   margin-top: 24px;
 }
 .desk dd {
@@ -59,4 +59,17 @@
 .desk pre {
   font: inherit;
   white-space: pre-wrap;
+}
+.clock {
+  margin: 0;
+}
+.clock button {
+  margin-left: 8px;
+  padding: 4px 10px;
+  border: 1px solid #a61e4d;
+  border-radius: 8px;
+  background: #fff;
+  color: #a61e4d;
+  font: inherit;
+  cursor: pointer;
 }

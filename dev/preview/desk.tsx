@@ -6,6 +6,7 @@ import {
   sampleParent,
 } from '../sample/logins';
 import type { Mail } from '../server/inbox';
+import { ClockControls } from './ClockControls';
 import './desk.css';
 import { mount } from './mount';
 
@@ -106,6 +107,8 @@ void mount(
         ))}
       </dl>
       <a href="gallery.html">Play any exercise at any level</a>
+      <h2>Clock</h2>
+      <ClockControls />
       <h2>Inbox</h2>
       <Inbox />
     </aside>

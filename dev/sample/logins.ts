@@ -9,14 +9,6 @@ export const SAMPLE_PIN = '1234';
 
 export const sampleChildren = [
   {
-    nickname: 'Anu',
-    age: 4,
-    avatar: 'rabbit-face',
-    code: 'AAA444',
-    ability: 3,
-    daysOfHistory: 0,
-  },
-  {
     nickname: 'Temuulen',
     age: 8,
     avatar: 'fox',
@@ -31,5 +23,13 @@ export const sampleChildren = [
     code: 'HHH333',
     ability: 10,
     daysOfHistory: 63,
+  },
+  {
+    nickname: 'Anu',
+    age: 4,
+    avatar: 'rabbit-face',
+    code: 'AAA444',
+    ability: 3,
+    daysOfHistory: 0,
   },
 ] as const;

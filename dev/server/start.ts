@@ -1,14 +1,18 @@
 import { fileURLToPath } from 'node:url';
+import { makeReports } from '@unaga/backend/jobs/makeReports';
 import { createServer } from 'vite';
 import { ensureSampleFamily } from '../sample/family';
 import { SAMPLE_PIN, sampleChildren, sampleParent } from '../sample/logins';
 import { startBackend } from './backend';
 import { configuredDatabaseUrl } from './database';
+import { createDevClock } from './devClock';
 import { backendForPreview } from './previewPlugin';
 
+const clock = createDevClock();
 const backend = await startBackend(
   configuredDatabaseUrl(),
   Number(process.env.PORT ?? 3000),
+  { now: clock.now },
 ).catch(error => {
   if (error.code !== 'EADDRINUSE') {
     throw error;
@@ -22,7 +26,12 @@ await ensureSampleFamily(backend);
 
 const preview = await createServer({
   configFile: fileURLToPath(new URL('../vite.config.ts', import.meta.url)),
-  plugins: [backendForPreview(backend)],
+  plugins: [
+    backendForPreview(backend),
+    clock.createPlugin(() =>
+      makeReports({ pool: backend.pool, now: clock.now }),
+    ),
+  ],
   logLevel: 'warn',
   clearScreen: false,
 });
