@@ -32,6 +32,8 @@ export async function profilesTour({ page, t, press, fill, shoot }: Tour) {
     siblings.push(sibling);
   }
 
+  // Query results render on animation frames, which a paused clock suspends.
+  await page.clock.resume();
   await press('welcome.parent');
   await page.getByRole('radio', { name: t('welcome.signIn.tab') }).click();
   await fill({ 'welcome.email': parent.email, 'welcome.password': PASSWORD });

@@ -44,6 +44,13 @@ export async function progressTour({ page, t, press, fill, shoot }: Tour) {
   await fill({ 'welcome.email': email, 'welcome.password': PASSWORD });
   await press('welcome.signIn.action');
   await shoot('Dashboard', 'common.minutesToday');
+  await page
+    .getByRole('group', { name: 'Тэмүүлэн', exact: true })
+    .evaluate(card => {
+      card.style.scrollMarginTop = '44px';
+      card.scrollIntoView();
+    });
+  await shoot('A child’s card');
   await press('progress.open');
   await shoot('Before the test', 'progress.report.none');
   await press('common.back');

@@ -61,12 +61,17 @@ export function SkillProgress({ child, skills }: Props) {
 
       <Card role="group" aria-label={t(`skills.${skill}`)}>
         <Row gap="small">
-          <Row gap="small" style={styles.level}>
-            <Text role="heading" variant="heading">
-              {t('progress.level', { level: skills[skill].level })}
+          <Fill>
+            <Text variant="caption" color="quiet">
+              {t(`skills.${skill}`)}
             </Text>
-            {history && <LevelChange by={history.skills[skill].change} />}
-          </Row>
+            <Row gap="small" style={styles.level}>
+              <Text role="heading" variant="heading">
+                {t('progress.level', { level: skills[skill].level })}
+              </Text>
+              {history && <LevelChange by={history.skills[skill].change} />}
+            </Row>
+          </Fill>
           <RoundButton
             icon={asText ? 'chart-line' : 'format-list-bulleted'}
             label={t(
@@ -114,7 +119,7 @@ export function SkillProgress({ child, skills }: Props) {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -space.side },
   chips: { gap: space.small, paddingHorizontal: space.side },
-  level: { flex: 1, flexWrap: 'wrap' },
+  level: { flexWrap: 'wrap' },
   idea: {
     gap: space.tiny,
     padding: space.gap,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Fill, Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
@@ -26,8 +26,10 @@ export function ReminderStatus({ childId }: { childId: string }) {
   }
   const { icon, color } = looks[status];
   return (
-    <Row role="status" aria-live="polite" gap="small" style={styles.status}>
-      <Icon name={icon} size={20} color={color} />
+    <Row role="status" aria-live="polite" style={styles.status}>
+      <View style={styles.icon}>
+        <Icon name={icon} size={20} color={color} />
+      </View>
       <Fill>
         <Text variant="caption" color={color}>
           {t(`reminders.status.${status}`)}
@@ -38,5 +40,11 @@ export function ReminderStatus({ childId }: { childId: string }) {
 }
 
 const styles = StyleSheet.create({
-  status: { paddingHorizontal: space.inset, paddingBottom: space.gap },
+  status: {
+    alignItems: 'flex-start',
+    paddingHorizontal: space.small,
+    paddingBottom: space.gap,
+  },
+  // The width of the avatar in the row above, so that the two texts align.
+  icon: { width: 40, alignItems: 'center' },
 });
