@@ -38,7 +38,11 @@ export async function startKillableServer() {
     serverProcess = fork(
       `${__dirname}/../../../backend/test/support/killableServerProcess.ts`,
       [databaseUrl, String(nowMs)],
-      { execArgv: ['--import', 'tsx'] },
+      {
+        execArgv: ['--import', 'tsx'],
+        // PostgreSQL itself is never killed, so waiting for its disk tests nothing.
+        env: { ...process.env, PGOPTIONS: '-c synchronous_commit=off' },
+      },
     );
     url = await new Promise((resolve, reject) =>
       serverProcess

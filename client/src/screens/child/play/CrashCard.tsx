@@ -21,7 +21,7 @@ export function CrashCard({ onDone }: { onDone(): void }) {
       pose="thinking"
       emblem={
         <Pop>
-          <Medallion picture="sewing-needle" size={96} />
+          <Medallion picture="waving-hand" size={96} />
         </Pop>
       }
       title={t('child.crash.title')}
