@@ -1,7 +1,8 @@
 import { EventEmitter } from 'node:events';
 import { invariant, once } from 'es-toolkit';
-import type { Pool, PoolClient, QueryConfig } from 'pg';
+import type { Pool, QueryConfig } from 'pg';
 
+const TRIGGER_CHANNELS = ['access_changed', 'members_changed', 'sharing_ended'];
 const HEARTBEAT_MS = 20_000;
 const heartbeat = { text: 'SELECT 1', query_timeout: 10_000 } as QueryConfig;
 
@@ -16,12 +17,11 @@ export function createListener(pool: Pool) {
     notification: [channel: string, payload: string];
   }>();
   // The adapter reconnects twice when a connection ends during its own LISTEN.
-  const listeningClients = new Set<PoolClient>();
+  const listeningClients = new Set<{ release(): void }>();
   let isStopped = false;
 
   async function connect() {
     const client = await pool.connect();
-    const { release } = client;
     // Without a heartbeat, a half-open connection looks the same as an idle one.
     const timer = setInterval(
       () => client.query(heartbeat).catch(destroyClient),
@@ -29,30 +29,41 @@ export function createListener(pool: Pool) {
     );
     const destroyClient = once(() => {
       clearInterval(timer);
-      listeningClients.delete(client);
-      release(true);
+      listeningClients.delete(adapterClient);
+      client.release(true);
       events.emit('lost');
     });
-    // The adapter never releases an ended connection, and releases an open one without UNLISTEN.
-    client.release = destroyClient;
-    client.on('end', destroyClient);
-    client.on('notification', ({ channel, payload = '' }) =>
-      events.emit('notification', channel, payload),
-    );
+    // The adapter parses every notification as its own, never releases an ended
+    // connection, and releases an open one without UNLISTEN. It therefore gets a wrapper.
+    const adapterClient = Object.assign(new EventEmitter(), {
+      query: (text: string) => client.query(text),
+      release: destroyClient,
+    });
+    client.on('end', () => {
+      destroyClient();
+      adapterClient.emit('end');
+    });
+    client.on('notification', ({ channel, payload = '' }) => {
+      if (TRIGGER_CHANNELS.includes(channel)) {
+        events.emit('notification', channel, payload);
+      } else {
+        adapterClient.emit('notification', { channel, payload });
+      }
+    });
 
     try {
       await client.query("SET application_name = 'unaga live'");
       await client.query(
-        'LISTEN access_changed; LISTEN members_changed; LISTEN sharing_ended',
+        TRIGGER_CHANNELS.map(channel => `LISTEN ${channel}`).join('; '),
       );
       invariant(!isStopped, 'The listener was stopped while connecting.');
     } catch (error) {
       destroyClient();
       throw error;
     }
-    listeningClients.add(client);
+    listeningClients.add(adapterClient);
     events.emit('listening');
-    return client;
+    return adapterClient;
   }
 
   return {

@@ -66,6 +66,14 @@ it('logs a request’s route and status, and nothing that the client sent', asyn
   );
 });
 
+it('logs no warning in ordinary use', async () => {
+  await parent.must(`POST /children/${child.id}/code`);
+  await socket.closed;
+  await server.stop();
+
+  expect(server.getOutput()).not.toMatch(/"level":[4-6]0/);
+});
+
 describe('when every write fails with an error that quotes its row', () => {
   beforeEach(async () => {
     const { sql } = getDatabase();
