@@ -25,6 +25,8 @@ export function createPool(connectionString: string, log: Logger) {
   const pool = new Pool({
     connectionString,
     types: apiTypes,
+    // JIT compilation takes far longer than any of these statements runs.
+    options: '-c jit=off',
     connectionTimeoutMillis: 10_000,
     statement_timeout: 30_000,
     // Enforced by the client, for a server that has stopped responding.
