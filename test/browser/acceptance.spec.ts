@@ -72,7 +72,7 @@ test('check 4: five wrong PINs lock sign-in with a 15-minute countdown', async (
   for (let miss = 1; miss < 5; miss++) {
     await enterPin(phone, '0000');
     await expect(phone.getByRole('alert')).toContainText(
-      'The code or the PIN is not right.',
+      'That code or PIN isn’t right.',
     );
   }
   await enterPin(phone, '0000');
@@ -134,7 +134,7 @@ test('check 5: a 4-year-old’s wordless test, and then an offline session, reac
   });
   expect(await writingOn(child)).toBe('');
   await button(child, 'That’s all for today').click();
-  await expect(child.getByText('No connection.')).toBeVisible();
+  await expect(child.getByText('You’re offline')).toBeVisible();
   await expect(card).toContainText('0 / 15');
 
   await child.context().setOffline(false);

@@ -17,19 +17,19 @@ test('a forgotten password is reset with the code from the mail', async ({
   await api.confirmAddress(parent);
   const page = await newPhone();
   await signInParent(page, parent.email.toUpperCase(), 'was it this one?');
-  await expect(page.getByRole('alert')).toContainText('not right');
+  await expect(page.getByRole('alert')).toContainText('Incorrect');
 
   await button(page, 'Forgot your password?').click();
   await button(page, 'Send the code').click();
   await fillIn(page, {
-    'Code from the mail': '1234',
+    'Code from the email': '1234',
     'New password': NEW_PASSWORD,
   });
   await button(page, 'Save and sign in').click();
   await expect(page.getByRole('alert')).toHaveText(
-    'The code in the mail is 8 digits.',
+    'Enter the 8-digit code from the email.',
   );
-  await field(page, 'Code from the mail').fill(
+  await field(page, 'Code from the email').fill(
     await api.mailedCode(parent.email, /^Reset/),
   );
   await button(page, 'Save and sign in').click();
@@ -45,19 +45,17 @@ test('the Dashboard asks until a mistyped address is corrected and confirmed', a
   const { parent } = await api.family();
   const page = await newPhone();
   const email = newAddress();
-  const banner = button(page, /^Confirm your address/);
+  const banner = button(page, /^Confirm your email/);
   await signInParent(page, parent.email);
   await expect(banner).toContainText(parent.email);
   await banner.click();
-  await button(page, 'Correct the address').click();
-  await fillIn(page, { 'New address': email, Password: 'not it' });
+  await button(page, 'Use a different email').click();
+  await fillIn(page, { 'New email': email, Password: 'not it' });
   await button(page, 'Send the code').click();
-  await expect(page.getByRole('alert')).toHaveText(
-    'That is not your password.',
-  );
+  await expect(page.getByRole('alert')).toHaveText('Incorrect password.');
   await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Send the code').click();
-  await field(page, 'Code from the mail').fill(
+  await field(page, 'Code from the email').fill(
     await api.mailedCode(email, /^Confirm/),
   );
   await button(page, 'Confirm').click();
@@ -93,7 +91,7 @@ test('the banner disappears when the address is confirmed on another device', as
 }) => {
   const { parent } = await api.family();
   const page = await newPhone();
-  const banner = button(page, /^Confirm your address/);
+  const banner = button(page, /^Confirm your email/);
   await signInParent(page, parent.email);
   await expect(banner).toBeVisible();
   await api.confirmAddress(parent);
@@ -128,7 +126,7 @@ test('a guardian deletes their account, and the family remains', async ({
   await openSettings(page, guardian.email);
   await button(page, 'Delete my account').click();
   await field(page, 'Password').fill(PASSWORD);
-  await button(page, 'Delete for good').click();
+  await button(page, 'Delete permanently').click();
 
   await expect(getWelcomeButton(page)).toBeVisible();
   await expect(api.signIn(guardian.email)).rejects.toThrow('wrong_password');
@@ -164,7 +162,7 @@ test('a password is reset from the prompt on a shared device', async ({
   await button(page, 'Forgot your password?').click();
   await button(page, 'Send the code').click();
   await fillIn(page, {
-    'Code from the mail': await api.mailedCode(parent.email, /^Reset/),
+    'Code from the email': await api.mailedCode(parent.email, /^Reset/),
     'New password': NEW_PASSWORD,
   });
   await button(page, 'Save and sign in').click();

@@ -35,7 +35,7 @@ test('check 10: a message written offline shows as sending, then sent, and reach
   await expect(child.getByText('No messages yet')).toBeVisible();
 
   await child.context().setOffline(true);
-  await expect(child.getByText('Offline.')).toBeVisible();
+  await expect(child.getByText('You’re offline.')).toBeVisible();
   await type(child, 'I am home');
   await expect(
     child.getByText('Your whole family sees what you write.'),

@@ -25,7 +25,7 @@ import { api, expect, test } from '../support/test';
 async function signUp(page: Page, email: string) {
   await openApp(page);
   await getWelcomeButton(page).click();
-  await fillIn(page, { 'E-mail address': email, Password: PASSWORD });
+  await fillIn(page, { 'Email address': email, Password: PASSWORD });
   await button(page, 'Create account').click();
 }
 
@@ -38,16 +38,16 @@ test('a guardian is invited, has equal rights, cannot delete the family, and is 
   await openSettings(ownerPage, parent.email);
   await button(ownerPage, 'Invite a guardian').click();
   await fillIn(ownerPage, {
-    'Their e-mail address': email,
-    'The address again': `x${email}`,
+    'Their email address': email,
+    'Repeat their email': `x${email}`,
   });
   await button(ownerPage, 'Send the invitation').click();
   await expect(ownerPage.getByRole('alert')).toHaveText(
-    'The two addresses are not the same.',
+    'The emails don’t match.',
   );
-  await field(ownerPage, 'The address again').fill(email.toUpperCase());
+  await field(ownerPage, 'Repeat their email').fill(email.toUpperCase());
   await button(ownerPage, 'Send the invitation').click();
-  await expect(getVisibleText(ownerPage, 'Mailed · works until')).toBeVisible();
+  await expect(getVisibleText(ownerPage, 'Sent · valid until')).toBeVisible();
 
   await signUp(guardianPage, email);
   await button(guardianPage, /^Join with an invitation/).click();
@@ -122,9 +122,9 @@ test('an owner hands the family over and leaves, and the new owner deletes it', 
   await button(ownerPage, 'Delete my account').click();
   await button(ownerPage, 'Choose a new owner').click();
   await button(ownerPage, /^Dad/).click();
-  await button(ownerPage, 'Hand the family over').click();
+  await button(ownerPage, 'Transfer ownership').click();
   await field(ownerPage, 'Password').fill(PASSWORD);
-  await button(ownerPage, 'Hand it over').click();
+  await button(ownerPage, 'Confirm transfer').click();
   await expect(
     ownerPage.getByRole('heading', { name: 'Guardians' }),
   ).toBeVisible();

@@ -68,7 +68,7 @@ test('the explanation is spoken when the Sharing screen opens', async ({
 
   await expect
     .poll(() => phone.evaluate(() => window.spokenTexts.at(-1)))
-    .toContain('Press the switch to show the grown-ups in your family.');
+    .toContain('Tap the switch to show the grown-ups in your family.');
 });
 
 test('a refusal returns the switch to off with "Allow location in Settings"', async ({
@@ -95,7 +95,7 @@ test('without the background permission, sharing works and the screen offers to 
 
   await toggle.click();
 
-  await expect(getVisibleText(phone, 'Press the switch to stop')).toBeVisible();
+  await expect(getVisibleText(phone, 'Tap the switch to stop')).toBeVisible();
   await expect(button(phone, 'Share when closed too')).toBeVisible();
   expect(await parent.must(`GET /children/${child.id}/location`)).toMatchObject(
     { lat: CITY_SQUARE.lat, lng: CITY_SQUARE.lng },
@@ -112,7 +112,7 @@ test('the point updates every 5 minutes, and an offline switch-off deletes it on
   await phone.clock.install();
   const toggle = await openSharing(phone, child);
   await toggle.click();
-  await expect(getVisibleText(phone, 'Press the switch to stop')).toBeVisible();
+  await expect(getVisibleText(phone, 'Tap the switch to stop')).toBeVisible();
   await phone.context().setGeolocation({ latitude: 48, longitude: 107 });
   await phone.clock.fastForward(5 * MINUTE_MS);
   await expect.poll(getLatitude).toBe(48);
@@ -121,7 +121,7 @@ test('the point updates every 5 minutes, and an offline switch-off deletes it on
   await toggle.click();
   await expect(toggle).not.toBeChecked();
   await expect(
-    getVisibleText(phone, 'still see your last place'),
+    getVisibleText(phone, 'still see your last location'),
   ).toBeVisible();
   expect(await getLatitude()).toBe(48);
   await phone.context().setOffline(false);

@@ -67,7 +67,7 @@ test('two siblings swap on one device offline, and each one’s practice reaches
   await button(tablet, brother.nickname).click();
   await enterPin(tablet, SISTER_PIN);
   await expect(tablet.getByRole('alert')).toContainText(
-    'That PIN is not right.',
+    'That PIN isn’t right.',
   );
   await enterPin(tablet, PIN);
   await expect(getHomeHeading(tablet, brother)).toBeVisible();
@@ -169,9 +169,7 @@ test('a parent hands the phone to a 3-year-old, and needs the password to get it
   await button(phone, 'Mum, needs a password').click();
   await field(phone, 'Password').fill('wrong password');
   await button(phone, 'Open').click();
-  await expect(phone.getByRole('alert')).toHaveText(
-    'That is not your password.',
-  );
+  await expect(phone.getByRole('alert')).toHaveText('Incorrect password.');
 
   await phone.reload();
   await field(phone, 'Password').fill(PASSWORD);

@@ -45,14 +45,14 @@ test('check 11: a new code returns the child’s device to sign-in, and the old 
   await openChildDetail(phone, parent);
 
   await button(phone, 'Regenerate the code').click();
-  await button(phone, 'Make a new code').click();
+  await button(phone, 'Get a new code').click();
   const code = await phone.getByTestId('child-code').innerText();
   await expect(button(tablet, /I’m a child/)).toBeVisible();
 
   await enterCode(tablet, child.code);
   await enterPin(tablet, PIN);
   await expect(tablet.getByRole('alert')).toContainText(
-    'The code or the PIN is not right.',
+    'That code or PIN isn’t right.',
   );
   await signInChild(tablet, code);
 });
@@ -151,7 +151,7 @@ test('the Dashboard follows a sync, and shows it after a restart with no server'
   await phone.route('**/api/**', route => route.abort());
   await phone.clock.setFixedTime(new Date(addDays(today, 2)));
   await phone.reload();
-  await expect(phone.getByText('Could not refresh.')).toBeVisible();
+  await expect(phone.getByText('Couldn’t refresh.')).toBeVisible();
   await expect(card).toContainText(`6 / 15Minutes on ${spelt(today)}`);
 });
 
@@ -203,19 +203,17 @@ test('a parent edits a child, resets the PIN and removes the child', async ({
   await button(phone, 'Reset the PIN').click();
   await fillIn(phone, { '4-digit PIN': '7777', 'PIN again': '7778' });
   await button(phone, 'Save').click();
-  await expect(phone.getByRole('alert')).toHaveText(
-    'The two PINs are not the same.',
-  );
+  await expect(phone.getByRole('alert')).toHaveText('The PINs don’t match.');
   await fillIn(phone, { 'PIN again': '7777' });
   await button(phone, 'Save').click();
   await button(phone, 'Remove this child').click();
   expect([await signsIn(PIN), await signsIn('7777')]).toEqual([401, 200]);
 
   await phone.context().setOffline(true);
-  await button(phone, 'Remove for good').click();
-  await expect(phone.getByRole('alert')).toContainText('cannot be reached');
+  await button(phone, 'Remove permanently').click();
+  await expect(phone.getByRole('alert')).toContainText('Can’t reach Unaga');
   await phone.context().setOffline(false);
-  await button(phone, 'Remove for good').click();
+  await button(phone, 'Remove permanently').click();
   await expect(
     phone.getByRole('heading', { name: 'Add your first child' }),
   ).toBeVisible();

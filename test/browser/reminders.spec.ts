@@ -50,7 +50,7 @@ test('check 8: a reminder set to 18:00 arrives at 18:00 on a day with no session
   await phone.getByRole('switch', { name: 'Daily reminder' }).click();
   await button(phone, 'Save').click();
   await expect(phone.getByRole('group', { name: 'Children' })).toContainText(
-    /18:00.*Set on the child’s device\./,
+    /18:00.*Set on your child’s device\./,
   );
 
   await advanceClockTo(tablet, '17:59:59');
@@ -125,12 +125,12 @@ test('Settings show why a reminder cannot be delivered', async ({
   const phone = await newPhone();
   await openSettings(phone, parent);
   await expect(
-    phone.getByText('Waiting for the child’s device.'),
+    phone.getByText('Waiting for your child’s device.'),
   ).toBeVisible();
 
   await signInChild(await newPhone(NOTIFICATIONS_DENIED), child.code);
   await expect(
-    phone.getByText('Notifications are off on the child’s device.'),
+    phone.getByText('Notifications are off on your child’s device.'),
   ).toBeVisible();
 });
 

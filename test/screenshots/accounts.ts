@@ -60,7 +60,7 @@ async function captureNewAccountScreens(tour: Tour) {
   await press('welcome.email');
   await shoot('Confirm the address');
   await press('account.confirm.correct');
-  await shoot('Correct the address');
+  await shoot('Use a different email');
 }
 
 async function createFamilyWithAlerts() {

@@ -23,7 +23,7 @@ export async function signInParent(
   await openApp(page);
   await button(page, /I’m a parent/).click();
   await page.getByRole('radio', { name: 'I have an account' }).click();
-  await fillIn(page, { 'E-mail address': email, Password: password });
+  await fillIn(page, { 'Email address': email, Password: password });
   await button(page, 'Sign in').click();
 }
 
@@ -31,7 +31,7 @@ export async function startFamily(page: Page) {
   await openApp(page);
   await button(page, /I’m a parent/).click();
   await fillIn(page, {
-    'E-mail address': `${crypto.randomUUID()}@example.com`,
+    'Email address': `${crypto.randomUUID()}@example.com`,
     Password: PASSWORD,
   });
   await button(page, 'Create account').click();

@@ -6,36 +6,36 @@ const en = {
   footer:
     'Unaga: thinking practice for children aged 3 to 15. We will never ask you for this code or your password.',
   confirm: {
-    subject: 'Confirm your address for Unaga',
-    title: 'Confirm your address',
-    lead: 'Enter this code in the Unaga app. Once your address is confirmed, you can reset your password if you ever forget it.',
-    lifetime: 'It works once, for 15 minutes.',
+    subject: 'Confirm your email for Unaga',
+    title: 'Confirm your email',
+    lead: 'Enter this code in the Unaga app. Once your email is confirmed, you can reset your password if you ever forget it.',
+    lifetime: 'The code can be used once and is valid for 15 minutes.',
     otherwise:
-      'Not you? Someone may have mistyped their own address. You can ignore this mail.',
+      'Not you? Someone may have mistyped their address. You can ignore this email.',
   },
   reset: {
     subject: 'Reset your Unaga password',
     title: 'Reset your password',
     lead: 'Enter this code in the Unaga app and choose a new password. Your other devices will be signed out.',
-    lifetime: 'It works once, for 15 minutes.',
-    otherwise: 'Not you? Ignore this mail, and your password stays as it is.',
+    lifetime: 'The code can be used once and is valid for 15 minutes.',
+    otherwise: 'Not you? Ignore this email and your password won’t change.',
   },
   freshStart: {
     subject: 'About your Unaga password',
-    title: 'This address was never confirmed',
-    lead: 'An account uses this address but never confirmed it, so its password cannot be reset. This code opens a new, empty account instead: enter it in the app with a new password.',
-    lifetime: 'It works once, for 15 minutes.',
+    title: 'This email was never confirmed',
+    lead: 'An account uses this email but never confirmed it, so its password can’t be reset. This code opens a new, empty account instead: enter it in the app with a new password.',
+    lifetime: 'The code can be used once and is valid for 15 minutes.',
     otherwise:
-      'Still signed in on another device? Leave this code unused. Confirm your address there first, then ask for a reset again, and you keep your family.',
+      'Still signed in on another device? Don’t use this code. To keep your family’s data, confirm your email on that device first, then ask for a new reset code.',
   },
   invitation: {
-    subject: 'You are invited to a family on Unaga',
+    subject: 'You’re invited to a family on Unaga',
     title: 'Join your family on Unaga',
     from: (who: string, family: string) =>
       `${who} invites you to be a guardian in the family “${family}”.`,
-    lead: 'Open the Unaga app, tap “I’m a parent” and sign up with this address. Then choose “Join with an invitation” and enter this code.',
-    lifetime: 'It works for 7 days, and only with this address.',
-    otherwise: 'Don’t know the sender? You can ignore this mail.',
+    lead: 'Open the Unaga app, tap “I’m a parent” and sign up with this email. Then choose “Join with an invitation” and enter this code.',
+    lifetime: 'The code is valid for 7 days, for this email only.',
+    otherwise: 'Don’t know the sender? You can ignore this email.',
   },
 };
 
@@ -44,9 +44,9 @@ const mn: typeof en = {
   footer:
     'Унага: 3–15 насны хүүхдийн сэтгэн бодох дасгал. Бид танаас энэ код болон нууц үгийг хэзээ ч асуухгүй.',
   confirm: {
-    subject: 'Унага: хаягаа баталгаажуулна уу',
-    title: 'Хаягаа баталгаажуулна уу',
-    lead: 'Унагыг нээж, энэ кодыг оруулна уу. Хаягаа баталгаажуулснаар нууц үгээ мартсан үедээ сэргээх боломжтой болно.',
+    subject: 'Унага: имэйлээ баталгаажуулна уу',
+    title: 'Имэйлээ баталгаажуулна уу',
+    lead: 'Унагыг нээж, энэ кодыг оруулна уу. Имэйлээ баталгаажуулснаар нууц үгээ мартсан үедээ сэргээх боломжтой болно.',
     lifetime: '15 минутын дотор нэг удаа ашиглана.',
     otherwise:
       'Та хүсэлт илгээгээгүй юу? Хэн нэгэн хаягаа андуурч бичсэн байж магадгүй. Та юу ч хийх шаардлагагүй.',
@@ -61,19 +61,19 @@ const mn: typeof en = {
   },
   freshStart: {
     subject: 'Унага: таны нууц үгийн тухай',
-    title: 'Энэ хаяг баталгаажаагүй байна',
-    lead: 'Энэ хаягаар бүртгэл үүссэн ч хаяг нь баталгаажаагүй тул нууц үгийг сэргээх боломжгүй. Энэ кодыг шинэ нууц үгийн хамт оруулбал шинэ, хоосон бүртгэл нээгдэнэ.',
+    title: 'Энэ имэйл баталгаажаагүй байна',
+    lead: 'Энэ имэйлээр бүртгүүлсэн ч баталгаажуулаагүй тул нууц үгийг сэргээх боломжгүй. Энэ кодыг шинэ нууц үгийн хамт оруулбал шинэ, хоосон бүртгэл нээгдэнэ.',
     lifetime: '15 минутын дотор нэг удаа ашиглана.',
     otherwise:
-      'Өөр төхөөрөмж дээр нэвтэрсэн хэвээр бол энэ кодыг бүү ашиглаарай. Эхлээд тэндээ хаягаа баталгаажуулж, дараа нь нууц үгээ сэргээвэл гэр бүлийн мэдээлэл тань хэвээр үлдэнэ.',
+      'Өөр төхөөрөмж дээр нэвтэрсэн хэвээр бол энэ кодыг бүү ашиглана уу. Эхлээд тэндээ имэйлээ баталгаажуулж, дараа нь нууц үгээ сэргээвэл гэр бүлийн мэдээлэл тань хэвээр үлдэнэ.',
   },
   invitation: {
     subject: 'Унага: таныг гэр бүлд урьж байна',
-    title: 'Гэр бүлдээ нэгдээрэй',
+    title: 'Гэр бүлдээ нэгдэнэ үү',
     from: (who, family) =>
       `${who} таныг «${family}» гэр бүлд асран хамгаалагчаар урьж байна.`,
-    lead: 'Унагыг нээж, «Би эцэг эх» гэснийг дараад энэ хаягаараа бүртгүүлнэ үү. Дараа нь «Урилгаар нэгдэх» гэснийг сонгож, энэ кодыг оруулна уу.',
-    lifetime: '7 хоногийн дотор, зөвхөн энэ хаягаар ашиглана.',
+    lead: 'Унагыг нээж, «Би эцэг эх» гэснийг дараад энэ имэйлээрээ бүртгүүлнэ үү. Дараа нь «Урилгаар нэгдэх» гэснийг сонгож, энэ кодыг оруулна уу.',
+    lifetime: '7 хоногийн дотор, зөвхөн энэ имэйлээр ашиглана.',
     otherwise: 'Илгээгчийг танихгүй бол юу ч хийх шаардлагагүй.',
   },
 };
