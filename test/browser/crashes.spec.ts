@@ -1,6 +1,10 @@
 import { completedTest } from '../../core/test/support/records';
 import { button, playOn, signInChild, writingOn } from '../support/app';
-import { crashInjectors, restoreBuiltIns } from '../support/crashes';
+import {
+  crashInjectors,
+  expectCrashLogged,
+  restoreBuiltIns,
+} from '../support/crashes';
 import { holdClock, look } from '../support/player';
 import { api, expect, test } from '../support/test';
 
@@ -22,6 +26,7 @@ async function waitForTrial(phone) {
 for (const [part, injectCrash] of Object.entries(crashInjectors)) {
   test(`a session moves on when a ${part} crashes in mid-exercise`, async ({
     newPhone,
+    consoleProblems,
   }) => {
     const { child } = await api.family(4);
     await (await api.childDevice(child)).sync([completedTest(new Date())]);
@@ -40,10 +45,12 @@ for (const [part, injectCrash] of Object.entries(crashInjectors)) {
       'aria-valuenow',
       '1',
     );
+    expectCrashLogged(consoleProblems, part);
   });
 
   test(`the placement test moves on when a ${part} crashes at its start`, async ({
     newPhone,
+    consoleProblems,
   }) => {
     const phone = await openChildHome(newPhone, (await api.family(7)).child);
     await button(phone, 'Start test').click();
@@ -55,5 +62,6 @@ for (const [part, injectCrash] of Object.entries(crashInjectors)) {
 
     const next = await waitForTrial(phone);
     expect(next.exercise.skillKey).toBe('working_memory');
+    expectCrashLogged(consoleProblems, part);
   });
 }

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 /** Each function makes one part of every exercise throw, by breaking a built-in that only this part calls. */
 export const crashInjectors = {
@@ -7,7 +7,9 @@ export const crashInjectors = {
       const { imul } = Math;
       addEventListener('restore-built-ins', () => (Math.imul = imul));
       // Seeding a generator's random numbers calls it.
-      Math.imul = undefined;
+      Math.imul = () => {
+        throw new Error('Injected generator crash');
+      };
     }),
 
   scene: (page: Page) =>
@@ -27,3 +29,11 @@ export const crashInjectors = {
 
 export const restoreBuiltIns = (page: Page) =>
   page.evaluate(() => dispatchEvent(new Event('restore-built-ins')));
+
+/** React logs each error that a boundary catches. Asserts that the injected one is the only log entry, and consumes it. */
+export function expectCrashLogged(consoleProblems, part) {
+  const firstLines = consoleProblems.splice(0).map(text => text.split('\n')[0]);
+  expect(new Set(firstLines)).toEqual(
+    new Set([`Error: Injected ${part} crash`]),
+  );
+}
