@@ -1,6 +1,7 @@
 import type { i18n } from 'i18next';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -23,6 +24,14 @@ export function DeviceProviders({ device, translator, children }: Props) {
     () => createAudio(device, translator),
     [device, translator],
   );
+
+  // Android keeps playing in the background, where a mounted screen can also start a new line.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state =>
+      audio.setSuspended(state === 'background'),
+    );
+    return () => subscription.remove();
+  }, [audio]);
 
   return (
     <GestureHandlerRootView>

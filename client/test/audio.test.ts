@@ -71,6 +71,30 @@ describe.each([
     expect(await heardAfter(0)).toEqual([]);
   });
 
+  test('suspending ends the current line', async () => {
+    const { audio, heardAfter } = phone(locale);
+    void audio.say('sky.say.sun');
+    expect(await heardAfter(100)).toEqual([sun]);
+    audio.setSuspended(true);
+    expect(await heardAfter(0)).toEqual([]);
+  });
+
+  test('no line or chime starts while suspended', async () => {
+    const { audio, heardAfter } = phone(locale);
+    audio.setSuspended(true);
+    void audio.say('sky.say.sun');
+    audio.chime('tap', 'little');
+    expect(await heardAfter(100)).toEqual([]);
+  });
+
+  test('lines play again after resuming', async () => {
+    const { audio, heardAfter } = phone(locale);
+    audio.setSuspended(true);
+    audio.setSuspended(false);
+    void audio.say('sky.say.sun');
+    expect(await heardAfter(100)).toEqual([sun]);
+  });
+
   test('a chime does not cut a line off', async () => {
     const { audio, heardAfter } = phone(locale);
     void audio.say('sky.say.sun');
@@ -92,6 +116,27 @@ test('an English line with no voice is over at once', async () => {
   const { audio, heardAfter } = phone('en', { hasEngine: false });
   expect(await outcomeOf(audio.say('sky.say.sun'))).toBeUndefined();
   expect(await heardAfter(100)).toEqual([]);
+});
+
+describe('readText', () => {
+  test('speaks the text when the device has a voice for its locale', async () => {
+    const { audio, heardAfter } = phone('en');
+    void audio.readText('Hello', 'en', 'sky.say.sun');
+    expect(await heardAfter(100)).toEqual(['Hello']);
+  });
+
+  test('plays the fallback line when the device has no such voice', async () => {
+    const { audio, heardAfter } = phone('mn');
+    void audio.readText('Сайн уу', 'mn', 'sky.say.sun');
+    expect(await heardAfter(100)).toEqual(['mn_sky_say_sun.mp3']);
+  });
+
+  test('skips the fallback line after a stop', async () => {
+    const { audio, heardAfter } = phone('mn');
+    void audio.readText('Сайн уу', 'mn', 'sky.say.sun');
+    audio.hush();
+    expect(await heardAfter(100)).toEqual([]);
+  });
 });
 
 test('the youngest are spoken to more slowly', async () => {

@@ -8,8 +8,16 @@ import { chimeClip, speechClip, type Chime } from './clipNames';
 export interface Audio {
   /** Settles when the line ends or is cut off. Play never waits for it. */
   say(line: SpokenLine, band?: AgeBand): Promise<void>;
+  /** Speaks user-written `text`, or `fallbackLine` if the device has no voice for `locale`. */
+  readText(
+    text: string,
+    locale: Locale,
+    fallbackLine: SpokenLine,
+  ): Promise<void>;
   hush(): void;
   chime(name: Chime, band: AgeBand): void;
+  /** Suspending ends the current line, and drops new lines and chimes until resumed. */
+  setSuspended(suspended: boolean): void;
 }
 
 export function createAudio(
@@ -18,6 +26,7 @@ export function createAudio(
 ): Audio {
   let playing: Playback | null = null;
   let turn = 0;
+  let isSuspended = false;
 
   function hush() {
     turn++;
@@ -26,26 +35,47 @@ export function createAudio(
     playing = null;
   }
 
+  async function say(line: SpokenLine, band?: AgeBand) {
+    hush();
+    if (isSuspended) {
+      return;
+    }
+    const ownTurn = turn;
+    const locale = translator.language as Locale;
+    const spoken = await voice.speak(
+      translator.t(line),
+      locale,
+      band === 'little' ? 'gentle' : 'normal',
+    );
+    if (!spoken && locale === 'mn' && ownTurn === turn) {
+      playing = clips.play(speechClip(line));
+      await playing.ended;
+    }
+  }
+
   translator.on('languageChanged', hush);
 
   return {
     hush,
-    async say(line, band) {
+    say,
+    async readText(text, locale, fallbackLine) {
       hush();
       const ownTurn = turn;
-      const locale = translator.language as Locale;
-      const spoken = await voice.speak(
-        translator.t(line),
-        locale,
-        band === 'little' ? 'gentle' : 'normal',
-      );
-      if (!spoken && locale === 'mn' && ownTurn === turn) {
-        playing = clips.play(speechClip(line));
-        await playing.ended;
+      const spoken = await voice.speak(text, locale, 'gentle');
+      if (!spoken && ownTurn === turn) {
+        await say(fallbackLine, 'little');
       }
     },
     chime(name, band) {
-      clips.play(chimeClip(name, band));
+      if (!isSuspended) {
+        clips.play(chimeClip(name, band));
+      }
+    },
+    setSuspended(suspended) {
+      isSuspended = suspended;
+      if (suspended) {
+        hush();
+      }
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { AgeBand } from '@unaga/core';
 import { clamp } from 'es-toolkit';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -54,6 +54,9 @@ export function PlayerFrame({
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const { noteTouch, setIdleLimit } = useAutoPause(paused, onPause);
+
+  // Stops a replayed instruction on pause and on unmount, also over a card that has no line of its own.
+  useEffect(() => audio.hush, [audio, paused]);
 
   const room = height - insets.top - insets.bottom - CONTROLS_HEIGHT;
   const guideHeight = Math.round(
