@@ -15,6 +15,27 @@ const forbidImports = (...group) => ({
   ],
 });
 
+// eslint-plugin-i18next checks JSX text. These selectors add strings in text props and in child expressions.
+const textProp =
+  'JSXAttribute[name.name=/(label|title|text|^hint|accessibilityHint|placeholder|caption|description|detail|kicker|note|warning|^line|^alt)$/i]';
+const textExpression = `:matches(${textProp}, JSXElement, JSXFragment) > JSXExpressionContainer`;
+const branch = ':matches(ConditionalExpression, LogicalExpression)';
+const wordPattern = '/[a-zа-яёөү]{2}/i';
+const literalTextRestrictions = [
+  textProp,
+  textExpression,
+  `${textExpression} > ${branch}`,
+  `${textExpression} > ${branch} > ${branch}`,
+]
+  .flatMap(parent => [
+    `${parent} > Literal[value=type(string)][value=${wordPattern}]`,
+    `${parent} > TemplateLiteral > TemplateElement[value.cooked=${wordPattern}]`,
+  ])
+  .map(selector => ({
+    selector,
+    message: 'Move user-visible text to client/src/i18n and read it with t().',
+  }));
+
 export default [
   { ignores: ['**/dist/', '**/build/', 'test-results/', 'client/ios/'] },
   ...reactNative,
@@ -54,6 +75,12 @@ export default [
   {
     files: ['client/src/**/*.tsx'],
     plugins: { i18next },
-    rules: { 'i18next/no-literal-string': 'error' },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        { words: { exclude: [/^\P{L}+$/u] } },
+      ],
+      'no-restricted-syntax': ['error', ...literalTextRestrictions],
+    },
   },
 ];

@@ -2,11 +2,15 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { difference, isEqual, pickBy, uniq } from 'es-toolkit';
 import { openSync } from 'fontkit';
+import plist from 'plist';
+import { wording } from '../../backend/src/mail/wording';
 import { spokenLinesOf, textsOf } from '../../scripts/speech/lines';
 import { toPhonemes } from '../../scripts/speech/phonemes';
-import { translations } from '../src/i18n';
+import { createTranslator, translations } from '../src/i18n';
+import { read } from './native/projectFiles';
 
 const FONTS = path.join(__dirname, '../assets/fonts');
+const ANDROID_DIRECTORIES = { en: 'values', mn: 'values-mn' };
 
 // Stems, matched anywhere in a word: \b does not see Cyrillic.
 const bannedWords = {
@@ -16,17 +20,51 @@ const bannedWords = {
 
 const placeholdersOf = text => uniq(text.match(/{{.*?}}/g) ?? []).sort();
 
+function getMailTexts(locale) {
+  const mail = wording[locale];
+  return {
+    ...textsOf({ mail }),
+    'mail.invitation.from': mail.invitation.from('{{name}}', '{{family}}'),
+  };
+}
+
+function parseEntries(source, entryPattern) {
+  return Object.fromEntries(
+    [...source.matchAll(entryPattern)].map(([, key, text]) => [key, text]),
+  );
+}
+
+const getIosTexts = locale =>
+  parseEntries(
+    read(`ios/Unaga/${locale}.lproj/InfoPlist.strings`),
+    /^(\w+) = "(.*)";$/gm,
+  );
+
+const getAndroidTexts = locale =>
+  parseEntries(
+    read(
+      'android/app/src/main/res',
+      ANDROID_DIRECTORIES[locale],
+      'strings.xml',
+    ),
+    /<string name="(\w+)">(.*?)<\/string>/gs,
+  );
+
+const getAllTexts = locale => ({
+  ...textsOf(translations[locale]),
+  ...getMailTexts(locale),
+  ...textsOf({ ios: getIosTexts(locale), android: getAndroidTexts(locale) }),
+});
+
 describe.each([
   ['en', 'mn'],
   ['mn', 'en'],
 ])('%s', (locale, otherLocale) => {
-  const texts = textsOf(translations[locale]);
+  const texts = getAllTexts(locale);
   const keys = Object.keys(texts);
 
   test(`has every key of ${otherLocale}`, () => {
-    expect(
-      difference(Object.keys(textsOf(translations[otherLocale])), keys),
-    ).toEqual([]);
+    expect(difference(Object.keys(getAllTexts(otherLocale)), keys)).toEqual([]);
   });
 
   test('has no empty text', () => {
@@ -43,7 +81,7 @@ describe.each([
     expect(difference(forms, keys)).toEqual([]);
   });
 
-  test('uses no word of the clinic', () => {
+  test('uses no banned word', () => {
     expect(pickBy(texts, text => bannedWords[locale].test(text))).toEqual({});
   });
 
@@ -64,15 +102,51 @@ describe.each([
 });
 
 test('both languages fill in the same values', () => {
-  const mongolian = textsOf(translations.mn);
+  const mongolian = getAllTexts('mn');
   expect(
     pickBy(
-      textsOf(translations.en),
+      getAllTexts('en'),
       (text, key) =>
         key in mongolian &&
         !isEqual(placeholdersOf(text), placeholdersOf(mongolian[key])),
     ),
   ).toEqual({});
+});
+
+test('no Mongolian suffix or question particle depends on a placeholder', () => {
+  // The ordinal -р is the same after every number.
+  const dependentSuffix =
+    /\}\}»?(?!-р )(-?\p{L}| (уу|үү|юу|юү|руу|рүү)(?!\p{L}))/u;
+  expect(pickBy(getAllTexts('mn'), text => dependentSuffix.test(text))).toEqual(
+    {},
+  );
+});
+
+test('every iOS permission prompt is localised', () => {
+  const prompts = pickBy(plist.parse(read('ios/Unaga/Info.plist')), (_, key) =>
+    key.endsWith('UsageDescription'),
+  );
+  expect(getIosTexts('en')).toMatchObject(prompts);
+});
+
+describe('without Intl.PluralRules, which Hermes lacks', () => {
+  const { PluralRules } = Intl;
+  beforeEach(() => {
+    delete Intl.PluralRules;
+  });
+  afterEach(() => {
+    Intl.PluralRules = PluralRules;
+  });
+
+  test.each([
+    ['en', ['0 days', '1 day', '21 days']],
+    ['mn', ['0 өдөр', '1 өдөр', '21 өдөр']],
+  ])('%s selects the plural form', (locale, expected) => {
+    const { t } = createTranslator(locale);
+    expect([0, 1, 21].map(count => t('common.days', { count }))).toEqual(
+      expected,
+    );
+  });
 });
 
 test('every Mongolian spoken line can be pronounced', () => {

@@ -20,6 +20,8 @@ const Tabs = createBottomTabNavigator<ParentTabRoutes>();
 
 const tab = (title: string, icon: IconName): BottomTabNavigationOptions => ({
   title,
+  // On iOS the default label appends "tab, 1 of 4" in English.
+  tabBarAccessibilityLabel: title,
   tabBarIcon: ({ focused }) => (
     <Icon name={icon} size={26} color={focused ? 'parent' : 'quiet'} />
   ),

@@ -25,6 +25,7 @@ export function createTimePicker(
       DateTimePickerAndroid.open({
         ...pickerProps,
         is24Hour: true,
+        positiveButton: { label: t('common.done') },
         negativeButton: { label: t('common.cancel') },
       });
 
