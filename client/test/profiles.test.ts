@@ -99,6 +99,14 @@ describe('a phone that a guardian has handed over', () => {
     await phone.app.switching.handOver(guardianId, child.id);
   });
 
+  it('ignores a password check that completes after its prompt was dismissed', async () => {
+    phone.app.switching.askFor(guardianId);
+    const pendingUnlock = unlock(PASSWORD);
+    phone.app.switching.askFor(null);
+    expect(await pendingUnlock).toBeUndefined();
+    expect(phone.profiles().openId).toBeNull();
+  });
+
   it('goes back only for the password, also after a restart', async () => {
     await phone.launch();
     expect(phone.profiles().openId).toBe(child.id);

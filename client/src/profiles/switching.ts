@@ -81,7 +81,10 @@ export function createSwitching(
       await api.sendAs(guardianId, sharedDeviceApi.checkPassword, {
         input: { password },
       });
-      dispatch(profiles.actions.opened(guardianId));
+      // The prompt may have been dismissed during the request, and a child may be using the device by now.
+      if (getState().profiles.askedId === guardianId) {
+        dispatch(profiles.actions.opened(guardianId));
+      }
     },
 
     /** The open guardian vouches for the child. Only the first time needs the server. */

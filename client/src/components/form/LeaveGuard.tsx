@@ -1,29 +1,20 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
+import { useNavigation, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useBackInterceptor } from '../../navigation/useBackInterceptor';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { Text } from '../Text';
-
-const goingBack = ['GO_BACK', 'POP'];
 
 /** Asks before going back would lose what was typed in the surrounding form. */
 export function LeaveGuard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isDirty } = useFormState();
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState();
   const [held, setHeld] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(isDirty, ({ data: { action } }) =>
-    goingBack.includes(action.type)
-      ? setHeld(action)
-      : navigation.dispatch(action),
-  );
+  useBackInterceptor(isDirty && !isSubmitting && !isSubmitSuccessful, setHeld);
 
   return (
     held && (

@@ -7,6 +7,7 @@ import {
   PasswordField,
 } from '../../components/form/credentials';
 import { FormPage } from '../../components/form/FormPage';
+import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { ResendButton } from '../../components/form/ResendButton';
 import { useSubmit } from '../../components/form/useSubmit';
 import { useDevice } from '../../device/context';
@@ -51,6 +52,7 @@ export function ResetPasswordScreen({
         label={t('account.password.new')}
         onSubmitEditing={submission.submit}
       />
+      <LeaveGuard />
     </FormPage>
   );
 }

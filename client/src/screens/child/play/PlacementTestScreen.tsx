@@ -14,6 +14,7 @@ import { noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import type { ChildProps } from '../../../navigation/routes';
+import { useBackInterceptor } from '../../../navigation/useBackInterceptor';
 import { ExerciseRun } from '../../../player/ExerciseRun';
 import { PlayerFrame } from '../../../player/PlayerFrame';
 import { ProgressPips } from '../../../player/ProgressPips';
@@ -21,7 +22,6 @@ import { sceneOf } from '../../exercises';
 import { usePractice } from '../usePractice';
 import { BlockIntro } from './BlockIntro';
 import { CrashCard } from './CrashCard';
-import { usePauseOnBack } from './usePauseOnBack';
 import { useSoundChoice } from './useSoundChoice';
 
 export function PlacementTestScreen({
@@ -39,7 +39,7 @@ export function PlacementTestScreen({
   const exercise = placementExerciseFor(skillKey, age);
   const placed = practice.test === null && practice.progress.skills !== null;
 
-  usePauseOnBack(playing && !paused, () => setPaused(true));
+  useBackInterceptor(playing && !paused, () => setPaused(true));
   useEffect(() => {
     apply((before, moment) => startTest(before, age, moment));
     return () => apply(abandonTest);

@@ -15,6 +15,7 @@ import {
 } from '@unaga/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { useBackInterceptor } from '../../../navigation/useBackInterceptor';
 import { ExerciseRun } from '../../../player/ExerciseRun';
 import { PlayerFrame } from '../../../player/PlayerFrame';
 import { ProgressPips } from '../../../player/ProgressPips';
@@ -22,7 +23,6 @@ import type { Rule } from '../../../sync/practiceKeeper';
 import { sceneOf } from '../../exercises';
 import { CrashCard } from './CrashCard';
 import { StarsCard, TitleCard } from './ExerciseCards';
-import { usePauseOnBack } from './usePauseOnBack';
 import { useSessionClock } from './useSessionClock';
 import { useSoundChoice } from './useSoundChoice';
 
@@ -84,7 +84,7 @@ export function SessionPlayer({
     }
   }
 
-  usePauseOnBack(session.running, pause);
+  useBackInterceptor(session.running, pause);
   const leave = useEffectEvent(pause);
   useEffect(() => () => leave(), []);
 

@@ -3,6 +3,7 @@ import { accountApi } from '@unaga/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormPage } from '../../../components/form/FormPage';
+import { LeaveGuard } from '../../../components/form/LeaveGuard';
 import { TextField } from '../../../components/form/TextField';
 import { useSubmit } from '../../../components/form/useSubmit';
 import type { ParentProps } from '../../../navigation/routes';
@@ -17,10 +18,13 @@ export function ChangeNameScreen({ navigation }: ParentProps<'ChangeName'>) {
     resolver: zodResolver(accountApi.change.input),
     defaultValues: { displayName: guardian.displayName ?? '' },
   });
-  const submission = useSubmit(form, async input => {
-    await sendMutation(accountApi.change, { input });
-    navigation.goBack();
-  });
+  const submission = useSubmit(
+    form,
+    async input => {
+      await sendMutation(accountApi.change, { input });
+    },
+    navigation.goBack,
+  );
 
   return (
     <FormPage
@@ -37,6 +41,7 @@ export function ChangeNameScreen({ navigation }: ParentProps<'ChangeName'>) {
         autoCapitalize="words"
         onSubmitEditing={submission.submit}
       />
+      <LeaveGuard />
     </FormPage>
   );
 }

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PasswordField } from '../../../components/form/credentials';
 import { FormPage } from '../../../components/form/FormPage';
+import { LeaveGuard } from '../../../components/form/LeaveGuard';
 import { useSubmit } from '../../../components/form/useSubmit';
 import { showToast } from '../../../components/Toasts';
 import type { ParentProps } from '../../../navigation/routes';
@@ -18,11 +19,14 @@ export function ChangePasswordScreen({
     resolver: zodResolver(accountApi.changePassword.input),
     defaultValues: { password: '', newPassword: '' },
   });
-  const submission = useSubmit(form, async input => {
-    await sendMutation(accountApi.changePassword, { input });
-    showToast(t('account.password.done'));
-    navigation.goBack();
-  });
+  const submission = useSubmit(
+    form,
+    async input => {
+      await sendMutation(accountApi.changePassword, { input });
+      showToast(t('account.password.done'));
+    },
+    navigation.goBack,
+  );
 
   return (
     <FormPage
@@ -44,6 +48,7 @@ export function ChangePasswordScreen({
         label={t('account.password.new')}
         onSubmitEditing={submission.submit}
       />
+      <LeaveGuard />
     </FormPage>
   );
 }

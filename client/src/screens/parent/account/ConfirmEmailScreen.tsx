@@ -25,11 +25,21 @@ export function ConfirmEmailScreen({
     resolver: zodResolver(accountApi.confirmEmail.input.pick({ code: true })),
     defaultValues: { code: '' },
   });
-  const submission = useSubmit(form, async ({ code }) => {
-    await sendMutation(accountApi.confirmEmail, { input: { email, code } });
-    showToast(t('account.confirm.done'));
-    navigation.goBack();
-  });
+  const submission = useSubmit(
+    form,
+    async ({ code }) => {
+      await sendMutation(accountApi.confirmEmail, { input: { email, code } });
+      showToast(t('account.confirm.done'));
+    },
+    navigation.goBack,
+  );
+
+  async function cancelEmailChange() {
+    await sendMutation(accountApi.cancelEmailChange);
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
 
   return (
     <FormPage
@@ -49,11 +59,7 @@ export function ConfirmEmailScreen({
             <ActionButton
               tone="plain"
               label={t('account.confirm.keep')}
-              onPress={() =>
-                sendMutation(accountApi.cancelEmailChange).then(
-                  navigation.goBack,
-                )
-              }
+              onPress={cancelEmailChange}
             />
           ) : (
             <Button

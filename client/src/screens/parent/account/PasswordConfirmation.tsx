@@ -13,6 +13,7 @@ interface Props {
   subject?: string;
   warning: string;
   onConfirm(input: { password: string }): Promise<void>;
+  onSuccess?(): void;
 }
 
 /** Confirms an irreversible `operation` with the password. The Enter key deliberately does not submit. */
@@ -22,13 +23,14 @@ export function PasswordConfirmation({
   subject,
   warning,
   onConfirm,
+  onSuccess,
 }: Props) {
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(withPassword),
     defaultValues: { password: '' },
   });
-  const submission = useSubmit(form, onConfirm);
+  const submission = useSubmit(form, onConfirm, onSuccess);
 
   return (
     <FormPage

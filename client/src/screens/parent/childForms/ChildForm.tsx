@@ -1,6 +1,6 @@
 import type { Child, ChildChanges } from '@unaga/core';
 import { pickBy } from 'es-toolkit';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   FormProvider,
   type FieldValues,
@@ -34,20 +34,16 @@ export function ChildForm<Typed extends FieldValues>({
   const navigation = useParentNavigation();
   const { change } = useChildActions(child.id);
   const { dirtyFields } = form.formState;
-  const [saved, setSaved] = useState(false);
 
-  const { submit, busy, fault } = useSubmit(form, async values => {
-    // An untouched field must not undo what another guardian has changed meanwhile.
-    await change(pickBy(values, (_, name) => name in dirtyFields));
-    showToast(t('progress.saved'));
-    setSaved(true);
-  });
-
-  useEffect(() => {
-    if (saved) {
-      navigation.goBack();
-    }
-  }, [saved, navigation]);
+  const { submit, busy, fault } = useSubmit(
+    form,
+    async values => {
+      // An untouched field must not undo what another guardian has changed meanwhile.
+      await change(pickBy(values, (_, name) => name in dirtyFields));
+      showToast(t('progress.saved'));
+    },
+    navigation.goBack,
+  );
 
   return (
     <Page
@@ -58,7 +54,7 @@ export function ChildForm<Typed extends FieldValues>({
     >
       <FormProvider {...form}>
         {children(submit)}
-        {!saved && <LeaveGuard />}
+        <LeaveGuard />
       </FormProvider>
       {fault && <Banner text={fault} />}
       <Button label={t('progress.save')} busy={busy} onPress={submit} />

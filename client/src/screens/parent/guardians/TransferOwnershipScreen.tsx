@@ -18,11 +18,10 @@ export function TransferOwnershipScreen({
       picture="crown"
       subject={displayName}
       warning={t('account.transferOwnership.warning')}
-      onConfirm={input =>
-        sendMutation(guardiansApi.handOver, { id, input }).then(
-          navigation.goBack,
-        )
-      }
+      onConfirm={async input => {
+        await sendMutation(guardiansApi.handOver, { id, input });
+      }}
+      onSuccess={navigation.goBack}
     />
   );
 }
