@@ -1,4 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AboutScreen } from '../screens/parent/about/AboutScreen';
+import { LicenseScreen } from '../screens/parent/about/LicenseScreen';
 import { AccountScreen } from '../screens/parent/account/AccountScreen';
 import { ChangeEmailScreen } from '../screens/parent/account/ChangeEmailScreen';
 import { ChangeNameScreen } from '../screens/parent/account/ChangeNameScreen';
@@ -63,6 +65,8 @@ export function ParentStack() {
       <Stack.Screen name="ResetPin" component={ResetPinScreen} />
       <Stack.Screen name="WeeklyReport" component={WeeklyReportScreen} />
       <Stack.Screen name="AboutLevels" component={AboutLevelsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="License" component={LicenseScreen} />
     </Stack.Navigator>
   );
 }

@@ -9,6 +9,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { Child, Day, ListedGuardian, Locale } from '@unaga/core';
+import type { Credit } from '../screens/parent/about/credits';
 
 export type WelcomeRoutes = {
   Picker: undefined;
@@ -52,6 +53,8 @@ export type ParentRoutes = {
   ChildSettings: { childId: string };
   WeeklyReport: { childId: string; weekStart: Day };
   AboutLevels: undefined;
+  About: undefined;
+  License: { credit: Credit };
   ShareCode: { child: Pick<Child, 'nickname' | 'avatar' | 'code'> };
 };
 

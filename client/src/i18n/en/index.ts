@@ -1,4 +1,5 @@
 import { errorMessages } from '@unaga/core';
+import about from './about.json';
 import account from './account.json';
 import chat from './chat.json';
 import child from './child.json';
@@ -20,6 +21,7 @@ import welcome from './welcome.json';
 import { exercises } from './exercises';
 
 export const en = {
+  about,
   account,
   chat,
   child,

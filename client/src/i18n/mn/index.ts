@@ -1,3 +1,4 @@
+import about from './about.json';
 import account from './account.json';
 import chat from './chat.json';
 import child from './child.json';
@@ -19,6 +20,7 @@ import welcome from './welcome.json';
 import { exercises } from './exercises';
 
 export const mn = {
+  about,
   account,
   chat,
   child,

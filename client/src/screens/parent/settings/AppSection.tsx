@@ -23,6 +23,11 @@ export function AppSection() {
         title={t('privacy.title')}
         onPress={() => navigation.navigate('Privacy')}
       />
+      <ListRow
+        icon="information-outline"
+        title={t('about.title')}
+        onPress={() => navigation.navigate('About')}
+      />
     </ListSection>
   );
 }
