@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { colors, radius, space } from '../theme';
+import { AdaptiveRow } from './AdaptiveRow';
 import { Icon, type IconName } from './Icon';
-import { Fill, Row } from './Row';
 import { Text } from './Text';
 
 interface Props {
@@ -12,18 +13,19 @@ interface Props {
 
 export function Banner({ text, icon }: Props) {
   const color = icon ? 'text' : 'error';
+  useVoiceOverAnnouncement(text);
 
   return (
-    <Row
+    <AdaptiveRow
       role={icon ? 'status' : 'alert'}
       aria-live="polite"
+      leading={<Icon name={icon ?? 'alert-circle-outline'} color={color} />}
       style={[styles.banner, !icon && styles.error]}
     >
-      <Icon name={icon ?? 'alert-circle-outline'} color={color} />
-      <Fill>
-        <Text color={color}>{text}</Text>
-      </Fill>
-    </Row>
+      <Text color={color} style={styles.text}>
+        {text}
+      </Text>
+    </AdaptiveRow>
   );
 }
 
@@ -33,5 +35,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.small,
     backgroundColor: colors.tileYellow,
   },
+  text: { fontSize: 14, lineHeight: 19 },
   error: { backgroundColor: colors.errorTint },
 });

@@ -1,11 +1,13 @@
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
-import { colors, radius, space } from '../theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { colors, MIN_TOUCH, radius, space } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 const tones = {
   main: { fill: colors.parent, ink: 'onDark' },
   soft: { fill: colors.parentTint, ink: 'parentDeep' },
+  link: { fill: 'transparent', ink: 'parentDeep' },
   plain: { fill: 'transparent', ink: 'text' },
 } as const;
 
@@ -25,6 +27,8 @@ export function Button({
   busy = false,
 }: Props) {
   const { fill, ink } = tones[tone];
+  const isLink = tone === 'link';
+  const isLargeText = useIsLargeText();
 
   return (
     <Pressable
@@ -35,6 +39,8 @@ export function Button({
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,
+        isLink && styles.link,
+        isLargeText && styles.narrowPadding,
         { backgroundColor: fill },
         (pressed || busy) && styles.pressed,
       ]}
@@ -42,9 +48,15 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && <Icon name={icon} size={22} color={ink} />
+        icon &&
+        !isLargeText && <Icon name={icon} size={isLink ? 20 : 22} color={ink} />
       )}
-      <Text variant="strong" color={ink} centered style={styles.label}>
+      <Text
+        variant={isLink || isLargeText ? 'label' : 'strong'}
+        color={ink}
+        centered
+        style={styles.label}
+      >
         {label}
       </Text>
     </Pressable>
@@ -62,6 +74,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.inset,
     borderRadius: radius.card,
   },
+  link: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: MIN_TOUCH,
+    paddingHorizontal: space.small,
+  },
+  narrowPadding: { paddingHorizontal: space.small },
   pressed: { opacity: 0.7 },
   label: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../theme';
 import { Card } from './Card';
 import { RoundButton } from './RoundButton';
@@ -15,6 +16,7 @@ interface Props {
 
 export function Dialog({ title, onClose, children }: Props) {
   const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
 
   return (
     <Modal
@@ -27,12 +29,19 @@ export function Dialog({ title, onClose, children }: Props) {
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.veil}
-        contentContainerStyle={styles.centre}
+        contentContainerStyle={[
+          styles.centre,
+          { paddingTop: top + space.side, paddingBottom: bottom + space.side },
+        ]}
       >
         <Card style={styles.card}>
           <Row>
             <Fill>
-              <Text role="heading" variant="heading">
+              <Text
+                role="heading"
+                variant="heading"
+                maxFontSizeMultiplier={1.3}
+              >
                 {title}
               </Text>
             </Fill>

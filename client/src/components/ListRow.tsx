@@ -1,10 +1,11 @@
 import type { PictureName } from '@unaga/core';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { colors, MIN_TOUCH, radius, space } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Medallion } from './Medallion';
-import { Fill } from './Row';
+import { Fill, Row } from './Row';
 import { Text } from './Text';
 
 const DISC = 40;
@@ -19,6 +20,8 @@ interface Props {
   leading?: ReactNode;
   /** For an action that cannot be undone. */
   danger?: boolean;
+  /** Uses smaller text and a plain icon, for a notice above a page's main content. */
+  dense?: boolean;
   /** With it, the whole row is a button and ends in an arrow. */
   onPress?(): void;
   /** A value or a control at the row's end. */
@@ -33,20 +36,31 @@ export function ListRow({
   picture,
   leading,
   danger = false,
+  dense = false,
   onPress,
   children,
 }: Props) {
-  const content = (
+  // Large text gets the full width: the icons are omitted and `children` move below the text.
+  const isLargeText = useIsLargeText();
+  const color = danger ? 'error' : 'text';
+  const rowStyle = [styles.row, dense && styles.denseRow];
+
+  const leadingContent = (
     <>
       {leading}
       {picture && <Medallion picture={picture} size={DISC} />}
       {icon && (
-        <View style={[styles.disc, danger && styles.dangerDisc]}>
-          <Icon name={icon} size={22} color={danger ? 'error' : 'text'} />
+        <View style={!dense && [styles.disc, danger && styles.dangerDisc]}>
+          <Icon name={icon} size={22} color={color} />
         </View>
       )}
+    </>
+  );
+  const content = (
+    <>
+      {!isLargeText && leadingContent}
       <Fill>
-        <Text variant="strong" color={danger ? 'error' : 'text'}>
+        <Text variant={dense || isLargeText ? 'label' : 'strong'} color={color}>
           {title}
         </Text>
         {detail ? (
@@ -54,8 +68,9 @@ export function ListRow({
             {detail}
           </Text>
         ) : null}
+        {isLargeText && <Row>{children}</Row>}
       </Fill>
-      {children}
+      {!isLargeText && children}
     </>
   );
 
@@ -63,13 +78,13 @@ export function ListRow({
     <Pressable
       role="button"
       onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={({ pressed }) => [rowStyle, pressed && styles.pressed]}
     >
       {content}
-      <Icon name="chevron-right" color="quiet" />
+      {!isLargeText && <Icon name="chevron-right" color="quiet" />}
     </Pressable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={rowStyle}>{content}</View>
   );
 }
 
@@ -83,6 +98,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.small,
     borderRadius: radius.small,
   },
+  denseRow: { minHeight: MIN_TOUCH, paddingVertical: space.tiny },
   pressed: { backgroundColor: colors.line },
   disc: {
     width: DISC,

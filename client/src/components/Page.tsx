@@ -9,12 +9,18 @@ import {
   View,
   type ScrollViewProps,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { colors, MAX_CONTENT_WIDTH, MIN_TOUCH, radius, space } from '../theme';
 import { Column } from './Column';
 import { RoundButton } from './RoundButton';
 import { Fill, Row } from './Row';
 import { Text } from './Text';
+
+/** Screens shorter than this get a compact header. */
+const COMPACT_BELOW_HEIGHT = 700;
 
 interface Props {
   owner: 'parent' | 'child';
@@ -39,6 +45,7 @@ export function PageFrame({
 }: Props & { keyboardVerticalOffset?: number }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const isCompact = useSafeAreaFrame().height < COMPACT_BELOW_HEIGHT;
   const focused = useIsFocused();
   const ink = owner === 'parent' ? 'onDark' : 'text';
 
@@ -55,7 +62,7 @@ export function PageFrame({
           { paddingTop: top, backgroundColor: colors[owner] },
         ]}
       >
-        <Row style={styles.bar}>
+        <Row style={[styles.bar, isCompact && styles.compactBar]}>
           {onBack && (
             <RoundButton
               icon="arrow-left"
@@ -67,16 +74,17 @@ export function PageFrame({
           )}
           <Fill style={styles.titles}>
             {kicker && (
-              <Text variant="caption" color={ink}>
+              <Text variant="caption" color={ink} maxFontSizeMultiplier={1.3}>
                 {kicker}
               </Text>
             )}
             <Text
               role="heading"
-              variant={title.length > 14 ? 'heading' : 'title'}
+              variant={isCompact || title.length > 14 ? 'heading' : 'title'}
               color={ink}
               numberOfLines={2}
-              maxFontSizeMultiplier={1.5}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
             >
               {title}
             </Text>
@@ -101,6 +109,7 @@ export function Page({
     <PageFrame {...frame}>
       <ScrollView
         ref={scrollRef}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
@@ -127,6 +136,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.inset,
     paddingHorizontal: space.side,
   },
+  compactBar: { paddingVertical: space.small },
   titles: { minHeight: MIN_TOUCH, justifyContent: 'center' },
   content: { flexGrow: 1, paddingTop: radius.header },
 });

@@ -34,6 +34,7 @@ export function Segments<Value extends string>({
             variant="strong"
             color={option.value === chosen ? 'onDark' : 'text'}
             centered
+            maxFontSizeMultiplier={1.5}
           >
             {option.text}
           </Text>

@@ -1,6 +1,7 @@
 import { skillKeys, type BySkill, type SkillKey } from '@unaga/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { colors, radius, skillPictures, space } from '../theme';
 import { Picture } from './Picture';
 import { Fill, Row } from './Row';
@@ -14,6 +15,7 @@ interface Props {
 /** The radar's key: each picture with its skill's name and level. */
 export function SkillList({ skills, noteFor }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <View role="list" style={styles.list}>
@@ -23,7 +25,7 @@ export function SkillList({ skills, noteFor }: Props) {
           accessible
           role="listitem"
           gap="small"
-          style={styles.skill}
+          style={[styles.skill, isLargeText && styles.fullWidth]}
         >
           <Picture name={skillPictures[key]} size={20} />
           <Fill>
@@ -49,10 +51,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: '45%',
     minWidth: 140,
-    minHeight: 36,
+    minHeight: 30,
     paddingVertical: 2,
     paddingHorizontal: space.small,
     borderRadius: radius.small,
     backgroundColor: colors.page,
   },
+  fullWidth: { flexBasis: '100%' },
 });

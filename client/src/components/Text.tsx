@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { colors, type } from '../theme';
+import { colors, maxFontScales, type } from '../theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof type;
@@ -16,6 +16,7 @@ export function Text({
 }: Props) {
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={[
         type[variant],
         { color: colors[color] },

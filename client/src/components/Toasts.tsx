@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { colors, radius, space } from '../theme';
@@ -17,7 +17,10 @@ const config: ToastConfig = {
     ) : null,
 };
 
-export const showToast = (text1: string) => Toast.show({ text1 });
+export function showToast(text: string) {
+  Toast.show({ text1: text });
+  AccessibilityInfo.announceForAccessibility(text);
+}
 
 export function Toasts() {
   return (

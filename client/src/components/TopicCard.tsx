@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
+import { AdaptiveRow } from './AdaptiveRow';
 import { Card } from './Card';
 import { Medallion } from './Medallion';
-import { Fill, Row } from './Row';
 import { Text } from './Text';
 
 interface Props extends Omit<ComponentProps<typeof Medallion>, 'size'> {
@@ -13,14 +13,11 @@ interface Props extends Omit<ComponentProps<typeof Medallion>, 'size'> {
 export function TopicCard({ title, text, ...medallionProps }: Props) {
   return (
     <Card>
-      <Row>
-        <Medallion {...medallionProps} size={44} />
-        <Fill>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-        </Fill>
-      </Row>
+      <AdaptiveRow leading={<Medallion {...medallionProps} size={44} />}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+      </AdaptiveRow>
       <Text>{text}</Text>
     </Card>
   );

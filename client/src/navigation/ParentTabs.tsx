@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
+import { Text } from '../components/Text';
 import { ParentChatScreen } from '../screens/chat/ParentChatScreen';
 import { useUnread } from '../screens/chat/useUnread';
 import { DashboardScreen } from '../screens/parent/dashboard/DashboardScreen';
@@ -25,6 +26,18 @@ const tab = (title: string, icon: IconName): BottomTabNavigationOptions => ({
   tabBarIcon: ({ focused }) => (
     <Icon name={icon} size={26} color={focused ? 'parent' : 'quiet'} />
   ),
+  tabBarLabel: ({ focused }) => (
+    <Text
+      variant="label"
+      color={focused ? 'parent' : 'quiet'}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1.2}
+      style={styles.label}
+    >
+      {title}
+    </Text>
+  ),
 });
 
 export function ParentTabs() {
@@ -37,10 +50,7 @@ export function ParentTabs() {
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
-        tabBarActiveTintColor: colors.parent,
-        tabBarInactiveTintColor: colors.quiet,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
       }}
     >
@@ -82,10 +92,5 @@ const styles = StyleSheet.create({
     fontFamily: fonts.bold,
     fontWeight: 'normal',
   },
-  label: {
-    fontFamily: fonts.bold,
-    fontWeight: 'normal',
-    fontSize: 12,
-    lineHeight: 16,
-  },
+  label: { fontSize: 12, lineHeight: 16 },
 });

@@ -74,8 +74,20 @@ export const type = {
   heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },
   strong: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
+  label: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
 } as const satisfies Record<string, TextStyle>;
+
+/** Body text scales to 200%. Larger variants scale less, as the system's own text styles do, so that their words still fit a line. */
+export const maxFontScales: Record<keyof typeof type, number> = {
+  display: 1.2,
+  title: 1.4,
+  heading: 1.6,
+  strong: 2,
+  body: 2,
+  label: 2,
+  caption: 2,
+};
 
 export const skillPictures: BySkill<PictureName> = {
   attention: 'magnifying-glass-tilted-left',

@@ -60,6 +60,7 @@ export function DateField({
               }}
               aria-label={t(`common.${part.name}`)}
               inputMode="numeric"
+              maxFontSizeMultiplier={1.2}
               maxLength={part.digits}
               value={values[index]}
               invalid={fieldState.invalid}

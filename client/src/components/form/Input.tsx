@@ -1,6 +1,6 @@
 import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { colors, fonts, radius, space } from '../../theme';
+import { colors, fonts, maxFontScales, radius, space } from '../../theme';
 
 interface Props extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -13,6 +13,7 @@ export function Input({ invalid, style, onBlur, ...rest }: Props) {
   return (
     <TextInput
       autoCorrect={false}
+      maxFontSizeMultiplier={maxFontScales.body}
       placeholderTextColor={colors.quiet}
       onFocus={() => setFocused(true)}
       onBlur={event => {

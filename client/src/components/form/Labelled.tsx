@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { errorText } from '../../i18n/errorText';
 import { space } from '../../theme';
+import { AlertText } from '../AlertText';
 import { Text } from '../Text';
 
 interface Props {
@@ -20,11 +21,7 @@ export function Labelled({ label, hint, error, children }: Props) {
     <View style={styles.field}>
       {label && <Text variant="strong">{label}</Text>}
       {children}
-      {error && (
-        <Text role="alert" aria-live="polite" color="error">
-          {errorText(t, error.message)}
-        </Text>
-      )}
+      {error && <AlertText>{errorText(t, error.message)}</AlertText>}
       {!error && hint && (
         <Text variant="caption" color="quiet">
           {hint}

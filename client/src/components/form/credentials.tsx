@@ -47,6 +47,7 @@ export function MailedCodeField(props: Props) {
       hint={t('account.code.hint')}
       inputMode="numeric"
       autoComplete="one-time-code"
+      maxFontSizeMultiplier={1.2}
       style={styles.code}
       {...props}
     />

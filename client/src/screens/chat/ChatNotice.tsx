@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { useAppSelector } from '../../store/hooks';
 import { space } from '../../theme';
 
@@ -30,6 +31,7 @@ export function ChatNotice({ wordless }: { wordless: boolean }) {
     const conditions = { ...chat, ...storageStatus };
     return notices.find(({ when }) => conditions[when]);
   });
+  useVoiceOverAnnouncement(notice && t(notice.text));
 
   return (
     notice && (

@@ -2,6 +2,7 @@ import { fields } from '@unaga/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AlertText } from '../../components/AlertText';
 import { Input } from '../../components/form/Input';
 import { RoundButton } from '../../components/RoundButton';
 import { Fill, Row } from '../../components/Row';
@@ -53,9 +54,7 @@ export function Composer({ reader }: { reader: Exclude<Reader, 'little'> }) {
         <Row style={styles.remarks}>
           <Fill>
             {fault && (
-              <Text role="alert" variant="caption" color="error">
-                {errorText(t, fault)}
-              </Text>
+              <AlertText variant="caption">{errorText(t, fault)}</AlertText>
             )}
           </Fill>
           {length >= COUNTED_FROM && (

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Medallion } from '../../components/Medallion';
 import { Page } from '../../components/Page';
-import { Fill, Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toasts';
 import { useDevice } from '../../device/context';
@@ -31,12 +31,9 @@ export function ShareCodeScreen({
   return (
     <Page owner="parent" kicker={t('welcome.code')} title={child.nickname}>
       <Card>
-        <Row>
-          <Medallion picture={child.avatar} size={56} />
-          <Fill>
-            <Text>{t('parent.code.howTo')}</Text>
-          </Fill>
-        </Row>
+        <AdaptiveRow leading={<Medallion picture={child.avatar} size={56} />}>
+          <Text>{t('parent.code.howTo')}</Text>
+        </AdaptiveRow>
         <View style={styles.plate}>
           <Text
             selectable

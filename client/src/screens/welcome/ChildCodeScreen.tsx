@@ -4,12 +4,12 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSpokenLine } from '../../audio/useSpokenLine';
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { BigKey } from '../../components/BigKey';
 import { Card } from '../../components/Card';
 import { Foal } from '../../components/foal/Foal';
 import { TextField } from '../../components/form/TextField';
 import { Page } from '../../components/Page';
-import { Fill, Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import type { WelcomeProps } from '../../navigation/routes';
 import { fonts } from '../../theme';
@@ -35,12 +35,9 @@ export function ChildCodeScreen({ navigation }: WelcomeProps<'ChildCode'>) {
       onBack={navigation.goBack}
     >
       <Card>
-        <Row>
-          <Foal pose="pointing" size={84} />
-          <Fill>
-            <Text>{t('welcome.say.code')}</Text>
-          </Fill>
-        </Row>
+        <AdaptiveRow leading={<Foal pose="pointing" size={84} />}>
+          <Text>{t('welcome.say.code')}</Text>
+        </AdaptiveRow>
         <FormProvider {...form}>
           <TextField
             name="code"
@@ -49,6 +46,7 @@ export function ChildCodeScreen({ navigation }: WelcomeProps<'ChildCode'>) {
             autoComplete="off"
             enterKeyHint="next"
             onSubmitEditing={goOn}
+            maxFontSizeMultiplier={1}
             style={styles.code}
           />
         </FormProvider>

@@ -2,6 +2,7 @@ import { pinLock } from '@unaga/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AlertText } from '../../components/AlertText';
 import { Card } from '../../components/Card';
 import { Foal } from '../../components/foal/Foal';
 import { Text } from '../../components/Text';
@@ -31,9 +32,9 @@ export function LockCountdown({ untilMs, onOver }: Props) {
   return (
     <Card style={styles.card}>
       <Foal pose="resting" size={130} />
-      <Text role="alert" variant="heading" centered>
+      <AlertText variant="heading" color="text" centered>
         {t('welcome.lockedTitle')}
-      </Text>
+      </AlertText>
       <Text role="timer" variant="display" color="childDeep">
         {`${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`}
       </Text>

@@ -42,6 +42,7 @@ export function PinPad({ pin, disabled, onChange }: Props) {
             autoFocus={false}
             numberOfDigits={fields.PIN_LENGTH}
             textInputProps={{ autoComplete: 'off', textContentType: 'none' }}
+            textProps={{ allowFontScaling: false }}
             theme={{
               pinCodeContainerStyle: styles.box,
               filledPinCodeContainerStyle: styles.filled,

@@ -4,6 +4,7 @@ import { Icon } from '../../components/Icon';
 import { Medallion } from '../../components/Medallion';
 import { Fill } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, radius, space } from '../../theme';
 
 const looks = {
@@ -21,6 +22,7 @@ interface Props {
 
 export function RoleCard({ owner, picture, title, line, onPress }: Props) {
   const ink = owner === 'parent' ? 'onDark' : 'text';
+  const isLargeText = useIsLargeText();
 
   return (
     <Pressable
@@ -41,7 +43,7 @@ export function RoleCard({ owner, picture, title, line, onPress }: Props) {
           {line}
         </Text>
       </Fill>
-      <Icon name="arrow-right" color={ink} />
+      {!isLargeText && <Icon name="arrow-right" color={ink} />}
     </Pressable>
   );
 }

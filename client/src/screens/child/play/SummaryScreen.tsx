@@ -14,7 +14,7 @@ import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
 import { Fill, Row } from '../../../components/Row';
 import { ScenicPage } from '../../../components/ScenicPage';
-import { StatTile } from '../../../components/StatTile';
+import { StatTile, StatTiles } from '../../../components/StatTile';
 import { Text } from '../../../components/Text';
 import type { ChildProps } from '../../../navigation/routes';
 import { colors, radius, space } from '../../../theme';
@@ -88,7 +88,7 @@ export function SummaryScreen({ navigation }: ChildProps<'Summary'>) {
           <Text role="heading" variant="heading" centered>
             {t('child.summary.title')}
           </Text>
-          <Row gap="small">
+          <StatTiles>
             <StatTile
               picture="fire"
               fill="tileYellow"
@@ -103,7 +103,7 @@ export function SummaryScreen({ navigation }: ChildProps<'Summary'>) {
               )}
               caption={t('common.minutesToday')}
             />
-          </Row>
+          </StatTiles>
         </>
       )}
       {session && <PlayedExercises session={session} reads={reads} />}

@@ -1,8 +1,8 @@
 import type { PictureName } from '@unaga/core';
 import { useTranslation } from 'react-i18next';
+import { AdaptiveRow } from '../../../components/AdaptiveRow';
 import { Card } from '../../../components/Card';
 import { Medallion } from '../../../components/Medallion';
-import { Fill, Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 
 const points = [
@@ -22,15 +22,16 @@ export function Explanation({ viewers }: { viewers: string[] }) {
   return (
     <Card>
       {points.map(({ topic, picture }) => (
-        <Row key={topic} accessible>
-          <Medallion picture={picture} size={48} fill="tileBlue" />
-          <Fill>
-            <Text variant="strong">
-              {t(`location.explain.${topic}.title`, { names })}
-            </Text>
-            <Text color="quiet">{t(`location.explain.${topic}.text`)}</Text>
-          </Fill>
-        </Row>
+        <AdaptiveRow
+          key={topic}
+          accessible
+          leading={<Medallion picture={picture} size={48} fill="tileBlue" />}
+        >
+          <Text variant="strong">
+            {t(`location.explain.${topic}.title`, { names })}
+          </Text>
+          <Text color="quiet">{t(`location.explain.${topic}.text`)}</Text>
+        </AdaptiveRow>
       ))}
     </Card>
   );

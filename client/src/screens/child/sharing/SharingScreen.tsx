@@ -11,6 +11,7 @@ import { SaveFailedBanner } from '../../../components/SaveFailedBanner';
 import { ScenicPage } from '../../../components/ScenicPage';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../device/context';
+import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncement';
 import type { ChildProps } from '../../../navigation/routes';
 import { useChildProfile } from '../../../store/hooks';
 import { colors, space } from '../../../theme';
@@ -39,6 +40,7 @@ export function SharingScreen({ navigation }: ChildProps<'Sharing'>) {
   const warningIcon = warningIcons[status];
 
   useSpokenLine(muted ? null : line, band);
+  useVoiceOverAnnouncement(t(`location.status.${status}`));
 
   return (
     <ScenicPage

@@ -1,9 +1,10 @@
 import type { Guardian } from '@unaga/core';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/ListRow';
-import { ListSection } from '../../../components/ListSection';
 import { useParentNavigation } from '../../../navigation/routes';
 import { useGuardianProfile } from '../../../store/hooks';
+import { colors, radius, space } from '../../../theme';
 
 export const getUnconfirmedEmail = ({
   email,
@@ -18,13 +19,23 @@ export function ConfirmEmailBanner() {
   const email = getUnconfirmedEmail(useGuardianProfile().guardian);
 
   return email ? (
-    <ListSection>
+    <View style={styles.banner}>
       <ListRow
-        picture="envelope"
+        dense
+        icon="email-alert-outline"
         title={t('account.confirm.title')}
-        detail={t('account.confirm.request', { email })}
+        detail={email}
         onPress={() => navigation.navigate('ConfirmEmail', { email })}
       />
-    </ListSection>
+    </View>
   ) : null;
 }
+
+const styles = StyleSheet.create({
+  banner: {
+    paddingVertical: space.tiny,
+    paddingHorizontal: space.small,
+    borderRadius: radius.card,
+    backgroundColor: colors.tileYellow,
+  },
+});

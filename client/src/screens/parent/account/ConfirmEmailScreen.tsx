@@ -8,6 +8,7 @@ import { MailedCodeField } from '../../../components/form/credentials';
 import { FormPage } from '../../../components/form/FormPage';
 import { ResendButton } from '../../../components/form/ResendButton';
 import { useSubmit } from '../../../components/form/useSubmit';
+import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/Toasts';
 import type { ParentProps } from '../../../navigation/routes';
 import { useGuardianProfile } from '../../../store/hooks';
@@ -55,6 +56,11 @@ export function ConfirmEmailScreen({
           <ResendButton
             onResend={() => sendMutation(accountApi.resendEmailCode)}
           />
+          {!guardian.emailConfirmed && (
+            <Text variant="caption" color="quiet" centered>
+              {t('account.confirm.request', { email })}
+            </Text>
+          )}
           {guardian.emailConfirmed ? (
             <ActionButton
               tone="plain"

@@ -5,14 +5,17 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { CardActions } from '../../../components/CardActions';
 import { Medallion } from '../../../components/Medallion';
 import { hasMoved, outerLevel, Radar } from '../../../components/Radar';
 import { RoundButton } from '../../../components/RoundButton';
 import { Fill, Row } from '../../../components/Row';
 import { SkillList } from '../../../components/SkillList';
-import { StatTile } from '../../../components/StatTile';
+import { StatTile, StatTiles } from '../../../components/StatTile';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { formatAgo, formatDate, formatDay } from '../../../i18n/dates';
+import { space } from '../../../theme';
 
 interface Props {
   child: ChildCard;
@@ -30,7 +33,8 @@ export function ChildSummary({
   onHandOver,
 }: Props) {
   const { t, i18n } = useTranslation();
-  const { width } = useSafeAreaFrame();
+  const { width, height } = useSafeAreaFrame();
+  const isLargeText = useIsLargeText();
   const { skills, today, syncedAt } = child;
   const lockedUntil = child.lockedUntil && new Date(child.lockedUntil);
   const seen = syncedAt
@@ -47,9 +51,9 @@ export function ChildSummary({
       onPress={onOpen}
       style={({ pressed }) => pressed && styles.pressed}
     >
-      <Card role="group" aria-label={child.nickname}>
+      <Card role="group" aria-label={child.nickname} style={styles.card}>
         <Row>
-          <Medallion picture={child.avatar} size={52} />
+          {!isLargeText && <Medallion picture={child.avatar} size={48} />}
           <Fill>
             <Text role="heading" variant="heading">
               {child.nickname}
@@ -75,7 +79,7 @@ export function ChildSummary({
           />
         )}
         {skills ? (
-          <Row gap="small">
+          <StatTiles>
             <StatTile
               picture="fire"
               fill="tileYellow"
@@ -94,19 +98,18 @@ export function ChildSummary({
                     })
               }
             />
-          </Row>
+          </StatTiles>
         ) : (
-          <Banner icon="flag-outline" text={t('parent.dashboard.untested')} />
+          <Text variant="caption" color="quiet">
+            {t('parent.dashboard.untested')}
+          </Text>
         )}
-        <Button
-          tone="soft"
-          icon="cellphone-play"
-          label={t('profiles.handOver.action')}
-          onPress={onHandOver}
-        />
         {skills && (
           <>
-            <Radar skills={skills} size={Math.min(width - 80, 280)} />
+            <Radar
+              skills={skills}
+              size={Math.min(width - 80, height * 0.38, 340)}
+            />
             <Text variant="caption" color="quiet" centered>
               {t(
                 hasMoved(skills)
@@ -118,19 +121,28 @@ export function ChildSummary({
             <SkillList skills={skills} />
           </>
         )}
-        {!syncedAt && (
+        <CardActions>
           <Button
-            tone="soft"
-            icon="key-variant"
-            label={t('parent.dashboard.showCode')}
-            onPress={onShowCode}
+            tone="link"
+            icon="cellphone-play"
+            label={t('profiles.handOver.action')}
+            onPress={onHandOver}
           />
-        )}
+          {!syncedAt && (
+            <Button
+              tone="link"
+              icon="key-variant"
+              label={t('parent.dashboard.showCode')}
+              onPress={onShowCode}
+            />
+          )}
+        </CardActions>
       </Card>
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { gap: space.gap, paddingBottom: 0 },
   pressed: { opacity: 0.85, transform: [{ scale: 0.99 }] },
 });

@@ -23,6 +23,7 @@ export function AlertRow({ alert }: { alert: FamilyAlert }) {
 
   return (
     <ListRow
+      dense
       icon={icons[kind]}
       title={t(`guardians.alerts.${kind}`, { name: about })}
       detail={compact([

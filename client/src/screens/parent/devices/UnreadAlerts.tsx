@@ -1,8 +1,9 @@
 import { devicesApi } from '@unaga/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { Button } from '../../../components/Button';
+import { CardActions } from '../../../components/CardActions';
 import { ListSection } from '../../../components/ListSection';
 import { useParentNavigation } from '../../../navigation/routes';
 import { accountData } from '../../../store/accountData';
@@ -27,14 +28,14 @@ export function UnreadAlerts() {
       {visibleAlerts.map(alert => (
         <AlertRow key={alert.id} alert={alert} />
       ))}
-      <View style={styles.actions}>
+      <CardActions style={styles.actions}>
         <Button
-          tone="plain"
+          tone="link"
           label={t('guardians.alerts.review')}
           onPress={() => navigation.navigate('Devices')}
         />
         <ActionButton
-          tone="soft"
+          tone="link"
           label={t('guardians.alerts.seen')}
           onPress={() =>
             sendMutation(devicesApi.markAlertsSeen, {
@@ -42,17 +43,11 @@ export function UnreadAlerts() {
             })
           }
         />
-      </View>
+      </CardActions>
     </ListSection>
   ) : null;
 }
 
 const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: space.tiny,
-    padding: space.tiny,
-  },
+  actions: { marginTop: space.tiny, marginBottom: -space.small },
 });

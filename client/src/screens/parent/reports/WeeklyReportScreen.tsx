@@ -9,7 +9,7 @@ import { Page } from '../../../components/Page';
 import { Picture } from '../../../components/Picture';
 import { QueryState } from '../../../components/QueryState';
 import { Fill, Row } from '../../../components/Row';
-import { StatTile } from '../../../components/StatTile';
+import { StatTile, StatTiles } from '../../../components/StatTile';
 import { Text } from '../../../components/Text';
 import { formatWeek } from '../../../i18n/dates';
 import type { ParentProps } from '../../../navigation/routes';
@@ -66,7 +66,7 @@ function TimeSpent({ report }: { report: WeeklyReport }) {
         {t('progress.report.practised', { count: report.days.length })}
       </Text>
       <WeekBars report={report} />
-      <Row gap="small">
+      <StatTiles>
         <StatTile
           picture="stopwatch"
           fill="tileGreen"
@@ -79,7 +79,7 @@ function TimeSpent({ report }: { report: WeeklyReport }) {
           value={String(report.sessions)}
           caption={t('progress.report.sessions')}
         />
-      </Row>
+      </StatTiles>
     </Card>
   );
 }

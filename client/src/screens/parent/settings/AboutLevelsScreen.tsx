@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/Card';
-import { Medallion } from '../../../components/Medallion';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
-import { Fill, Row } from '../../../components/Row';
-import { Text } from '../../../components/Text';
+import { TopicCard } from '../../../components/TopicCard';
 import type { ParentProps } from '../../../navigation/routes';
 
 const topics = [
@@ -28,18 +25,13 @@ export function AboutLevelsScreen({ navigation }: ParentProps<'AboutLevels'>) {
       title={t('progress.levels.title')}
       onBack={navigation.goBack}
     >
-      {topics.map(({ key, picture, fill }) => (
-        <Card key={key}>
-          <Row>
-            <Medallion picture={picture} size={44} fill={fill} />
-            <Fill>
-              <Text role="heading" variant="heading">
-                {t(`progress.levels.${key}.title`)}
-              </Text>
-            </Fill>
-          </Row>
-          <Text>{t(`progress.levels.${key}.text`)}</Text>
-        </Card>
+      {topics.map(({ key, ...medallionProps }) => (
+        <TopicCard
+          key={key}
+          {...medallionProps}
+          title={t(`progress.levels.${key}.title`)}
+          text={t(`progress.levels.${key}.text`)}
+        />
       ))}
       <Notice />
     </Page>
