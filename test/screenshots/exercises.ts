@@ -1,7 +1,6 @@
-import type { Page } from '@playwright/test';
 import { ANSWER, type Exercise } from '@unaga/core';
 import { act, look, openExercise, type Sight } from '../support/player';
-import type { Shot } from './sheet';
+import type { Recorder } from './recorder';
 
 const askingAt = (sight: Sight, share: number) =>
   sight.phase?.name === ANSWER &&
@@ -66,19 +65,19 @@ function bandFor(exercise: Exercise, level: number) {
 }
 
 /** With `story`, every moment of a right and a wrong answer; without it, the question alone. */
-export async function shootExercise(
-  page: Page,
+async function captureExercise(
+  { page, locale, capture }: Recorder,
   exercise: Exercise,
   level: number,
-  { story, ...query },
-): Promise<Shot[]> {
+  { story, seed },
+) {
   await openExercise(page, {
     exercise: exercise.id,
     level,
     band: bandFor(exercise, level),
-    ...query,
+    locale,
+    seed,
   });
-  const shots = [];
 
   for (const { name, right, reached } of moments.filter(
     moment => story || moment.name === 'asking',
@@ -96,11 +95,19 @@ export async function shootExercise(
         ? (sight.phase.ms ?? Infinity) * 0.3
         : sight.exercise.feedbackMs * 0.8;
       await page.clock.runFor(Math.floor(Math.min(lasts, 400)));
-      shots.push({
-        caption: `${exercise.id} · ${level} · ${name}`,
-        image: await page.screenshot(),
-      });
+      await capture(`${exercise.id} · ${level} · ${name}`);
     }
   }
-  return shots;
+}
+
+export async function captureExercises(
+  recorder: Recorder,
+  exercises: Exercise[],
+  { levels, ...options },
+) {
+  for (const exercise of exercises) {
+    for (const level of levels.split(',')) {
+      await captureExercise(recorder, exercise, Number(level), options);
+    }
+  }
 }

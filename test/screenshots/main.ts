@@ -1,72 +1,120 @@
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
-import { exerciseById, exercises } from '@unaga/core';
-import { groupBy } from 'es-toolkit';
+import { exercises, locales } from '@unaga/core';
+import { compact, difference, groupBy, uniq } from 'es-toolkit';
+import { z } from 'zod';
 import { launchOptions, screenSizes } from '../support/chromium';
 import startEverything from '../support/globalSetup';
-import { holdClock } from '../support/player';
-import { shootExercise } from './exercises';
-import { startTour, tours } from './screens';
+import { captureExercises } from './exercises';
+import { createRecorder, type Recorder } from './recorder';
+import { listDeclaredRoutes } from './routes';
 import { saveSheet } from './sheet';
+import { startTour } from './tour';
+import { tours } from './tours';
+
+interface Sheet {
+  name: string;
+  /** Each one runs on a fresh page. */
+  scenarios: ((recorder: Recorder) => Promise<void>)[];
+}
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: {
+    size: { type: 'string', multiple: true, default: Object.keys(screenSizes) },
+    locale: { type: 'string', multiple: true, default: [...locales] },
+    'text-scale': { type: 'string', default: '1' },
+    'full-page': { type: 'boolean', default: false },
     levels: { type: 'string', default: '2,8,20' },
-    size: { type: 'string', default: 'small' },
-    locale: { type: 'string', default: 'en' },
     seed: { type: 'string', default: '1' },
     story: { type: 'boolean', default: false },
   },
 });
-const { levels, size, ...options } = values;
-const isWanted = (...names: string[]) =>
-  positionals.length === 0 || names.some(name => positionals.includes(name));
-const viewport = screenSizes[size];
-const suffix = `${size}-${options.locale}`;
+const validFilters = [
+  'screens',
+  'exercises',
+  ...Object.keys(tours),
+  ...exercises.flatMap(({ id, skillKey }) => [id, skillKey]),
+];
+const filters = z.enum(validFilters).array().parse(positionals);
+const selectedLocales = z.enum(locales).array().parse(values.locale);
+const recorderOptions = {
+  sizes: z.enum(Object.keys(screenSizes)).array().parse(values.size),
+  textScale: z.coerce.number().min(1).parse(values['text-scale']),
+  fullPage: values['full-page'],
+};
 
-const stop = await startEverything();
+const isSelected = (...names: string[]) =>
+  filters.length === 0 || names.some(name => filters.includes(name));
+
+const screenSheets: Sheet[] = Object.entries(tours)
+  .filter(([name]) => isSelected(name, 'screens'))
+  .map(([name, tourFunctions]) => ({
+    name: `screens/${name}`,
+    scenarios: tourFunctions.map(
+      runTour => async recorder => runTour(await startTour(recorder)),
+    ),
+  }));
+
+const exerciseSheets: Sheet[] = Object.entries(
+  groupBy(
+    exercises.filter(({ id, skillKey }) =>
+      isSelected(id, skillKey, 'exercises'),
+    ),
+    ({ id, skillKey }) => (values.story ? id : skillKey),
+  ),
+).map(([name, group]) => ({
+  name: `exercises/${name}`,
+  scenarios: [recorder => captureExercises(recorder, group, values)],
+}));
+
+function reportProblem(message: string) {
+  console.error(`✖ ${message}`);
+  process.exitCode = 1;
+}
+
+/** Saves one file for each size, and returns the shots. */
+async function recordSheet({ name, scenarios }: Sheet, locale) {
+  const { sizes, textScale } = recorderOptions;
+  const shots = [];
+  for (const runScenario of scenarios) {
+    const recorder = await createRecorder(browser, {
+      ...recorderOptions,
+      locale,
+    });
+    await runScenario(recorder).catch(error =>
+      recorder.problems.push(error.stack),
+    );
+    await recorder.page.close();
+    shots.push(...recorder.shots);
+    for (const problem of uniq(recorder.problems)) {
+      reportProblem(`${name} (${locale}): ${problem}`);
+    }
+  }
+  for (const size of sizes) {
+    const parts = [name, size, locale, textScale !== 1 && `x${textScale}`];
+    const path = `screenshots/${compact(parts).join('-')}.png`;
+    await saveSheet(browser, path, shots, size);
+  }
+  return shots;
+}
+
+const stopServers = await startEverything();
 const browser = await chromium.launch(launchOptions);
 try {
-  for (const [name, walks] of Object.entries(tours).filter(([tour]) =>
-    isWanted(tour, 'screens'),
-  )) {
-    const shots = [];
-    for (const walk of walks) {
-      const tour = await startTour(browser, viewport, options.locale);
-      await walk(tour);
-      await tour.page.close();
-      shots.push(...tour.shots);
-    }
-    await saveSheet(browser, `screens/${name}-${suffix}`, shots, 6);
+  const capturedRoutes = [];
+  for (const sheet of [...screenSheets, ...exerciseSheets]) {
+    const shotsByLocale = await Promise.all(
+      selectedLocales.map(locale => recordSheet(sheet, locale)),
+    );
+    capturedRoutes.push(...shotsByLocale.flat().flatMap(shot => shot.routes));
   }
-
-  const chosen = exercises.filter(({ id, skillKey }) =>
-    isWanted(id, skillKey, 'exercises'),
-  );
-  const sheets = groupBy(chosen, exercise =>
-    options.story ? exercise.id : exercise.skillKey,
-  );
-  for (const [name, onSheet] of Object.entries(sheets)) {
-    const page = await browser.newPage({
-      baseURL: process.env.PREVIEW_URL,
-      viewport,
-      hasTouch: true,
-    });
-    page.on('pageerror', error => console.error(error));
-    await holdClock(page);
-    const shots = [];
-    for (const exercise of onSheet) {
-      for (const level of levels.split(',')) {
-        shots.push(
-          ...(await shootExercise(page, exercise, Number(level), options)),
-        );
-      }
+  if (isSelected('screens')) {
+    for (const route of difference(listDeclaredRoutes(), capturedRoutes)) {
+      reportProblem(`No tour captures the route ${route}`);
     }
-    await page.close();
-    await saveSheet(browser, `exercises/${name}-${suffix}`, shots, 6);
   }
 } finally {
   await browser.close();
-  await stop();
+  await stopServers();
 }

@@ -17,7 +17,6 @@ export function zoneAtNoon() {
 /** Playwright's `test`, which also fails on an uncaught error, a console error or a console warning in any page. */
 export const test = base.extend({
   /** A test that expects a console error removes it from this array and asserts on it. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   consoleProblems: async ({}, run) => {
     const problems = [];
     await run(problems);

@@ -1,0 +1,47 @@
+import { api } from '../../support/test';
+import type { Tour } from '../tour';
+import { uploadHistory } from './history';
+
+/** Visits every parent screen that queries the API, while `handleQuery` intercepts each GET request. */
+const createQueryStateTour =
+  (state: string, handleQuery) => async (tour: Tour) => {
+    const { page, t, openTab, captureScreen, captureOpened } = tour;
+    const { parent, child } = await api.family(8);
+    await api.confirmAddress(parent);
+    await uploadHistory(child, 8, 1);
+    const interceptQueries = () =>
+      page.route('**/api/**', route =>
+        route.request().method() === 'GET'
+          ? handleQuery(route)
+          : route.continue(),
+      );
+
+    await interceptQueries();
+    await tour.signInParent(parent);
+    await captureScreen(`Dashboard, ${state}`, 'parent.tabs.dashboard');
+    await openTab('chat.name');
+    await captureScreen(`Chat, ${state}`);
+    await openTab('location.map.tab');
+    await captureScreen(`Map, ${state}`);
+    await openTab('parent.tabs.settings');
+    await captureScreen(`Settings, ${state}`);
+    await captureOpened(`Guardians, ${state}`, 'guardians.title');
+    await captureOpened(`Devices, ${state}`, 'guardians.devices.title');
+
+    await page.unrouteAll();
+    await page.reload();
+    const childHeading = page.getByRole('heading', { name: child.nickname });
+    await childHeading.waitFor();
+    await interceptQueries();
+    await childHeading.click();
+    await captureScreen(`Child detail, ${state}`);
+    await tour.captureScrolled(
+      `Calendar and reports, ${state}`,
+      page.getByRole('heading', { name: t('progress.calendar.title') }),
+    );
+  };
+
+export const networkTours = [
+  createQueryStateTour('loading', () => {}),
+  createQueryStateTour('unreachable', route => route.abort()),
+];
