@@ -24,7 +24,7 @@ export async function startServer(services: Services, address: ListenOptions) {
   await migrateDatabase(services);
   const context = {
     ...services,
-    tokens: await createTokens(services),
+    tokens: createTokens(services),
     limits: createLimits(services),
     live: await createLive(services),
   };

@@ -68,7 +68,7 @@ export const signedIn: Access<Caller> = async (
   request,
   { tokens, limits, pool },
 ) => {
-  const claims = await tokens.read(
+  const claims = tokens.read(
     request.get('Authorization')?.replace(/^Bearer +/i, '') ?? '',
     'access',
   );

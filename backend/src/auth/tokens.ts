@@ -1,6 +1,6 @@
-import { subtle } from 'node:crypto';
+import { createSecretKey } from 'node:crypto';
 import type { Tokens } from '@unaga/core';
-import { jwtVerify, SignJWT } from 'jose';
+import jwt from 'jsonwebtoken';
 import { Refusal } from '../http/errors';
 import type { Services } from '../services';
 
@@ -16,42 +16,36 @@ export interface Claims extends Member {
 
 const ACCESS_SECONDS = 15 * 60;
 
-export async function createTokens({ tokenSecret, now }: Services) {
-  const key = await subtle.importKey(
-    'raw',
-    Buffer.from(tokenSecret),
-    { name: 'HMAC', hash: 'SHA-256' },
-    false,
-    ['sign', 'verify'],
-  );
+export function createTokens({ tokenSecret, now }: Services) {
+  const key = createSecretKey(tokenSecret, 'utf8');
+  const getEpochSeconds = () => Math.floor(now().getTime() / 1000);
 
   return {
-    async issue({ kind, id, signInId, generation }: Claims): Promise<Tokens> {
-      const token = (use: string) =>
-        new SignJWT({ kind, id, signInId, generation })
-          .setProtectedHeader({ alg: 'HS256' })
-          .setAudience(use)
-          .setIssuedAt(now());
+    issue({ kind, id, signInId, generation }: Claims): Tokens {
+      const payload = {
+        kind,
+        id,
+        signInId,
+        generation,
+        iat: getEpochSeconds(),
+      };
       return {
-        accessToken: await token('access')
-          .setExpirationTime(
-            Math.floor(now().getTime() / 1000) + ACCESS_SECONDS,
-          )
-          .sign(key),
+        accessToken: jwt.sign(payload, key, {
+          audience: 'access',
+          expiresIn: ACCESS_SECONDS,
+        }),
         // Its sign-in's row says when it lapses, so that even an old one can learn that its child was removed.
-        refreshToken: await token('refresh').sign(key),
+        refreshToken: jwt.sign(payload, key, { audience: 'refresh' }),
       };
     },
 
-    async read(token: string, use: 'access' | 'refresh'): Promise<Claims> {
+    read(token: string, audience: 'access' | 'refresh') {
       try {
-        return (
-          await jwtVerify<Claims>(token, key, {
-            algorithms: ['HS256'],
-            audience: use,
-            currentDate: now(),
-          })
-        ).payload;
+        return jwt.verify(token, key, {
+          algorithms: ['HS256'],
+          audience,
+          clockTimestamp: getEpochSeconds(),
+        }) as Claims;
       } catch {
         throw new Refusal(401, 'signed_out');
       }
@@ -59,4 +53,4 @@ export async function createTokens({ tokenSecret, now }: Services) {
   };
 }
 
-export type TokenService = Awaited<ReturnType<typeof createTokens>>;
+export type TokenService = ReturnType<typeof createTokens>;

@@ -73,7 +73,7 @@ export const authRoutes = [
 
   route(authApi.refresh, anyone, async ({ input }, context) => {
     const { pool, tokens, limits, now } = context;
-    const claims = await tokens.read(input.refreshToken, 'refresh');
+    const claims = tokens.read(input.refreshToken, 'refresh');
     await limits.requestsBySignIn.count(claims.signInId);
     const rotated = await rotateSignIn(pool, claims, now());
     if (!rotated) {
