@@ -7,7 +7,8 @@ import { isFunction, limitAsync } from 'es-toolkit';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import { Refusal, refusalFor } from '../http/errors';
 import type { Context } from '../http/route';
-import { rooms, type LiveSocket } from '../live/live';
+import type { LiveSocket } from '../live/live';
+import { rooms } from '../live/rooms';
 import { serializeError } from '../logging';
 import { postMessage } from './posting';
 

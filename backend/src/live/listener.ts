@@ -2,12 +2,17 @@ import { EventEmitter } from 'node:events';
 import { invariant, once } from 'es-toolkit';
 import type { Pool, QueryConfig } from 'pg';
 
-const TRIGGER_CHANNELS = ['access_changed', 'members_changed', 'sharing_ended'];
+const APP_CHANNELS = [
+  'access_changed',
+  'data_changed',
+  'members_changed',
+  'sharing_ended',
+];
 const HEARTBEAT_MS = 20_000;
 const heartbeat = { text: 'SELECT 1', query_timeout: 10_000 } as QueryConfig;
 
 /**
- * Receives the triggers' notifications on the connection that the Socket.IO adapter acquires, and reacquires after a loss.
+ * Receives the app's notifications on the connection that the Socket.IO adapter acquires, and reacquires after a loss.
  * On one connection, a revocation always arrives before a message that was sent after it.
  */
 export function createListener(pool: Pool) {
@@ -44,7 +49,7 @@ export function createListener(pool: Pool) {
       adapterClient.emit('end');
     });
     client.on('notification', ({ channel, payload = '' }) => {
-      if (TRIGGER_CHANNELS.includes(channel)) {
+      if (APP_CHANNELS.includes(channel)) {
         events.emit('notification', channel, payload);
       } else {
         adapterClient.emit('notification', { channel, payload });
@@ -54,7 +59,7 @@ export function createListener(pool: Pool) {
     try {
       await client.query("SET application_name = 'unaga live'");
       await client.query(
-        TRIGGER_CHANNELS.map(channel => `LISTEN ${channel}`).join('; '),
+        APP_CHANNELS.map(channel => `LISTEN ${channel}`).join('; '),
       );
       invariant(!isStopped, 'The listener was stopped while connecting.');
     } catch (error) {

@@ -10,19 +10,16 @@ import { Server, type Socket } from 'socket.io';
 import type { Caller } from '../auth/access';
 import { serializeError } from '../logging';
 import type { Services } from '../services';
+import { createChangePublisher } from './changes';
 import { createListener } from './listener';
+import { rooms } from './rooms';
 
 export type LiveSocket = Socket<DeviceEvents, ServerEvents, {}, Caller>;
 
-export const rooms = {
-  /** Carries the chat and nothing else. */
-  family: (familyId: string) => `family:${familyId}`,
-  guardians: (familyId: string) => `guardians:${familyId}`,
-  child: (childId: string) => `child:${childId}`,
-};
-
 /** Reaches the devices that are connected to any of the servers. Tell them after the commit, since they read at once. */
-export async function createLive({ pool, log }: Services) {
+export async function createLive(services: Services) {
+  const { pool, log } = services;
+  const changes = createChangePublisher(services);
   const listener = createListener(pool);
   const io = new Server<DeviceEvents, ServerEvents, {}, Caller>({
     serveClient: false,
@@ -39,14 +36,13 @@ export async function createLive({ pool, log }: Services) {
   return {
     io,
     listener,
+    flushChanges: changes.flush,
     tellGuardians(familyId: string, topic: LiveTopic) {
-      io.to(rooms.guardians(familyId)).emit('changed', { topic });
+      changes.publish({ room: rooms.guardians(familyId), topic });
     },
     /** Leaves out the device whose sign-in is named, which made the change itself. */
-    tellChild(childId: string, topic: LiveTopic, bySignInId?: string) {
-      io.to(rooms.child(childId))
-        .except(bySignInId ?? [])
-        .emit('changed', { topic });
+    tellChild(childId: string, topic: LiveTopic, exceptSignInId?: string) {
+      changes.publish({ room: rooms.child(childId), topic, exceptSignInId });
     },
   };
 }

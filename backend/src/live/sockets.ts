@@ -6,8 +6,9 @@ import { getClientNetwork } from '../http/clientNetwork';
 import { createUnavailableRefusal, refusalFor } from '../http/errors';
 import type { Context } from '../http/route';
 import { serializeError } from '../logging';
-import { rooms, type LiveSocket } from './live';
-import { relaySharingEnded } from './sharingEnded';
+import { relayChanges } from './changes';
+import type { LiveSocket } from './live';
+import { rooms } from './rooms';
 
 const EVERYONE = 'everyone';
 
@@ -20,10 +21,7 @@ export function serveSockets(server: Server, context: Context) {
     await context.limits.connectionsByNetwork.count(
       getClientNetwork(socket.request, context.proxyHops),
     );
-    const claims = await context.tokens.read(
-      socket.handshake.auth.token,
-      'access',
-    );
+    const claims = context.tokens.read(socket.handshake.auth.token, 'access');
     await context.limits.requestsBySignIn.count(claims.signInId);
     if (!listener.isListening() || socket.conn.readyState !== 'open') {
       throw createUnavailableRefusal();
@@ -47,7 +45,7 @@ export function serveSockets(server: Server, context: Context) {
     }
   }
 
-  relaySharingEnded(context.live);
+  relayChanges(context.live);
   listener.events.on('notification', (channel, id) => {
     if (channel === 'access_changed') {
       closing.emit(id);
@@ -76,6 +74,7 @@ export function serveSockets(server: Server, context: Context) {
     /** Closes the HTTP server too, once the requests under way have finished. */
     async stop() {
       await io.close();
+      await context.live.flushChanges();
       listener.stop();
     },
   };
