@@ -5,8 +5,9 @@ import { hashSecret } from '../src/auth/secrets';
 import { deleteChild } from '../src/db/children';
 import { lockFamily } from '../src/db/families';
 import { updateGuardian } from '../src/db/guardians';
+import { switchOff } from '../src/db/locations';
 import { inTransaction } from '../src/db/pool';
-import { deleteGuardianSignIns } from '../src/db/signIns';
+import { deleteChildSignIns, deleteGuardianSignIns } from '../src/db/signIns';
 import { testApi } from './support/api';
 import { birthDateAt, PASSWORD, PIN, ULAANBAATAR } from './support/client';
 import { waitForBlockedQuery } from './support/database';
@@ -114,6 +115,39 @@ describe('while a password is being reset', () => {
 
     expect(status).toBe(401);
     await api.signIn(parent.email, 'the reset password');
+  });
+});
+
+describe('a location report that waits for a lock', () => {
+  let child, device;
+  beforeEach(async () => {
+    ({ child } = await api.family());
+    device = await api.childDevice(child);
+  });
+  const readPoints = () =>
+    api.sql('SELECT lat FROM locations WHERE child_id = $1', child.id);
+
+  it.each([0, undefined])(
+    'is refused after a concurrent switch-off, with switchOffs %p',
+    async switchOffs => {
+      const { status } = await sendDuringChange(
+        () => device.share({ switchOffs }),
+        db => switchOff(db, child.id, new Date(api.now().getTime() + 1)),
+      );
+
+      expect(status).toBe(409);
+      expect(await readPoints()).toEqual([]);
+    },
+  );
+
+  it('is refused after a concurrent sign-out', async () => {
+    const { status } = await sendDuringChange(
+      () => device.share(),
+      db => deleteChildSignIns(db, child.id),
+    );
+
+    expect(status).toBe(401);
+    expect(await readPoints()).toEqual([]);
   });
 });
 

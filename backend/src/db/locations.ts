@@ -1,4 +1,9 @@
-import type { LocationPoint, Sharing, Whereabouts } from '@unaga/core';
+import type {
+  LocationPoint,
+  LocationReport,
+  Sharing,
+  Whereabouts,
+} from '@unaga/core';
 import { firstRow, rows, type Db } from './pool';
 
 const POINT = `child_id AS "childId", lat, lng, accuracy_m AS "accuracyM", recorded_at AS "recordedAt"`;
@@ -46,37 +51,34 @@ export const findSharing = (db: Db, childId: string) =>
     childId,
   );
 
-export interface SwitchOffs {
-  switchOffs: number;
-  switchedOffAt: string | null;
-}
-
-/** Until the transaction ends, neither a switch-off nor a sign-out can pass it. */
-export const lockSwitch = (db: Db, signInId: string) =>
-  firstRow<SwitchOffs>(
+/**
+ * Saves `report` unless it is stale (made before the last switch-off) or the stored point is newer.
+ * The row locks serialize it with a switch-off and a sign-out. Returns nothing if the sign-in is gone.
+ */
+export const savePoint = (db: Db, signInId: string, report: LocationReport) =>
+  firstRow<{ isStale: boolean; isSaved: boolean }>(
     db,
-    `SELECT switch_offs AS "switchOffs", switched_off_at AS "switchedOffAt"
-     FROM children c JOIN sign_ins s ON s.child_id = c.id
-     WHERE s.id = $1
-     FOR NO KEY UPDATE OF c FOR KEY SHARE OF s`,
+    `WITH child AS (
+       SELECT c.id, CASE WHEN $6::bigint IS NULL THEN (switched_off_at > $5) IS TRUE
+                         ELSE switch_offs <> $6 END AS is_stale
+       FROM children c JOIN sign_ins s ON s.child_id = c.id
+       WHERE s.id = $1
+       FOR NO KEY UPDATE OF c FOR KEY SHARE OF s
+     ), saved AS (
+       INSERT INTO locations (child_id, sign_in_id, lat, lng, accuracy_m, recorded_at)
+       SELECT id, $1, $2, $3, $4, $5 FROM child WHERE NOT is_stale
+       ON CONFLICT (child_id) DO UPDATE
+         SET sign_in_id = $1, lat = $2, lng = $3, accuracy_m = $4, recorded_at = $5
+         WHERE locations.recorded_at <= $5
+       RETURNING child_id
+     )
+     SELECT is_stale AS "isStale", EXISTS (SELECT FROM saved) AS "isSaved" FROM child`,
     signInId,
-  );
-
-/** An older point never replaces a newer one. */
-export const savePoint = (db: Db, signInId: string, point: LocationPoint) =>
-  rows(
-    db,
-    `INSERT INTO locations (child_id, sign_in_id, lat, lng, accuracy_m, recorded_at)
-     VALUES ($1, $2, $3, $4, $5, $6)
-     ON CONFLICT (child_id) DO UPDATE
-       SET sign_in_id = $2, lat = $3, lng = $4, accuracy_m = $5, recorded_at = $6
-       WHERE locations.recorded_at <= $6`,
-    point.childId,
-    signInId,
-    point.lat,
-    point.lng,
-    point.accuracyM,
-    point.recordedAt,
+    report.lat,
+    report.lng,
+    report.accuracyM,
+    report.recordedAt,
+    report.switchOffs,
   );
 
 export async function switchOff(db: Db, childId: string, now: Date) {

@@ -1,4 +1,5 @@
 import { locationApi, type LocationReport } from '@unaga/core';
+import { omit } from 'es-toolkit';
 import {
   familyGuardian,
   lapsed,
@@ -9,10 +10,8 @@ import {
   findPoint,
   findSharing,
   listWhereabouts,
-  lockSwitch,
   savePoint,
   switchOff,
-  type SwitchOffs,
 } from '../db/locations';
 import { inTransaction } from '../db/pool';
 import { found, Refusal } from '../http/errors';
@@ -23,11 +22,6 @@ function notAfter(report: LocationReport, now: Date): LocationReport {
   const ms = Math.min(Date.parse(report.recordedAt), now.getTime());
   return { ...report, recordedAt: new Date(ms).toISOString() };
 }
-
-const isLate = (report: LocationReport, child: SwitchOffs) =>
-  report.switchOffs === undefined
-    ? child.switchedOffAt !== null && report.recordedAt < child.switchedOffAt
-    : report.switchOffs !== child.switchOffs;
 
 export const locationRoutes = [
   route(locationApi.read, theChildOrGuardian, async ({ caller }, { pool }) =>
@@ -40,20 +34,19 @@ export const locationRoutes = [
     async ({ input, caller }, { pool, now, live }) => {
       const { childId, familyId, signInId } = caller;
       const report = notAfter(input, now());
-      const point = await inTransaction(pool, async db => {
-        const child = await lockSwitch(db, signInId);
-        if (!child) {
-          throw await lapsed(db, caller);
-        }
-        if (isLate(report, child)) {
-          throw new Refusal(409, 'sharing_switched_off');
-        }
-        await savePoint(db, signInId, { ...report, childId });
-        return found(await findPoint(db, childId));
-      });
+      const result = await savePoint(pool, signInId, report);
+      if (!result) {
+        throw await lapsed(pool, caller);
+      }
+      if (result.isStale) {
+        throw new Refusal(409, 'sharing_switched_off');
+      }
+      if (!result.isSaved) {
+        return found(await findPoint(pool, childId));
+      }
       live.tellGuardians(familyId, 'location');
       live.tellChild(childId, 'location', signInId);
-      return point;
+      return { childId, ...omit(report, ['switchOffs']) };
     },
   ),
 
