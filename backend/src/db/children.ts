@@ -3,7 +3,6 @@ import {
   dayAt,
   type Child,
   type ChildChanges,
-  type Day,
   type NewChild,
   type pinLock,
   type Streak,
@@ -148,20 +147,4 @@ export const savePinMisses = (
     id,
     failedPins,
     lockedUntil,
-  );
-
-/** Also locks the child's row, which puts uploads from several devices in line. */
-export const noteUpload = (
-  db: Db,
-  id: string,
-  utcOffsetMin: number,
-  now: Date,
-) =>
-  firstRow<ChildRow & { reportedUntil: Day | null; devicePinHash: string }>(
-    db,
-    `UPDATE children SET utc_offset_min = $2, synced_at = $3 WHERE id = $1
-     RETURNING ${CHILD}, reported_until AS "reportedUntil", device_pin_hash AS "devicePinHash"`,
-    id,
-    utcOffsetMin,
-    now,
   );

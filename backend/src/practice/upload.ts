@@ -11,74 +11,66 @@ import {
   type Upload,
 } from '@unaga/core';
 import { mapValues, omit, uniqBy } from 'es-toolkit';
-import { readKnown, saveMerged } from '../db/attempts';
-import { asChild, noteUpload } from '../db/children';
+import { asChild } from '../db/children';
 import { readStepsBefore } from '../db/levelSteps';
 import type { Db } from '../db/pool';
 import { correctReports } from '../db/reports';
+import {
+  lockChildForUpload,
+  readStoredPractice,
+  saveUpload,
+  type StoredPractice,
+} from '../db/uploads';
 import { found } from '../http/errors';
-import { takeSessions } from './sessions';
+import { computeStreak, mergeSessions, normalizeSessions } from './sessions';
 
 /** A test is sent again as it grows, so its fullest copy counts. Of an attempt, the first does. */
-function withoutRepeats(records: (Attempt | TestRecord)[]) {
+function deduplicateRecords(records: (Attempt | TestRecord)[]) {
   const tests = records.filter(record => record.kind === 'test');
-  const outgrown = (record: Attempt | TestRecord) =>
+  const isSuperseded = (record: Attempt | TestRecord) =>
     record.kind === 'test' &&
     tests.some(
       test =>
         test.id === record.id && test.answers.length > record.answers.length,
     );
   return uniqBy(
-    records.filter(record => !outgrown(record)),
+    records.filter(record => !isSuperseded(record)),
     record => record.id,
   );
 }
 
-async function takeAttemptsAndTests(
+async function mergeAttemptsAndTests(
   db: Db,
-  childId: string,
-  upload: Upload,
+  child: { id: string; utcOffsetMin: number },
+  stored: StoredPractice,
   records: (Attempt | TestRecord)[],
   clock: DeviceClock,
 ) {
-  const known = await readKnown(
-    db,
-    childId,
-    upload.deviceId,
-    records.map(record => record.id),
-  );
-  const fresh = withoutRepeats(records).filter(
-    record => !known.finalIds.includes(record.id),
+  const newRecords = deduplicateRecords(records).filter(
+    record => !stored.finalIds.includes(record.id),
   );
   const { skills, late, ...merged } = mergeRecords(
-    known,
-    fresh,
+    stored,
+    newRecords,
     clock,
-    upload.utcOffsetMin,
+    child.utcOffsetMin,
   );
   if (late.length > 0) {
-    const stored = await readStepsBefore(db, childId, late);
-    merged.steps.push(...lateSteps(late, [...stored, ...merged.steps]));
+    const earlierSteps = await readStepsBefore(db, child.id, late);
+    merged.steps.push(...lateSteps(late, [...earlierSteps, ...merged.steps]));
   }
-
-  if (fresh.length > 0) {
-    const changedSkills = skillKeys.flatMap(skillKey =>
-      skills && skills[skillKey] !== known.skills?.[skillKey]
-        ? [{ skillKey, ...skills[skillKey] }]
-        : [],
-    );
-    await saveMerged(db, childId, upload.deviceId, {
-      ...merged,
-      changedSkills,
-    });
-  }
+  const changedSkills = skillKeys.flatMap(skillKey =>
+    skills && skills[skillKey] !== stored.skills?.[skillKey]
+      ? [{ skillKey, ...skills[skillKey] }]
+      : [],
+  );
   return {
     skills: skills && mapValues(skills, skill => omit(skill, ['updatedAtMs'])),
-    steps: merged.steps,
+    changes: { ...merged, changedSkills },
   };
 }
 
-function sortOut(sent: Upload['records']) {
+function validateRecords(sent: Upload['records']) {
   const records: PracticeRecord[] = [];
   const accepted: string[] = [];
   const rejected: { id: string; reason: string }[] = [];
@@ -96,47 +88,73 @@ function sortOut(sent: Upload['records']) {
 }
 
 /** Stores what a device played, and answers with the child's progress on all devices. Run it in a transaction. */
-export async function takeUpload(
+export async function processUpload(
   db: Db,
   childId: string,
   upload: Upload,
   now: Date,
 ) {
-  const { records, accepted, rejected } = sortOut(upload.records);
+  const { records, accepted, rejected } = validateRecords(upload.records);
   const clock = deviceClock(
     upload.sentAt,
     upload.utcOffsetMin,
     now.getTime(),
     upload.playedAfter,
   );
-  const { reportedUntil, devicePinHash, ...child } = found(
-    await noteUpload(db, childId, upload.utcOffsetMin, now),
+  const { reportedUntil, devicePinHash, ...childRow } = found(
+    await lockChildForUpload(db, childId),
   );
+  const child = { ...childRow, utcOffsetMin: upload.utcOffsetMin };
 
-  const { skills, steps } = await takeAttemptsAndTests(
-    db,
-    childId,
-    upload,
-    records.filter(record => record.kind !== 'session'),
-    clock,
-  );
-  const { sessions, streak, grownDays } = await takeSessions(
-    db,
-    child,
+  const sessions = normalizeSessions(
     records.filter(record => record.kind === 'session'),
     clock,
   );
+  const stored = await readStoredPractice(
+    db,
+    childId,
+    upload.deviceId,
+    records.map(({ id }) => id),
+    [clock.today, ...sessions.map(({ date }) => date)],
+  );
 
-  const [earliest] = [...grownDays, ...steps.map(step => step.playedOn)].sort();
-  if (earliest && reportedUntil && earliest < reportedUntil) {
-    await correctReports(db, childId, earliest, now);
+  const { skills, changes } = await mergeAttemptsAndTests(
+    db,
+    child,
+    stored,
+    records.filter(record => record.kind !== 'session'),
+    clock,
+  );
+  const { mergedSessions, extendedDays, completedDays } = mergeSessions(
+    stored.sessions,
+    sessions,
+  );
+  const streak = await computeStreak(db, child, completedDays);
+  await saveUpload(
+    db,
+    childId,
+    upload,
+    { ...changes, sessions, completedDays, streak },
+    now,
+  );
+
+  const [earliestDay] = [
+    ...extendedDays,
+    ...changes.steps.map(step => step.playedOn),
+  ].sort();
+  if (earliestDay && reportedUntil && earliestDay < reportedUntil) {
+    await correctReports(db, childId, earliestDay, now);
   }
 
   return {
     accepted,
     rejected,
     receivedAt: now.toISOString(),
-    progress: clock.forDevice({ skills, streak, sessions }),
+    progress: clock.forDevice({
+      skills,
+      streak,
+      sessions: mergedSessions.filter(({ date }) => date === clock.today),
+    }),
     child: asChild(child, now),
     devicePinHash,
   };

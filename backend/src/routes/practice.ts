@@ -2,7 +2,7 @@ import { practiceApi } from '@unaga/core';
 import { checkCodeAccess, theChild } from '../auth/access';
 import { inTransaction } from '../db/pool';
 import { route } from '../http/route';
-import { takeUpload } from '../practice/upload';
+import { processUpload } from '../practice/upload';
 
 export const practiceRoutes = [
   route(
@@ -10,7 +10,7 @@ export const practiceRoutes = [
     theChild,
     async ({ input, caller }, { pool, now, live }) => {
       const reply = await inTransaction(pool, db =>
-        takeUpload(db, caller.childId, input, now()),
+        processUpload(db, caller.childId, input, now()),
       );
       await checkCodeAccess(pool, caller, [reply.child]);
       // A device that is told syncs the children it holds, and that must not be news in turn.

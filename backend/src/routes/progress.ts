@@ -10,11 +10,11 @@ import {
   progressApi,
 } from '@unaga/core';
 import { guardianOfChild } from '../auth/access';
-import { readSkills } from '../db/attempts';
 import { findChild, todayOf } from '../db/children';
 import { readStepsSince } from '../db/levelSteps';
 import { readReports } from '../db/reports';
 import { readPlanInPlay, readSessionsBetween } from '../db/sessions';
+import { readSkills } from '../db/skillLevels';
 import { found } from '../http/errors';
 import { route, type Context } from '../http/route';
 
