@@ -244,7 +244,7 @@ it('logs no coordinates, even when the INSERT fails', async () => {
   } finally {
     await backend.stop();
   }
-  expect(logOutput).toContain('request failed');
+  expect(logOutput).toContain('locations_lat_check');
   expect(logOutput).not.toContain(String(CITY_SQUARE.lat));
   expect(logOutput).not.toContain(String(CITY_SQUARE.lng));
 });
