@@ -6,10 +6,9 @@ import { generateSchedule } from './schedule';
 import { startKillableServer } from './server';
 
 const { FAULT_SEED, LONG_RUN } = process.env;
-const scheduleCount = LONG_RUN ? 1000 : 16;
-const seeds = FAULT_SEED
-  ? FAULT_SEED.split(',').map(Number)
-  : range(1, scheduleCount + 1);
+const seedRange = FAULT_SEED ?? (LONG_RUN ? '1-1000' : '1-16');
+const [firstSeed, lastSeed = firstSeed] = seedRange.split('-').map(Number);
+const seeds = range(firstSeed, lastSeed + 1);
 
 const nativeRandom = Math.random;
 const faultCounts = {};
@@ -47,7 +46,7 @@ afterAll(async () => {
 
 it.each(seeds)('delivers everything exactly once with seed %d', async seed => {
   const schedule = generateSchedule(seed);
-  if (FAULT_SEED) {
+  if (seeds.length === 1) {
     const lines = [schedule.clockOffsetsMs, ...schedule.steps];
     console.log(lines.map(line => JSON.stringify(line)).join('\n'));
   }
