@@ -29,7 +29,13 @@ interface SingleDefinition<Question, Settings> extends Definition<
   Question,
   Settings
 > {
-  ask(settings: Settings, random: Random, purpose: Purpose): Question;
+  /** `seed` is the trial's. It increases by 1 from each trial of an exercise run to the next. */
+  ask(
+    settings: Settings,
+    random: Random,
+    purpose: Purpose,
+    seed: number,
+  ): Question;
   /** An upper bound on how often blind tapping gets one question right. */
   guessChance(settings: Settings): number;
   /** A slow puzzle that cannot be guessed is a placement item alone. */
@@ -68,7 +74,7 @@ export function defineStream<Question, Settings>({
       level,
       seed,
       purpose,
-      ...deal(settingsAt(level), createRandom(seed), purpose),
+      ...deal(settingsAt(level), createRandom(seed), purpose, seed),
     }),
   };
 }
@@ -93,10 +99,10 @@ export function defineExercise<Question, Settings>({
   const stream = defineStream<Question, Settings>({
     feedbackMs: 900,
     ...rest,
-    deal(settings, random, purpose) {
+    deal(settings, random, purpose, seed) {
       const run = range(runLength(settings, purpose));
       return {
-        questions: run.map(() => ask(settings, random, purpose)),
+        questions: run.map(() => ask(settings, random, purpose, seed)),
         items: [run],
       };
     },

@@ -81,4 +81,5 @@ export type Dealer<Question, Settings> = (
   settings: Settings,
   random: Random,
   purpose: Purpose,
+  seed: number,
 ) => Deal<Question>;

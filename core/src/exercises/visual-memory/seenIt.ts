@@ -1,3 +1,4 @@
+import { chunk, invariant, minBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { PictureName } from '../../pictures';
 import type { Random } from '../../random';
@@ -40,7 +41,6 @@ const places = [
   'ger',
 ] as const;
 
-/** There are thousands, so that a lure has hardly ever been shown before. */
 export interface Photo {
   animal: (typeof animals)[number];
   toy: Toy;
@@ -63,33 +63,68 @@ const settings = z.object({
   pageMs: z.int(),
   waitMs: z.int(),
 });
+type Settings = z.infer<typeof settings>;
 
 export const pagePhase = (page: number) => `page-${page}`;
 
-/** Lone photos, or twins. Lures have twins too, so having one says nothing. */
-function takePhotos(count: number, shared: number, random: Random): Photo[][] {
-  const props = random.sample(toys, count);
-  const backdrops = random.shuffle(places);
-  const placeAt = (turn: number) => backdrops[turn % backdrops.length];
+const toyPairs = chunk(toys, 2);
+const placePairs = chunk(places, 2);
+const photoParts = ['animal', 'toy', 'place'] as const;
 
-  if (shared === 0) {
-    return random
-      .sample(animals, count)
-      .map((animal, turn) => [
-        { animal, toy: props[turn], place: placeAt(turn) },
-      ]);
-  }
-  return random.sample(animals, count / 2).map((animal, pair) => {
-    const first = { animal, toy: props[2 * pair], place: placeAt(2 * pair) };
-    const toy = props[2 * pair + 1];
-    const place = placeAt(2 * pair + 1);
-    const changes =
-      shared === 1 ? { toy, place } : random.pick([{ toy }, { place }]);
-    return [first, { ...first, ...changes }];
+/**
+ * The photos available to the trial with this `seed`: each animal with 2 toys in 2 places.
+ * The pair counts, 9 and 4, are coprime, so the pools of any 36 consecutive seeds are disjoint.
+ */
+function createPhotoPool(seed: number): Photo[] {
+  return animals.flatMap((animal, animalIndex) => {
+    const offset = seed + animalIndex;
+    const toyPair = toyPairs[offset % toyPairs.length];
+    const placePair = placePairs[offset % placePairs.length];
+    return toyPair.flatMap(toy =>
+      placePair.map(place => ({ animal, toy, place })),
+    );
   });
 }
 
-export const seenIt = defineExercise<SeenIt, z.infer<typeof settings>>({
+const countSharedParts = (first: Photo, second: Photo) =>
+  photoParts.filter(part => first[part] === second[part]).length;
+
+const findTwins = (pool: Photo[], photo: Photo, sharedPartCount: number) =>
+  pool.filter(
+    other =>
+      other.animal === photo.animal &&
+      countSharedParts(photo, other) === sharedPartCount,
+  );
+
+/** Groups of one photo, or of two twins. Lures have twins too, so a twin does not reveal the answer. */
+function selectPhotoGroups(
+  pool: Photo[],
+  { photos: photoCount, shared }: Settings,
+  random: Random,
+): Photo[][] {
+  const groups: Photo[][] = [];
+  const selected: Photo[] = [];
+  const countPlaceUses = ({ place }: Photo) =>
+    selected.filter(photo => photo.place === place).length;
+  let candidates = random.shuffle(pool);
+
+  while (selected.length < photoCount) {
+    const photo = minBy(candidates, countPlaceUses);
+    invariant(photo, `photoCount ${photoCount} exceeds the photo pool`);
+    const group =
+      shared === 0
+        ? [photo]
+        : [photo, random.pick(findTwins(pool, photo, shared))];
+    groups.push(group);
+    selected.push(...group);
+    candidates = candidates.filter(({ animal, toy }) =>
+      group.every(member => member.animal !== animal && member.toy !== toy),
+    );
+  }
+  return groups;
+}
+
+export const seenIt = defineExercise<SeenIt, Settings>({
   id: 'seen_it',
   skillKey: 'visual_memory',
   minAge: 3,
@@ -122,12 +157,13 @@ export const seenIt = defineExercise<SeenIt, z.infer<typeof settings>>({
     ],
   ),
   guessChance: ({ pages, photos }) => chanceOfMarking(pages, photos),
-  ask({ pages, photos: count, shared, pageMs, waitMs }, random) {
-    const families = takePhotos(count, shared, random);
-    const photos = random.shuffle(families.flat());
+  ask(level, random, _purpose, seed) {
+    const { pages, pageMs, waitMs } = level;
+    const groups = selectPhotoGroups(createPhotoPool(seed), level, random);
+    const photos = random.shuffle(groups.flat());
     const album = random
-      .sample(families, pages)
-      .map(family => photos.indexOf(random.pick(family)));
+      .sample(groups, pages)
+      .map(group => photos.indexOf(random.pick(group)));
     return { photos, album, pageMs, waitMs };
   },
   phases: ({ album, pageMs, waitMs }) => [

@@ -1,6 +1,6 @@
 import { tapsOn } from '@unaga/core/exercises/answers';
 import { seenIt } from '@unaga/core/exercises/visual-memory/seenIt';
-import { maxBy, mean, meanBy, minBy, range, sumBy, uniq } from 'es-toolkit';
+import { maxBy, meanBy, minBy, range, sumBy, uniq } from 'es-toolkit';
 import {
   everyQuestion,
   expectRisingDemand,
@@ -76,30 +76,28 @@ it('favours neither the odd photo nor the most typical', () => {
   }
 });
 
-/** For each lure of four minutes' play at a tap a second, whether it had been on screen before. */
-function repeatsInRun(level, firstSeed) {
-  const shown = new Set();
-  const repeats = [];
-  for (let seed = firstSeed, ms = 0; ms < 240_000; seed++) {
-    const [question] = seenIt.generate(level, seed).questions;
-    question.photos.map(nameOf).forEach((name, place) => {
-      if (!question.album.includes(place)) {
-        repeats.push(Number(shown.has(name)));
-      }
-      shown.add(name);
-    });
-    ms +=
+const DISJOINT_TRIAL_COUNT = 36;
+
+it('repeats no photo in 36 consecutive trials, also across level changes', () => {
+  for (const firstSeed of range(1000, 1040)) {
+    const names = range(firstSeed, firstSeed + DISJOINT_TRIAL_COUNT)
+      .flatMap(
+        seed => seenIt.generate(levels[seed % levels.length], seed).questions,
+      )
+      .flatMap(question => question.photos.map(nameOf));
+    expect(uniq(names)).toHaveLength(names.length);
+  }
+});
+
+it('takes over four minutes for 36 trials at one tap a second', () => {
+  const durationsMs = cases.map(
+    ({ question }) =>
       sumBy(
         seenIt.phases(question),
         phase => phase.ms ?? 1000 * question.album.length,
-      ) + seenIt.feedbackMs;
-  }
-  return repeats;
-}
-
-it('lures with photos that are new to the run, at least 97 times in 100', () => {
-  const rates = levels.map(level =>
-    mean(range(60).flatMap(run => repeatsInRun(level, run * 1000))),
+      ) + seenIt.feedbackMs,
   );
-  expect(Math.max(...rates)).toBeLessThan(0.03);
+  expect(Math.min(...durationsMs) * DISJOINT_TRIAL_COUNT).toBeGreaterThan(
+    240_000,
+  );
 });
