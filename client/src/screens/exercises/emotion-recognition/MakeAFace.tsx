@@ -5,6 +5,7 @@ import {
   type MakeAFace,
 } from '@unaga/core/exercises/emotion-recognition/makeAFace';
 import { clamp, keyBy, omit } from 'es-toolkit';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -18,12 +19,28 @@ import { useFlourish } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
 import { TrayLayout } from '../../../player/views/TrayLayout';
 import { colors, MIN_TOUCH, radius, space } from '../../../theme';
+import { GerInterior } from '../parts/GerInterior';
+import { StageBackdrop } from '../parts/StageBackdrop';
 import { cast } from './face/cast';
 import { calm, MixedFace, wholeFace } from './face/Face';
 import { FeltPiece, Gaps } from './FeltPiece';
-import { LatticeWall } from './LatticeWall';
 
 const FRAME = 6;
+const FLOOR_SHARE = 0.16;
+const ROOF_SHARE = 0.28;
+
+/** `floorTop` is in dp from the top of the stage. */
+const Room = memo(({ floorTop }: { floorTop: number }) => (
+  <StageBackdrop>
+    {({ bounds, scale }) => (
+      <GerInterior
+        bounds={bounds}
+        wallY={bounds.top + (floorTop * ROOF_SHARE) / scale}
+        floorY={bounds.top + floorTop / scale}
+      />
+    )}
+  </StageBackdrop>
+));
 
 /** A row of keys for each missing part. Up to six keys are square, for small hands. */
 function trayFor({ rows }: MakeAFace, stage: Size) {
@@ -55,10 +72,13 @@ function Scene({
   const { t } = useTranslation();
   const { friend, sitter, model, rows, lookMs } = question;
   const tray = trayFor(question, stage);
-  const width = Math.min(tray.above.width, 620);
-  const height = Math.min(tray.above.height, width * 0.68);
-  const shelf = height * 0.09;
-  const size = Math.min(width * 0.45, height - shelf - 2 * FRAME - space.small);
+  const roomHeight = tray.above.height + 2 * space.small;
+  const floorHeight = roomHeight * FLOOR_SHARE;
+  const floorTop = roomHeight - floorHeight;
+  const size = Math.min(
+    tray.above.width * 0.47,
+    floorTop - 2 * FRAME - space.inset,
+  );
 
   const placed = keyBy(placedPieces(question, taps), ({ part }) => part);
   const missing = rows
@@ -78,43 +98,43 @@ function Scene({
   }));
 
   return (
-    <TrayLayout
-      tray={tray}
-      keys={rows.flat().map(piece => (
-        <Target
-          key={piece.id}
-          id={piece.id}
-          label={t(
-            `exercises.make_a_face.${piece.strength < 1 ? 'slightMouth' : piece.part}`,
-            {
-              feeling: t(`exercises.feelings.${piece.feeling}`),
-            },
-          )}
-          ring={radius.small + 2}
-          style={{ width: tray.cell, height: tray.keyHeight }}
-        >
-          <View
-            style={[
-              styles.piece,
-              { backgroundColor: skin.fill, borderColor: skin.shade },
-              (phase !== ANSWER ||
-                (piece.part in placed && placed[piece.part] !== piece)) &&
-                styles.resting,
-            ]}
+    <>
+      <Room floorTop={floorTop} />
+      <TrayLayout
+        tray={tray}
+        keys={rows.flat().map(piece => (
+          <Target
+            key={piece.id}
+            id={piece.id}
+            label={t(
+              `exercises.make_a_face.${piece.strength < 1 ? 'slightMouth' : piece.part}`,
+              {
+                feeling: t(`exercises.feelings.${piece.feeling}`),
+              },
+            )}
+            ring={radius.small + 2}
+            style={{ width: tray.cell, height: tray.keyHeight }}
           >
-            <FeltPiece
-              person={sitter}
-              piece={piece}
-              width={tray.cell - 8}
-              height={tray.keyHeight * 0.6}
-            />
-          </View>
-        </Target>
-      ))}
-    >
-      <View style={styles.room}>
-        <LatticeWall width={width} height={height} shelf={shelf} />
-        <View style={[styles.pair, { bottom: shelf }]}>
+            <View
+              style={[
+                styles.piece,
+                { backgroundColor: skin.fill, borderColor: skin.shade },
+                (phase !== ANSWER ||
+                  (piece.part in placed && placed[piece.part] !== piece)) &&
+                  styles.resting,
+              ]}
+            >
+              <FeltPiece
+                person={sitter}
+                piece={piece}
+                width={tray.cell - 8}
+                height={tray.keyHeight * 0.6}
+              />
+            </View>
+          </Target>
+        ))}
+      >
+        <View style={[styles.pair, { bottom: floorHeight }]}>
           <View
             accessible
             role="img"
@@ -147,8 +167,8 @@ function Scene({
             )}
           </Animated.View>
         </View>
-      </View>
-    </TrayLayout>
+      </TrayLayout>
+    </>
   );
 }
 
@@ -164,7 +184,6 @@ export const makeAFaceScene = defineScene(makeAFace, {
 });
 
 const styles = StyleSheet.create({
-  room: { borderRadius: radius.card, overflow: 'hidden' },
   pair: {
     position: 'absolute',
     left: 0,

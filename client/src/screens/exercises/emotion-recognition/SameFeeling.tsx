@@ -11,6 +11,7 @@ import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { useFlourish } from '../../../player/views/motion';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
+import { Meadow } from '../parts/Meadow';
 import { isExplained } from '../parts/outcomes';
 import { Face } from './face/Face';
 import { FaceKey } from './FaceKey';
@@ -44,44 +45,47 @@ function Scene({ question, taps, outcome }: SceneProps<SameFeeling>) {
   }));
 
   return (
-    <TrayLayout
-      tray={tray}
-      keys={options.map(option => (
-        <FaceKey key={option.feeling} {...option} size={tray.cell} />
-      ))}
-    >
-      <View style={styles.ger}>
-        <GerFront
-          scale={scale}
-          roof={clamp(height / scale - GER.wall, ROOF.lowest, ROOF.highest)}
-        />
-        <View style={[styles.doorway, { bottom: GER.sill * scale }]}>
-          <View
-            accessible
-            role="img"
-            aria-label={t(`exercises.feelings.${model.feeling}`)}
-          >
-            <Face
-              {...model}
-              {...shown}
-              cover={eyesOnly && !matched ? 'scarf' : undefined}
-              size={leaf}
-            />
+    <>
+      <Meadow />
+      <TrayLayout
+        tray={tray}
+        keys={options.map(option => (
+          <FaceKey key={option.feeling} {...option} size={tray.cell} />
+        ))}
+      >
+        <View style={styles.ger}>
+          <GerFront
+            scale={scale}
+            roof={clamp(height / scale - GER.wall, ROOF.lowest, ROOF.highest)}
+          />
+          <View style={[styles.doorway, { bottom: GER.sill * scale }]}>
+            <View
+              accessible
+              role="img"
+              aria-label={t(`exercises.feelings.${model.feeling}`)}
+            >
+              <Face
+                {...model}
+                {...shown}
+                cover={eyesOnly && !matched ? 'scarf' : undefined}
+                size={leaf}
+              />
+            </View>
+            <View style={{ width: leaf }}>
+              {guest && <Face {...guest} {...shown} size={leaf} />}
+              <Animated.View style={[StyleSheet.absoluteFill, swinging]}>
+                <DoorLeaf size={leaf} />
+              </Animated.View>
+            </View>
+            {matched && (
+              <Pop delayMs={120} style={styles.heart}>
+                <Picture name="red-heart" size={leaf * 0.26} />
+              </Pop>
+            )}
           </View>
-          <View style={{ width: leaf }}>
-            {guest && <Face {...guest} {...shown} size={leaf} />}
-            <Animated.View style={[StyleSheet.absoluteFill, swinging]}>
-              <DoorLeaf size={leaf} />
-            </Animated.View>
-          </View>
-          {matched && (
-            <Pop delayMs={120} style={styles.heart}>
-              <Picture name="red-heart" size={leaf * 0.26} />
-            </Pop>
-          )}
         </View>
-      </View>
-    </TrayLayout>
+      </TrayLayout>
+    </>
   );
 }
 

@@ -10,6 +10,7 @@ import { defineScene, type SceneProps } from '../../../player/scene';
 import { Key } from '../../../player/views/Key';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { space } from '../../../theme';
+import { Meadow } from '../parts/Meadow';
 import { Mask } from './face/Mask';
 import { CAMERA, Snapshot } from './Snapshot';
 
@@ -20,41 +21,44 @@ function Scene({ question, index, phase, outcome }: SceneProps<SlowSmile>) {
   const scale = Math.min(
     (tray.above.width - space.inset) / CAMERA.width,
     (tray.above.height - space.small) / CAMERA.height,
-    2.6,
+    3.2,
   );
 
   return (
-    <TrayLayout
-      tray={tray}
-      keys={options.map(feeling => (
-        <Key
-          key={feeling}
-          id={feeling}
-          label={t(`exercises.feelings.${feeling}`)}
-          size={tray.cell}
-        >
-          <View style={[styles.choice, phase !== ANSWER && styles.waiting]}>
-            <Mask feeling={feeling} size={tray.cell * 0.9 - 28} />
-            <Text
-              variant={tray.cell > 110 ? 'strong' : 'caption'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
-            >
-              {t(`exercises.feelings.${feeling}`)}
-            </Text>
-          </View>
-        </Key>
-      ))}
-    >
-      <Snapshot
-        key={index}
-        question={question}
-        phase={phase}
-        outcome={outcome}
-        scale={scale}
-      />
-    </TrayLayout>
+    <>
+      <Meadow />
+      <TrayLayout
+        tray={tray}
+        keys={options.map(feeling => (
+          <Key
+            key={feeling}
+            id={feeling}
+            label={t(`exercises.feelings.${feeling}`)}
+            size={tray.cell}
+          >
+            <View style={[styles.choice, phase !== ANSWER && styles.waiting]}>
+              <Mask feeling={feeling} size={tray.cell * 0.9 - 28} />
+              <Text
+                variant={tray.cell > 110 ? 'strong' : 'caption'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.2}
+              >
+                {t(`exercises.feelings.${feeling}`)}
+              </Text>
+            </View>
+          </Key>
+        ))}
+      >
+        <Snapshot
+          key={index}
+          question={question}
+          phase={phase}
+          outcome={outcome}
+          scale={scale}
+        />
+      </TrayLayout>
+    </>
   );
 }
 

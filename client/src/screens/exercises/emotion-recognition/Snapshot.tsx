@@ -15,8 +15,8 @@ import { Face } from './face/Face';
 import { GrowingFace } from './face/GrowingFace';
 import { Strokes } from './face/Strokes';
 
-export const CAMERA = { width: 210, height: 156 };
-const SITTER = { left: 27, top: 20, size: 126 };
+export const CAMERA = { width: 176, height: 156 };
+const SITTER = { left: 12, top: 20, size: 126 };
 
 function Body({ scale }: { scale: number }) {
   return (
@@ -28,25 +28,25 @@ function Body({ scale }: { scale: number }) {
     >
       <Strokes
         of={[
-          ['#E5484D', 'M172 5h18', 9],
+          ['#E5484D', 'M140 5h18', 9],
           [
             '#44506A',
-            'M16 6H194q16 0 16 16V140q0 16-16 16H16Q0 156 0 140V22Q0 6 16 6z',
+            'M16 6H160q16 0 16 16V140q0 16-16 16H16Q0 156 0 140V22Q0 6 16 6z',
           ],
-          [colors.sky, 'M18 16H162q8 0 8 8V146H10V24q0-8 8-8z'],
-          [colors.mountain, 'M10 100L26 82L60 110L150 76L170 96V146H10z'],
-          [colors.hill, 'M10 112Q90 100 170 116V146H10z'],
+          [colors.sky, 'M18 16H132q8 0 8 8V146H10V24q0-8 8-8z'],
+          [colors.mountain, 'M10 100L26 82L60 110L126 76L140 90V146H10z'],
+          [colors.hill, 'M10 112Q75 100 140 116V146H10z'],
           [
             colors.quiet,
-            'M17 35V23h12M163 35V23h-12M17 127v12h12M163 127v12h-12',
+            'M17 35V23h12M133 35V23h-12M17 127v12h12M133 127v12h-12',
             1.8,
           ],
           [
             '#6B7894',
-            oval(190, 86, 13) + oval(183, 122, 4) + oval(197, 122, 4),
+            oval(158, 86, 12) + oval(152, 122, 4) + oval(164, 122, 4),
           ],
-          ['#44506A', oval(190, 86, 6)],
-          ['#6B7894', 'M182 34h16M182 42h16M182 50h16', 3],
+          ['#44506A', oval(158, 86, 6)],
+          ['#6B7894', 'M150 34h16M150 42h16M150 50h16', 3],
         ]}
       />
     </Svg>

@@ -6,19 +6,18 @@ import {
   type Likeness,
 } from '@unaga/core/exercises/flexibility/anotherWay';
 import { pointBetween } from '@unaga/core/exercises/geometry';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
 import { moods } from '../../../components/scenery/moods';
-import { MountainRange } from '../../../components/scenery/parts';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { FieldPanel } from '../../../player/views/FieldPanel';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
+import { Meadow } from '../parts/Meadow';
 import { Homestead, homesteadName, Part } from './Homestead';
 
 const MIDDLE = { x: 152, y: 224 };
@@ -36,14 +35,6 @@ const rings: Record<number, { size: number; x: number[]; y: number[] }> = {
     y: [112, 162, 286, 336, 286, 162],
   },
 };
-
-const Valley = memo(({ scale }: { scale: number }) => (
-  <FieldPanel scale={scale} color={colors.sky}>
-    <MountainRange x={0} y={60} scale={0.76} palette={moods.day} />
-    <Path d="M0 62q80-10 152-4t152-2v336H0z" fill={moods.day.farHill} />
-    <Path d="M0 236q80-30 160-10t144-14v180H0z" fill={colors.hill} />
-  </FieldPanel>
-));
 
 const pathBetween = ([from, to]: Point[]) =>
   `M${from.x} ${from.y}Q${MIDDLE.x} ${MIDDLE.y} ${to.x} ${to.y}`;
@@ -69,60 +60,66 @@ function Scene({ question, taps, outcome, stage }: SceneProps<Camp>) {
     );
 
   return (
-    <Field scale={scale}>
-      <Valley scale={scale} />
-      <FieldPanel scale={scale}>
-        {found.map(likeness => (
-          <Path
-            key={likeness.feature}
-            d={pathBetween(endsOf(likeness))}
-            fill="none"
-            stroke={likeness === latest ? colors.amber : moods.day.earth}
-            strokeWidth={likeness === latest ? 12 : 8}
-          />
+    <>
+      <Meadow />
+      <Field scale={scale}>
+        <FieldPanel scale={scale}>
+          {found.map(likeness => (
+            <Path
+              key={likeness.feature}
+              d={pathBetween(endsOf(likeness))}
+              fill="none"
+              stroke={likeness === latest ? colors.amber : moods.day.earth}
+              strokeWidth={likeness === latest ? 12 : 8}
+            />
+          ))}
+        </FieldPanel>
+        {left.map((_, slot) => (
+          <View key={slot} style={[slotAt(found.length + slot), styles.slot]} />
         ))}
-      </FieldPanel>
-      {left.map((_, slot) => (
-        <View key={slot} style={[slotAt(found.length + slot), styles.slot]} />
-      ))}
-      {found.map(({ feature, look }, slot) => (
-        <Pop key={feature} style={[slotAt(slot), styles.badge]}>
-          <Part feature={feature} look={look} size={SLOT_SIZE * 0.76 * scale} />
-        </Pop>
-      ))}
-      {gers.map((ger, place) => (
-        <Target
-          key={place}
-          id={place}
-          label={homesteadName(t, ger)}
-          ring={outcome === 'wrong' ? radius.card : null}
-          style={squareAt(centreOf(place), ring.size, scale)}
-        >
-          {place === held && <View style={styles.held} />}
-          <Homestead ger={ger} size={ring.size * scale} />
-          {outcome === 'right' && (
-            <Pop delayMs={70 * place} style={styles.sparkles}>
-              <Picture name="sparkles" size={ring.size * 0.3 * scale} />
-            </Pop>
-          )}
-        </Target>
-      ))}
-      {latest && (
-        <Pop
-          key={latest.feature}
-          style={[
-            squareAt(halfwayAlong(endsOf(latest)), BADGE_SIZE, scale),
-            styles.badge,
-          ]}
-        >
-          <Part
-            feature={latest.feature}
-            look={latest.look}
-            size={BADGE_SIZE * 0.76 * scale}
-          />
-        </Pop>
-      )}
-    </Field>
+        {found.map(({ feature, look }, slot) => (
+          <Pop key={feature} style={[slotAt(slot), styles.badge]}>
+            <Part
+              feature={feature}
+              look={look}
+              size={SLOT_SIZE * 0.76 * scale}
+            />
+          </Pop>
+        ))}
+        {gers.map((ger, place) => (
+          <Target
+            key={place}
+            id={place}
+            label={homesteadName(t, ger)}
+            ring={outcome === 'wrong' ? radius.card : null}
+            style={squareAt(centreOf(place), ring.size, scale)}
+          >
+            {place === held && <View style={styles.held} />}
+            <Homestead ger={ger} size={ring.size * scale} />
+            {outcome === 'right' && (
+              <Pop delayMs={70 * place} style={styles.sparkles}>
+                <Picture name="sparkles" size={ring.size * 0.3 * scale} />
+              </Pop>
+            )}
+          </Target>
+        ))}
+        {latest && (
+          <Pop
+            key={latest.feature}
+            style={[
+              squareAt(halfwayAlong(endsOf(latest)), BADGE_SIZE, scale),
+              styles.badge,
+            ]}
+          >
+            <Part
+              feature={latest.feature}
+              look={latest.look}
+              size={BADGE_SIZE * 0.76 * scale}
+            />
+          </Pop>
+        )}
+      </Field>
+    </>
   );
 }
 
@@ -144,7 +141,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderStyle: 'dashed',
     borderColor: colors.quiet,
-    backgroundColor: colors.sky,
+    backgroundColor: colors.card,
   },
   badge: {
     zIndex: 2,

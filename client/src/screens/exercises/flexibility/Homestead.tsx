@@ -4,7 +4,7 @@ import {
   type Ger,
   type GerFeature,
 } from '@unaga/core/exercises/flexibility/anotherWay';
-import { range } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -41,6 +41,8 @@ const yards = [
 
 const ROOF = 'M11 52Q26 32 42 25h16q16 7 31 27z';
 
+const FLAG_COLOR = '#1B529B';
+
 const Door = ({ look }: { look?: number }) => (
   <>
     <Path d="M37 57h26v30H37z" fill="#8A4B26" />
@@ -66,7 +68,7 @@ function Flags({ look }: { look: number }) {
         d={range(count)
           .map(flag => `M${left + flag * 13 + 1} 5h11l-5.5 14z`)
           .join('')}
-        fill="#1B529B"
+        fill={FLAG_COLOR}
       />
     </>
   );
@@ -107,6 +109,18 @@ export const Homestead = memo(({ ger, size }: { ger: Ger; size: number }) => {
   );
 });
 
+/** Rows of up to three flags, large enough to count in a badge. */
+function createFlagBadgePath(flagCount: number) {
+  const rows = chunk(range(flagCount), 3);
+  return rows
+    .flatMap((row, rowIndex) => {
+      const x = 52 - row.length * 16;
+      const y = 56 - rows.length * 22 + rowIndex * 44;
+      return row.map((_, column) => `M${x + column * 32} ${y}h28l-14 38z`);
+    })
+    .join('');
+}
+
 interface PartProps {
   feature: GerFeature;
   look: number;
@@ -132,9 +146,7 @@ export const Part = memo(({ feature, look, size }: PartProps) => {
         </G>
       )}
       {feature === 'flags' && (
-        <G transform="translate(-7.5 20) scale(1.15)">
-          <Flags look={look} />
-        </G>
+        <Path d={createFlagBadgePath(look + 1)} fill={FLAG_COLOR} />
       )}
     </Svg>
   );

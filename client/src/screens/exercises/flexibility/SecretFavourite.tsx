@@ -11,14 +11,18 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Circle, Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
-import { moods } from '../../../components/scenery/moods';
-import { MountainRange } from '../../../components/scenery/parts';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { FieldPanel } from '../../../player/views/FieldPanel';
 import { useFlourish } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
 import { colors, radius, space } from '../../../theme';
+import { MeadowGround } from '../parts/Meadow';
+import {
+  createGroundPath,
+  StageBackdrop,
+  type StageBounds,
+} from '../parts/StageBackdrop';
 import { Dish, treatName, Wish } from './Treats';
 
 const YAK = { x: 84, y: 112 };
@@ -37,22 +41,37 @@ function dishAt(dish: number, dishes: number) {
     : { x: 152 + (dish - (dishes - 1) / 2) * size, y: CLOTH_MIDDLE };
 }
 
-const checks = [
-  ...range(19, 304, 38).map(x => `M${x} 196v196`),
-  ...range(218, 392, 38).map(y => `M0 ${y}h304`),
-].join('');
+const CLOTH_Y = 196;
+const CHECK_GAP = 38;
 
-const Picnic = memo(({ scale }: { scale: number }) => (
-  <FieldPanel scale={scale} color="#C9E9FB">
-    <MountainRange x={0} y={124} scale={0.9} palette={moods.day} />
-    <Path d="M0 126q90-18 170-4t134-6v90H0z" fill={colors.hill} />
-    <Path d="M0 196h304v196H0z" fill="#3E7FA8" />
-    <Path d={checks} stroke="#4B8CB4" strokeWidth={14} />
-    <Path d="M0 196h304" stroke="#F3C777" strokeWidth={5} />
-    <Circle cx={THOUGHT.x} cy={THOUGHT.y} r={52} fill={colors.card} />
-    <Circle cx={174} cy={92} r={8} fill={colors.card} />
-    <Circle cx={162} cy={105} r={4.5} fill={colors.card} />
-  </FieldPanel>
+const createCheckPath = ({ left, right, bottom }: StageBounds) =>
+  [
+    ...range(Math.floor(left), Math.ceil(right), CHECK_GAP).map(
+      x => `M${x} ${CLOTH_Y}V${bottom}`,
+    ),
+    ...range(CLOTH_Y + 22, Math.ceil(bottom), CHECK_GAP).map(
+      y => `M${left} ${y}H${right}`,
+    ),
+  ].join('');
+
+const Picnic = memo(() => (
+  <StageBackdrop>
+    {({ bounds, palette }) => (
+      <>
+        <MeadowGround bounds={bounds} palette={palette} />
+        <Path d={createGroundPath(bounds, CLOTH_Y)} fill="#3E7FA8" />
+        <Path d={createCheckPath(bounds)} stroke="#4B8CB4" strokeWidth={14} />
+        <Path
+          d={`M${bounds.left} ${CLOTH_Y}H${bounds.right}`}
+          stroke="#F3C777"
+          strokeWidth={5}
+        />
+        <Circle cx={THOUGHT.x} cy={THOUGHT.y} r={52} fill={colors.card} />
+        <Circle cx={174} cy={92} r={8} fill={colors.card} />
+        <Circle cx={162} cy={105} r={4.5} fill={colors.card} />
+      </>
+    )}
+  </StageBackdrop>
 ));
 
 const Secret = memo(({ scale }: { scale: number }) => (
@@ -103,54 +122,64 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Meal>) {
   const unfed = refused.length > 0 ? 'refusing' : 'waiting';
 
   return (
-    <Field scale={scale}>
-      <Picnic scale={scale} />
-      <Yak key={refused.length} mood={fed ? 'pleased' : unfed} scale={scale} />
-      {revealed && (
-        <Pop
-          key={`wish-${favourite.look}`}
-          style={squareAt(THOUGHT, 72, scale)}
-        >
-          <View accessible role="img" aria-label={treatName(t, treats[liked])}>
-            <Wish {...favourite} size={72 * scale} />
-          </View>
-        </Pop>
-      )}
-      {!revealed && fed && (
-        <Pop style={squareAt(THOUGHT, 80, scale)}>
-          <Dish treat={treats[liked]} size={80 * scale} />
-        </Pop>
-      )}
-      {!revealed && !fed && <Secret scale={scale} />}
-      {reminders.length > 0 && (
-        <View style={[styles.reminders, { top: 128 * scale }]}>
-          <Picture name="red-heart" size={20 * scale} />
-          {reminders.map((treat, place) => (
-            <Dish key={place} treat={treat} size={52 * scale} />
-          ))}
-        </View>
-      )}
-      {treats.map((treat, dish) => (
-        <Target
-          key={dish}
-          id={dish}
-          label={treatName(t, treat)}
-          ring={null}
-          style={squareAt(dishAt(dish, treats.length), dishSize, scale)}
-        >
-          {phase === ANSWER && (
-            <Pop
-              style={
-                (fed ? dish !== liked : refused.includes(dish)) &&
-                styles.refused
-              }
+    <>
+      <Picnic />
+      <Field scale={scale}>
+        <Yak
+          key={refused.length}
+          mood={fed ? 'pleased' : unfed}
+          scale={scale}
+        />
+        {revealed && (
+          <Pop
+            key={`wish-${favourite.look}`}
+            style={squareAt(THOUGHT, 72, scale)}
+          >
+            <View
+              accessible
+              role="img"
+              aria-label={treatName(t, treats[liked])}
             >
-              <Dish treat={treat} size={dishSize * 0.96 * scale} />
-            </Pop>
-          )}
-        </Target>
-      ))}
-    </Field>
+              <Wish {...favourite} size={72 * scale} />
+            </View>
+          </Pop>
+        )}
+        {!revealed && fed && (
+          <Pop style={squareAt(THOUGHT, 80, scale)}>
+            <Dish treat={treats[liked]} size={80 * scale} />
+          </Pop>
+        )}
+        {!revealed && !fed && <Secret scale={scale} />}
+        {reminders.length > 0 && (
+          <View style={[styles.reminders, { top: 128 * scale }]}>
+            <Picture name="red-heart" size={20 * scale} />
+            {reminders.map((treat, place) => (
+              <Dish key={place} treat={treat} size={52 * scale} />
+            ))}
+          </View>
+        )}
+        {treats.map((treat, dish) => (
+          <Target
+            key={dish}
+            id={dish}
+            label={treatName(t, treat)}
+            ring={null}
+            style={squareAt(dishAt(dish, treats.length), dishSize, scale)}
+          >
+            {phase === ANSWER && (
+              <Pop
+                style={
+                  (fed ? dish !== liked : refused.includes(dish)) &&
+                  styles.refused
+                }
+              >
+                <Dish treat={treat} size={dishSize * 0.96 * scale} />
+              </Pop>
+            )}
+          </Target>
+        ))}
+      </Field>
+    </>
   );
 }
 

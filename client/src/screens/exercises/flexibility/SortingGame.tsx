@@ -4,7 +4,6 @@ import {
   type SortCard,
   type Sorting,
 } from '@unaga/core/exercises/flexibility/sortingGame';
-import { range } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,12 +12,13 @@ import Svg, { Ellipse, Path } from 'react-native-svg';
 import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
-import { FieldPanel } from '../../../player/views/FieldPanel';
 import { useFlourish } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
+import { radius } from '../../../theme';
 import { figureName } from '../parts/Figure';
+import { GerInterior } from '../parts/GerInterior';
 import { isExplained } from '../parts/outcomes';
-import { lattice } from '../parts/paths';
+import { StageBackdrop } from '../parts/StageBackdrop';
 import { Card, RuleSign } from './SortingCards';
 
 const CARD = { x: 152, y: 168 };
@@ -29,29 +29,10 @@ const BASKET_Y = 330;
 const SORTED_Y = 258;
 const basketX = (place: number) => 152 + (place - 1) * BASKET_SIZE;
 
-const laths = lattice({ width: 304, height: 230 }, 46);
-const rafters = range(-4, 5)
-  .map(pole => `M${152 + pole * 28} 0L${152 + pole * 38} 36`)
-  .join('');
-
-const InsideGer = memo(({ scale }: { scale: number }) => (
-  <FieldPanel scale={scale} color="#FBF1DD">
-    <Path
-      d={laths}
-      transform="translate(0 36)"
-      stroke="#F1DFBF"
-      strokeWidth={5}
-    />
-    <Path d={`${rafters}M0 36h304`} stroke="#EE9A62" strokeWidth={7} />
-    <Path d="M0 262h304v130H0z" fill="#B5483F" />
-    <Path d="M0 254h304v20H0z" fill="#8F3530" />
-    <Path
-      d={`M-4 269${'h8v-10h12v10h4'.repeat(13)}`}
-      fill="none"
-      stroke="#F3C777"
-      strokeWidth={2.5}
-    />
-  </FieldPanel>
+const Room = memo(() => (
+  <StageBackdrop>
+    {({ bounds }) => <GerInterior bounds={bounds} wallY={36} floorY={254} />}
+  </StageBackdrop>
 ));
 
 const Basket = memo(({ size }: { size: number }) => (
@@ -116,44 +97,50 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Sorting>) {
     });
 
   return (
-    <Field scale={scale}>
-      <InsideGer scale={scale} />
-      <Animated.View
-        accessible
-        role="img"
-        aria-label={t(`exercises.sorting_game.rules.${rule}`)}
-        style={[styles.sign, { top: 22 * scale }, lowering]}
-      >
-        <RuleSign rule={rule} scale={scale} />
-      </Animated.View>
-      {baskets.map((basket, place) => (
-        <Target
-          key={place}
-          id={place}
-          label={t('exercises.sorting_game.basket', { card: nameOf(basket) })}
-          style={squareAt(
-            { x: basketX(place), y: BASKET_Y },
-            BASKET_SIZE,
-            scale,
-          )}
-          ring={null}
-        >
-          <Basket size={BASKET_SIZE * scale} />
-          <Pop delayMs={80 * place} style={{ marginTop: 18 * scale }}>
-            <Card card={basket} look={tagLook(place)} size={TAG_SIZE * scale} />
-          </Pop>
-        </Target>
-      ))}
-      {dealt && (
+    <>
+      <Room />
+      <Field scale={scale}>
         <Animated.View
-          style={[squareAt(CARD, CARD_SIZE, scale), styles.card, flying]}
+          accessible
+          role="img"
+          aria-label={t(`exercises.sorting_game.rules.${rule}`)}
+          style={[styles.sign, { top: 22 * scale }, lowering]}
         >
-          <View accessible role="img" aria-label={nameOf(card)}>
-            <Card card={card} look={cardLook} size={CARD_SIZE * scale} />
-          </View>
+          <RuleSign rule={rule} scale={scale} />
         </Animated.View>
-      )}
-    </Field>
+        {baskets.map((basket, place) => (
+          <Target
+            key={place}
+            id={place}
+            label={t('exercises.sorting_game.basket', { card: nameOf(basket) })}
+            style={squareAt(
+              { x: basketX(place), y: BASKET_Y },
+              BASKET_SIZE,
+              scale,
+            )}
+            ring={outcome === 'wrong' ? radius.card : null}
+          >
+            <Basket size={BASKET_SIZE * scale} />
+            <Pop delayMs={80 * place} style={{ marginTop: 18 * scale }}>
+              <Card
+                card={basket}
+                look={tagLook(place)}
+                size={TAG_SIZE * scale}
+              />
+            </Pop>
+          </Target>
+        ))}
+        {dealt && (
+          <Animated.View
+            style={[squareAt(CARD, CARD_SIZE, scale), styles.card, flying]}
+          >
+            <View accessible role="img" aria-label={nameOf(card)}>
+              <Card card={card} look={cardLook} size={CARD_SIZE * scale} />
+            </View>
+          </Animated.View>
+        )}
+      </Field>
+    </>
   );
 }
 

@@ -7,7 +7,7 @@ import {
 import { Fragment, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Path } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 import { Icon } from '../../../components/Icon';
 import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
@@ -17,6 +17,7 @@ import { FieldPanel } from '../../../player/views/FieldPanel';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
 import { DottedTrail } from '../parts/DottedTrail';
+import { createGroundPath, StageBackdrop } from '../parts/StageBackdrop';
 import { markerName, TrailMarker } from './TrailMarker';
 
 const PATTERN_HEIGHT = 58;
@@ -39,12 +40,23 @@ function shareOf({ stops, ranking }: Trail, stop: number, count: number) {
     : 1;
 }
 
-const Dunes = memo(({ scale }: { scale: number }) => (
-  <FieldPanel scale={scale} color="#F6E3B8">
-    <Path d="M0 170q70-50 150-14t154-26v262H0z" fill="#F1D9A5" />
-    <Path d="M0 280q90 24 170-14t134 8v118H0z" fill="#ECCF94" />
-    <Path d={`M0 0h304v${PATTERN_HEIGHT}H0z`} fill="#E0C28B" />
-  </FieldPanel>
+const Dunes = memo(() => (
+  <StageBackdrop>
+    {({ bounds }) => (
+      <>
+        <Path d={createGroundPath(bounds, bounds.top + 8, 4)} fill="#F6E3B8" />
+        <Path d={createGroundPath(bounds, 150, 20)} fill="#F1D9A5" />
+        <Path d={createGroundPath(bounds, 274, -16)} fill="#ECCF94" />
+        <Path d={createGroundPath(bounds, 420, 14)} fill="#E6C583" />
+        <Rect
+          width={FIELD.width}
+          height={PATTERN_HEIGHT}
+          rx={PATTERN_HEIGHT / 2}
+          fill="#E0C28B"
+        />
+      </>
+    )}
+  </StageBackdrop>
 ));
 
 /** How the trail begins, for the child to carry on. */
@@ -81,45 +93,47 @@ function Scene({ question, taps, outcome, stage }: SceneProps<Trail>) {
   const paw = { x: here.x, y: here.y - halo / 2 };
 
   return (
-    <Field scale={scale}>
-      <Dunes scale={scale} />
-      <Pattern trail={question} scale={scale} />
-      <FieldPanel scale={scale}>
-        <DottedTrail points={track} color="#C98F4B" dotSize={stopSize / 11} />
-      </FieldPanel>
-      <View style={[squareAt(here, halo, scale), styles.here]} />
-      {stops.map(({ marker, centre }, stop) => (
-        <Target
-          key={stop}
-          id={stop}
-          label={markerName(t, marker, ranking)}
-          ring={outcome === 'wrong' ? radius.small : null}
-          style={squareAt(onField(centre), stopSize, scale)}
+    <>
+      <Dunes />
+      <Field scale={scale}>
+        <Pattern trail={question} scale={scale} />
+        <FieldPanel scale={scale}>
+          <DottedTrail points={track} color="#C98F4B" dotSize={stopSize / 11} />
+        </FieldPanel>
+        <View style={[squareAt(here, halo, scale), styles.here]} />
+        {stops.map(({ marker, centre }, stop) => (
+          <Target
+            key={stop}
+            id={stop}
+            label={markerName(t, marker, ranking)}
+            ring={outcome === 'wrong' ? radius.small : null}
+            style={squareAt(onField(centre), stopSize, scale)}
+          >
+            <View style={walked.slice(0, -1).includes(stop) && styles.passed}>
+              <TrailMarker
+                {...marker}
+                ranking={ranking}
+                size={sizeOf(stop) * scale}
+              />
+            </View>
+            {outcome === 'right' && (
+              <Pop
+                delayMs={(500 * walked.indexOf(stop)) / walked.length}
+                style={styles.bloom}
+              >
+                <Picture name="tulip" size={stopSize * scale * 0.5} />
+              </Pop>
+            )}
+          </Target>
+        ))}
+        <Pop
+          key={walked.length}
+          style={[squareAt(paw, stopSize * 0.36, scale), styles.paw]}
         >
-          <View style={walked.slice(0, -1).includes(stop) && styles.passed}>
-            <TrailMarker
-              {...marker}
-              ranking={ranking}
-              size={sizeOf(stop) * scale}
-            />
-          </View>
-          {outcome === 'right' && (
-            <Pop
-              delayMs={(500 * walked.indexOf(stop)) / walked.length}
-              style={styles.bloom}
-            >
-              <Picture name="tulip" size={stopSize * scale * 0.5} />
-            </Pop>
-          )}
-        </Target>
-      ))}
-      <Pop
-        key={walked.length}
-        style={[squareAt(paw, stopSize * 0.36, scale), styles.paw]}
-      >
-        <Icon name="paw" size={stopSize * 0.26 * scale} color="onDark" />
-      </Pop>
-    </Field>
+          <Icon name="paw" size={stopSize * 0.26 * scale} color="onDark" />
+        </Pop>
+      </Field>
+    </>
   );
 }
 

@@ -15,7 +15,7 @@ import { useFlourish, useTaskClock } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
 import { isExplained } from '../parts/outcomes';
-import { Arrow, Bow, Butt, MARK, Range } from './ArcheryRange';
+import { Arrow, Bow, Butt, FestivalCamp, MARK, Range } from './ArcheryRange';
 
 const RUN_UP = 154;
 const ARROW = { x: MARK.x, y: 324 };
@@ -67,35 +67,38 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Shot>) {
   }));
 
   return (
-    <Field scale={scale}>
-      <Range scale={scale} />
-      <Animated.View style={[squareAt(MARK, buttSize, scale), sliding]}>
-        <Butt size={buttSize * scale} />
-      </Animated.View>
-      <Bow scale={scale} drawn={!loosed} />
-      <Animated.View style={[squareAt(ARROW, ARROW_SIZE, scale), flying]}>
-        <Arrow size={ARROW_SIZE * scale} />
-      </Animated.View>
-      {birdIsIn && (
-        <View style={[squareAt(BIRD, BIRD_SIZE, scale), styles.bird]}>
-          <Picture name="swallow" size={BIRD_SIZE * 0.8 * scale} />
-        </View>
-      )}
-      {explained && (
-        <Pop
-          delayMs={80}
-          style={squareAt({ x: MARK.x - 44, y: bird ? 170 : 100 }, 44, scale)}
-        >
-          <Picture name={bird ? 'red-heart' : 'sparkles'} size={44 * scale} />
-        </Pop>
-      )}
-      <Target
-        id={BOW}
-        label={t(`exercises.archer.${birdIsIn ? 'bird' : 'bow'}`)}
-        ring={null}
-        style={[styles.ground, { width: 236 * scale, height: 200 * scale }]}
-      />
-    </Field>
+    <>
+      <Range />
+      <Field scale={scale}>
+        <FestivalCamp scale={scale} />
+        <Animated.View style={[squareAt(MARK, buttSize, scale), sliding]}>
+          <Butt size={buttSize * scale} />
+        </Animated.View>
+        <Bow scale={scale} drawn={!loosed} />
+        <Animated.View style={[squareAt(ARROW, ARROW_SIZE, scale), flying]}>
+          <Arrow size={ARROW_SIZE * scale} />
+        </Animated.View>
+        {birdIsIn && (
+          <View style={[squareAt(BIRD, BIRD_SIZE, scale), styles.bird]}>
+            <Picture name="swallow" size={BIRD_SIZE * 0.8 * scale} />
+          </View>
+        )}
+        {explained && (
+          <Pop
+            delayMs={80}
+            style={squareAt({ x: MARK.x - 44, y: bird ? 170 : 100 }, 44, scale)}
+          >
+            <Picture name={bird ? 'red-heart' : 'sparkles'} size={44 * scale} />
+          </Pop>
+        )}
+        <Target
+          id={BOW}
+          label={t(`exercises.archer.${birdIsIn ? 'bird' : 'bow'}`)}
+          ring={null}
+          style={[styles.ground, { width: 236 * scale, height: 200 * scale }]}
+        />
+      </Field>
+    </>
   );
 }
 

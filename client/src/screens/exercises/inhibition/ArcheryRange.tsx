@@ -1,41 +1,79 @@
 import { range } from 'es-toolkit';
 import { memo } from 'react';
+import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { moods } from '../../../components/scenery/moods';
-import { Cloud, MountainRange } from '../../../components/scenery/parts';
+import { Picture } from '../../../components/Picture';
+import { squareAt } from '../../../player/views/Field';
 import { FieldPanel } from '../../../player/views/FieldPanel';
 import { colors } from '../../../theme';
-import { Greenery } from '../parts/Greenery';
+import { MeadowGround } from '../parts/Meadow';
+import { StageBackdrop, type StageBounds } from '../parts/StageBackdrop';
 
 /** Where the target's track meets the line of the shot, in field units. */
 export const MARK = { x: 198, y: 140 };
 
 const pennantColors = ['#2F7DE1', colors.sun, '#E5484D'];
-const pennantsOf = (color: number) =>
-  range(color * 22, 304, 66)
-    .map(x => `M${x} 14h18l-9 16z`)
-    .join('');
+const PENNANT_GAP = 22;
 
-export const Range = memo(({ scale }: { scale: number }) => (
-  <FieldPanel scale={scale} color={colors.sky}>
-    <Cloud x={70} y={52} scale={0.6} palette={moods.day} />
-    <MountainRange x={0} y={104} scale={0.76} palette={moods.day} />
-    <Path d="M0 108q90-16 170-4t134-4v292H0z" fill={moods.day.farHill} />
-    <Path d="M0 214q130-26 304-4v182H0z" fill={colors.hill} />
-    <Path d={`M${MARK.x - 22} 168h44l62 224H${MARK.x - 84}z`} fill="#EFDDB5" />
-    <Path d="M0 14h304" stroke={colors.quiet} strokeWidth={1.5} />
-    {pennantColors.map((fill, color) => (
-      <Path key={fill} d={pennantsOf(color)} fill={fill} />
-    ))}
-    <Path
-      d={`M0 ${MARK.y}h304M12 ${MARK.y - 8}v52M292 ${MARK.y - 8}v52`}
-      stroke="#A06A3B"
-      strokeWidth={7}
-      strokeLinecap="round"
-    />
-    <Greenery at="34,262 78,244 70,330 30,356 280,250 284,300" />
-  </FieldPanel>
+function Pennants({ bounds: { left, right, top } }: { bounds: StageBounds }) {
+  const y = top / 2 + 22;
+  const createPennantPath = (colorIndex: number) =>
+    range(
+      Math.floor(left) + colorIndex * PENNANT_GAP,
+      Math.ceil(right),
+      pennantColors.length * PENNANT_GAP,
+    )
+      .map(x => `M${x} ${y}h18l-9 16z`)
+      .join('');
+
+  return (
+    <>
+      <Path
+        d={`M${left} ${y}H${right}`}
+        stroke={colors.quiet}
+        strokeWidth={1.5}
+      />
+      {pennantColors.map((fill, colorIndex) => (
+        <Path key={fill} d={createPennantPath(colorIndex)} fill={fill} />
+      ))}
+    </>
+  );
+}
+
+export const Range = memo(() => (
+  <StageBackdrop>
+    {({ bounds, palette }) => (
+      <>
+        <MeadowGround bounds={bounds} palette={palette} />
+        <Path
+          d={`M${MARK.x - 22} 168h44L${MARK.x + 110} ${bounds.bottom}h-220z`}
+          fill="#EFDDB5"
+        />
+        <Pennants bounds={bounds} />
+        <Path
+          d={`M${bounds.left} ${MARK.y}H${bounds.right}M12 ${MARK.y - 8}v52M292 ${MARK.y - 8}v52`}
+          stroke="#A06A3B"
+          strokeWidth={7}
+          strokeLinecap="round"
+        />
+      </>
+    )}
+  </StageBackdrop>
 ));
+
+const festivalPictures = [
+  { name: 'ger', x: 36, y: 66, size: 54 },
+  { name: 'ger', x: 90, y: 62, size: 42 },
+  { name: 'horse', x: 272, y: 66, size: 36 },
+] as const;
+
+export const FestivalCamp = memo(({ scale }: { scale: number }) =>
+  festivalPictures.map(({ name, size, ...center }) => (
+    <View key={center.x} style={squareAt(center, size, scale)}>
+      <Picture name={name} size={size * scale} />
+    </View>
+  )),
+);
 
 export const Bow = memo(
   ({ scale, drawn }: { scale: number; drawn: boolean }) => (

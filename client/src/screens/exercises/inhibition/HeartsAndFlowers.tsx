@@ -17,9 +17,11 @@ import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { FieldPanel } from '../../../player/views/FieldPanel';
 import { useFlourish } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
-import { colors, space } from '../../../theme';
+import { colors, radius, space } from '../../../theme';
 import { DottedTrail } from '../parts/DottedTrail';
+import { MeadowGround } from '../parts/Meadow';
 import { isExplained } from '../parts/outcomes';
+import { StageBackdrop } from '../parts/StageBackdrop';
 
 const TOKEN_Y = 146;
 const TOKEN_SIZE = 104;
@@ -29,31 +31,36 @@ const LANDED_Y = 274;
 const bankX = { left: 68, right: 236 };
 const pictures = { heart: 'red-heart', flower: 'sunflower' } as const;
 
-const River = memo(({ scale }: { scale: number }) => (
-  <FieldPanel scale={scale} color="#CBEBC0">
-    <Path d="M0 236q76-22 152 0t152 0v156H0z" fill={colors.hill} />
-    <Path
-      d="M140-9q-12 60 0 110t-4 150 0 150h36q-14-70 0-150t0-150-6-110z"
-      fill={colors.water}
-      stroke="#EFE3C0"
-      strokeWidth={6}
-    />
-    <Path
-      d="M150 124q4-4 8 0t8 0M150 170q4-4 8 0t8 0M141 290q4-4 8 0t8 0M140 356q4-4 8 0t8 0"
-      fill="none"
-      stroke={colors.card}
-      strokeWidth={2.5}
-      strokeLinecap="round"
-    />
-    <Path d="M122 216q36-16 72 0v26q-36-16-72 0z" fill="#DDB07C" />
-    <Path
-      d="M120 216q38-17 76 0M120 242q38-17 76 0M136 211v25M151 208v25M166 208v25M181 211v25"
-      fill="none"
-      stroke="#A06A3B"
-      strokeWidth={3}
-      strokeLinecap="round"
-    />
-  </FieldPanel>
+const River = memo(() => (
+  <StageBackdrop>
+    {({ bounds, palette }) => (
+      <>
+        <MeadowGround bounds={bounds} palette={palette} />
+        <Path
+          d={`M150 ${bounds.top + 11}Q128 51 140 101t-4 150Q122 330 132 ${bounds.bottom}h44Q158 330 172 251t0-150Q160 40 154 ${bounds.top + 11}z`}
+          fill={palette.water}
+          stroke="#EFE3C0"
+          strokeLinejoin="round"
+          strokeWidth={6}
+        />
+        <Path
+          d="M150 124q4-4 8 0t8 0M150 170q4-4 8 0t8 0M141 290q4-4 8 0t8 0M140 356q4-4 8 0t8 0"
+          fill="none"
+          stroke={colors.card}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+        />
+        <Path d="M122 216q36-16 72 0v26q-36-16-72 0z" fill="#DDB07C" />
+        <Path
+          d="M120 216q38-17 76 0M120 242q38-17 76 0M136 211v25M151 208v25M166 208v25M181 211v25"
+          fill="none"
+          stroke="#A06A3B"
+          strokeWidth={3}
+          strokeLinecap="round"
+        />
+      </>
+    )}
+  </StageBackdrop>
 ));
 
 const Stump = memo(({ size }: { size: number }) => (
@@ -143,50 +150,52 @@ function Scene({ question, phase, outcome, stage }: SceneProps<HeartOrFlower>) {
   const picture = <Picture name={pictures[token]} size={TOKEN_SIZE * scale} />;
 
   return (
-    <Field scale={scale}>
-      <River scale={scale} />
-      <Animated.View style={[styles.rules, announcing]}>
-        {rules.map(rule => (
-          <RuleCard key={rule} token={rule} scale={scale} />
-        ))}
-      </Animated.View>
-      {explained && (
-        <>
-          <View style={[start, styles.trace]}>{picture}</View>
-          <FieldPanel scale={scale}>
-            <DottedTrail
-              points={[
-                { x: bankX[bank], y: TOKEN_Y },
-                { x: bankX[goal], y: LANDED_Y },
-              ]}
-              color={colors.right}
-              dotSize={7}
-            />
-          </FieldPanel>
-        </>
-      )}
-      {banks.map(side => (
-        <Target
-          key={side}
-          id={side}
-          label={t(`exercises.hearts_and_flowers.stump.${side}`)}
-          ring={null}
-          style={squareAt({ x: bankX[side], y: STUMP_Y }, STUMP_SIZE, scale)}
-        >
-          <Stump size={STUMP_SIZE * scale} />
-        </Target>
-      ))}
-      {phase === ANSWER && (
-        <Animated.View
-          accessible
-          role="img"
-          aria-label={t(`exercises.hearts_and_flowers.${token}.${bank}`)}
-          style={[start, styles.token, flying]}
-        >
-          {picture}
+    <>
+      <River />
+      <Field scale={scale}>
+        <Animated.View style={[styles.rules, announcing]}>
+          {rules.map(rule => (
+            <RuleCard key={rule} token={rule} scale={scale} />
+          ))}
         </Animated.View>
-      )}
-    </Field>
+        {explained && (
+          <>
+            <View style={[start, styles.trace]}>{picture}</View>
+            <FieldPanel scale={scale}>
+              <DottedTrail
+                points={[
+                  { x: bankX[bank], y: TOKEN_Y },
+                  { x: bankX[goal], y: LANDED_Y },
+                ]}
+                color={colors.right}
+                dotSize={7}
+              />
+            </FieldPanel>
+          </>
+        )}
+        {banks.map(side => (
+          <Target
+            key={side}
+            id={side}
+            label={t(`exercises.hearts_and_flowers.stump.${side}`)}
+            ring={outcome === 'wrong' ? radius.card : null}
+            style={squareAt({ x: bankX[side], y: STUMP_Y }, STUMP_SIZE, scale)}
+          >
+            <Stump size={STUMP_SIZE * scale} />
+          </Target>
+        ))}
+        {phase === ANSWER && (
+          <Animated.View
+            accessible
+            role="img"
+            aria-label={t(`exercises.hearts_and_flowers.${token}.${bank}`)}
+            style={[start, styles.token, flying]}
+          >
+            {picture}
+          </Animated.View>
+        )}
+      </Field>
+    </>
   );
 }
 

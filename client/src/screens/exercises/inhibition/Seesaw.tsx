@@ -53,7 +53,7 @@ const viewBox = `0 0 ${SEESAW.width} ${SEESAW.height}`;
 
 const Trestle = memo(({ scale }: { scale: number }) => (
   <Svg {...boxOf(scale)} viewBox={viewBox} style={styles.layer}>
-    <Ellipse cx={152} cy={168} rx={54} ry={7} fill={colors.grass} />
+    <Ellipse cx={152} cy={168} rx={54} ry={7} fill={colors.track} />
     <Path
       d="M152 130l20 34h-40z"
       fill="#A06A3B"

@@ -17,15 +17,23 @@ import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { FieldPanel } from '../../../player/views/FieldPanel';
 import { useFlourish } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
-import { colors } from '../../../theme';
-import { Greenery } from '../parts/Greenery';
+import { MeadowGround } from '../parts/Meadow';
+import {
+  createGroundPath,
+  StageBackdrop,
+  type StageBounds,
+} from '../parts/StageBackdrop';
 
 const VISITOR = { x: 152, y: 272 };
 const VISITOR_SIZE = 176;
 const PENNED_SIZE = 46;
 const FIRST_FLOCK = 2;
 const wolves = ['grey-wolf', 'grey-wolf-cloaked', 'grey-wolf-hooded'] as const;
-const posts = [16, 54, 92, 212, 250, 288].map(x => `M${x} 106v52`).join('');
+const GATE_LEFT = 92;
+const GATE_RIGHT = 212;
+const POST_GAP = 38;
+/** Above the field, so it is drawn only on a tall stage. */
+const BACK_FENCE_Y = -30;
 const stalls = [1, 5, 3, 0, 6, 2, 4];
 
 /** The pen fills from the back, so that each newcomer stands in front. */
@@ -38,18 +46,60 @@ function placeInPen(sheep: number) {
   };
 }
 
-const Pen = memo(({ scale }: { scale: number }) => (
-  <FieldPanel scale={scale} color={colors.hill}>
-    <Path d="M0 0h304v150H0z" fill="#6FBF7B" />
-    <Path d="M100 150h104q14 120 80 242H20q66-122 80-242z" fill="#CBA472" />
-    <Path
-      d="M0 120h92M0 144h92M212 120h92M212 144h92"
-      stroke="#DDB07C"
-      strokeWidth={9}
-    />
-    <Path d={posts} stroke="#A06A3B" strokeWidth={12} strokeLinecap="round" />
-    <Greenery at="28,214 268,204 274,292 58,190 22,316 40,262 248,232" />
-  </FieldPanel>
+function BackFence({ bounds: { left, right } }: { bounds: StageBounds }) {
+  const posts = range(Math.floor(left), Math.ceil(right), 27).map(
+    x => `M${x} ${BACK_FENCE_Y}v28`,
+  );
+  return (
+    <>
+      <Path
+        d={`M${left} ${BACK_FENCE_Y + 8}H${right}m0 13H${left}`}
+        stroke="#DDB07C"
+        strokeWidth={5}
+      />
+      <Path
+        d={posts.join('')}
+        stroke="#A06A3B"
+        strokeWidth={7}
+        strokeLinecap="round"
+      />
+    </>
+  );
+}
+
+const Pen = memo(() => (
+  <StageBackdrop>
+    {({ bounds, palette }) => {
+      const { left, right, top, bottom } = bounds;
+      const rails = [120, 144].map(
+        y => `M${left} ${y}H${GATE_LEFT}M${GATE_RIGHT} ${y}H${right}`,
+      );
+      const posts = range(0, Math.ceil(right - GATE_RIGHT), POST_GAP).map(
+        offset => `M${GATE_LEFT - offset} 106v52M${GATE_RIGHT + offset} 106v52`,
+      );
+      return (
+        <>
+          <MeadowGround bounds={bounds} palette={palette} />
+          <Path
+            d={createGroundPath({ ...bounds, bottom: 150 }, top + 8, 4)}
+            fill={palette.tuft}
+          />
+          <Path
+            d={`M100 150h104Q218 290 280 ${bottom}H24Q86 290 100 150z`}
+            fill={palette.earth}
+          />
+          <Path d={rails.join('')} stroke="#DDB07C" strokeWidth={9} />
+          <Path
+            d={posts.join('')}
+            stroke="#A06A3B"
+            strokeWidth={12}
+            strokeLinecap="round"
+          />
+          {top < BACK_FENCE_Y - 16 && <BackFence bounds={bounds} />}
+        </>
+      );
+    }}
+  </StageBackdrop>
 ));
 
 const Gate = memo(({ scale, open }: { scale: number; open: boolean }) => (
@@ -101,32 +151,36 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Visitor>) {
   const who = wolf ? 'wolf' : 'lamb';
 
   return (
-    <Field scale={scale}>
-      <Pen scale={scale} />
-      <Flock count={FIRST_FLOCK + penned} scale={scale} />
-      <Gate scale={scale} open={opened} />
-      {phase === ANSWER && (
-        <Animated.View
-          style={[squareAt(VISITOR, VISITOR_SIZE, scale), walking]}
-        >
-          <Picture
-            name={wolf ? wolves[disguise] : 'lamb'}
-            size={VISITOR_SIZE * scale}
-          />
-        </Animated.View>
-      )}
-      {wolf && outcome !== null && outcome !== 'noted' && (
-        <Pop style={squareAt({ x: 152, y: 128 }, 56, scale)}>
-          <Picture name="locked" size={56 * scale} />
-        </Pop>
-      )}
-      <Target
-        id={GATE}
-        label={t(`exercises.sheep_not_wolf.${phase === ANSWER ? who : 'gate'}`)}
-        ring={null}
-        style={[styles.yard, { height: (FIELD.height - 100) * scale }]}
-      />
-    </Field>
+    <>
+      <Pen />
+      <Field scale={scale}>
+        <Flock count={FIRST_FLOCK + penned} scale={scale} />
+        <Gate scale={scale} open={opened} />
+        {phase === ANSWER && (
+          <Animated.View
+            style={[squareAt(VISITOR, VISITOR_SIZE, scale), walking]}
+          >
+            <Picture
+              name={wolf ? wolves[disguise] : 'lamb'}
+              size={VISITOR_SIZE * scale}
+            />
+          </Animated.View>
+        )}
+        {wolf && outcome !== null && outcome !== 'noted' && (
+          <Pop style={squareAt({ x: 152, y: 128 }, 56, scale)}>
+            <Picture name="locked" size={56 * scale} />
+          </Pop>
+        )}
+        <Target
+          id={GATE}
+          label={t(
+            `exercises.sheep_not_wolf.${phase === ANSWER ? who : 'gate'}`,
+          )}
+          ring={null}
+          style={[styles.yard, { height: (FIELD.height - 100) * scale }]}
+        />
+      </Field>
+    </>
   );
 }
 

@@ -14,6 +14,7 @@ import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { Target } from '../../../player/views/Target';
 import { colors, radius, space } from '../../../theme';
+import { Meadow } from '../parts/Meadow';
 import { lineThrough } from '../parts/paths';
 import { Pasture, pastureBox, Rope, ROPE, RopeGauge } from './Pasture';
 import { Walker } from './Walker';
@@ -59,63 +60,68 @@ function Scene({ question, taps, outcome, stage }: SceneProps<RoundUp>) {
   const size = stopSize * scale;
 
   return (
-    <Field scale={scale}>
-      <Pasture post={post} postSize={stopSize} scale={scale} />
-      <Svg {...pastureBox(scale)}>
-        {stuck && (
-          <Path
-            d={lineThrough([...bends.slice(-1), stops[Number(taps.at(-1))]])}
-            stroke={colors.quiet}
-            strokeWidth={3}
-            strokeDasharray={[1, 7]}
-            strokeLinecap="round"
-          />
-        )}
-        <Rope d={lineThrough(bends)} width={3 + stopSize / 24} />
-      </Svg>
-      {stops.map((stop, index) => {
-        const wants =
-          stop.after === undefined || visited.includes(stop.after)
-            ? undefined
-            : stops[stop.after].picture;
-        const name = t(`pictures.${stop.picture}`);
-        return (
-          <Target
-            key={index}
-            id={index}
-            label={
-              wants
-                ? t('exercises.round_up.wants', {
-                    name,
-                    treat: t(`pictures.${wants}`),
-                  })
-                : t('exercises.round_up.stop', { name, number: index + 1 })
-            }
-            ring={outcome === 'wrong' ? radius.round : null}
-            style={squareAt(stop, stopSize, scale)}
-          >
-            <Stray
-              picture={stop.picture}
-              size={size}
-              wants={wants}
-              tied={visited.includes(index)}
-              heartMs={outcome === 'right' ? 50 * visited.indexOf(index) : null}
+    <>
+      <Meadow />
+      <Field scale={scale}>
+        <Pasture post={post} postSize={stopSize} scale={scale} />
+        <Svg {...pastureBox(scale)}>
+          {stuck && (
+            <Path
+              d={lineThrough([...bends.slice(-1), stops[Number(taps.at(-1))]])}
+              stroke={colors.quiet}
+              strokeWidth={3}
+              strokeDasharray={[1, 7]}
+              strokeLinecap="round"
             />
-          </Target>
-        );
-      })}
-      <Walker
-        key={String(outcome === 'shown')}
-        size={size * 0.56}
-        trail={bends.map(({ x, y }) => ({
-          x: x * scale + size * 0.26,
-          y: y * scale + size * 0.2,
-        }))}
-      >
-        <Picture name="herding-dog" size={size * 0.56} />
-      </Walker>
-      <RopeGauge share={left / rope} scale={scale} />
-    </Field>
+          )}
+          <Rope d={lineThrough(bends)} width={3 + stopSize / 24} />
+        </Svg>
+        {stops.map((stop, index) => {
+          const wants =
+            stop.after === undefined || visited.includes(stop.after)
+              ? undefined
+              : stops[stop.after].picture;
+          const name = t(`pictures.${stop.picture}`);
+          return (
+            <Target
+              key={index}
+              id={index}
+              label={
+                wants
+                  ? t('exercises.round_up.wants', {
+                      name,
+                      treat: t(`pictures.${wants}`),
+                    })
+                  : t('exercises.round_up.stop', { name, number: index + 1 })
+              }
+              ring={outcome === 'wrong' ? radius.round : null}
+              style={squareAt(stop, stopSize, scale)}
+            >
+              <Stray
+                picture={stop.picture}
+                size={size}
+                wants={wants}
+                tied={visited.includes(index)}
+                heartMs={
+                  outcome === 'right' ? 50 * visited.indexOf(index) : null
+                }
+              />
+            </Target>
+          );
+        })}
+        <Walker
+          key={String(outcome === 'shown')}
+          size={size * 0.56}
+          trail={bends.map(({ x, y }) => ({
+            x: x * scale + size * 0.26,
+            y: y * scale + size * 0.2,
+          }))}
+        >
+          <Picture name="herding-dog" size={size * 0.56} />
+        </Walker>
+        <RopeGauge share={left / rope} scale={scale} />
+      </Field>
+    </>
   );
 }
 

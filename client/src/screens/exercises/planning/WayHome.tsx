@@ -17,6 +17,7 @@ import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
+import { Meadow } from '../parts/Meadow';
 import { lineThrough } from '../parts/paths';
 import { CELL, cellCentre, MazeMeadow } from './MazeMeadow';
 import { WALK_MS, Walker } from './Walker';
@@ -52,118 +53,121 @@ function Scene({ question, taps, outcome, stage }: SceneProps<WayHome>) {
   const tracks = lineThrough(isIn ? points : steps);
 
   return (
-    <Field scale={scale} field={field}>
-      <MazeMeadow maze={question} scale={scale} />
-      <Svg
-        width={columns * size}
-        height={rows * size}
-        viewBox={`0 0 ${field.width} ${field.height}`}
-        style={styles.layer}
-      >
-        <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-          <Path
-            d={tracks}
-            stroke={isIn ? colors.sun : '#E3A857'}
-            strokeWidth={47}
-          />
-          <Path
-            d={tracks}
-            stroke="#84532F"
-            strokeWidth={9}
-            strokeDasharray={[1, 24]}
-          />
-        </G>
-      </Svg>
-      <View
-        accessible
-        role="img"
-        aria-label={t('pictures.ger')}
-        style={[boxOf(home), styles.centred]}
-      >
-        <Picture name="ger" size={size * 0.82} />
-        {keysLeft.length > 0 && (
-          <View style={styles.lock}>
-            <Picture name="locked" size={size * 0.5} />
-          </View>
-        )}
-      </View>
-      {keys.map((key, place) => (
-        <View key={key} style={[boxOf(key), styles.centred]}>
-          {keysLeft.includes(key) ? (
-            <View
-              accessible
-              role="img"
-              aria-label={t('pictures.key')}
-              style={[styles.disc, styles.key, disc]}
-            >
-              <Picture name="key" size={size * 0.48} />
+    <>
+      <Meadow />
+      <Field scale={scale} field={field}>
+        <MazeMeadow maze={question} scale={scale} />
+        <Svg
+          width={columns * size}
+          height={rows * size}
+          viewBox={`0 0 ${field.width} ${field.height}`}
+          style={styles.layer}
+        >
+          <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+            <Path
+              d={tracks}
+              stroke={isIn ? colors.sun : '#E3A857'}
+              strokeWidth={47}
+            />
+            <Path
+              d={tracks}
+              stroke="#84532F"
+              strokeWidth={9}
+              strokeDasharray={[1, 24]}
+            />
+          </G>
+        </Svg>
+        <View
+          accessible
+          role="img"
+          aria-label={t('pictures.ger')}
+          style={[boxOf(home), styles.centred]}
+        >
+          <Picture name="ger" size={size * 0.82} />
+          {keysLeft.length > 0 && (
+            <View style={styles.lock}>
+              <Picture name="locked" size={size * 0.5} />
             </View>
-          ) : (
-            <Pop key={String(isIn)} delayMs={isIn ? 70 * place : 0}>
-              <Picture name="tulip" size={size * 0.6} />
-            </Pop>
           )}
         </View>
-      ))}
-      {/* The exit just taken stays, unseen, for the hand to point at. */}
-      {[...taps.slice(-1).map(Number), ...exits].map(exit => {
-        const heading = headingOf(centreOf(here), centreOf(exit));
-        // An arrow makes room for whatever stands on its cell.
-        const crowded = keysLeft.includes(exit) || isPathEnd(exit);
-        const arrow = crowded ? 42 : 62;
-        const towardsFoal = pointBetween(
-          centreOf(exit),
-          centreOf(here),
-          crowded ? 0.45 : 0,
-        );
-        const within = {
-          x: towardsFoal.x % CELL,
-          y: towardsFoal.y % CELL,
-        };
-        return (
-          <Target
-            key={exit}
-            id={exit}
-            label={t(
-              `exercises.way_home.${exits.includes(exit) ? heading : 'walked'}`,
-            )}
-            ring={null}
-            style={boxOf(exit)}
-          >
-            {exits.includes(exit) && (
-              <Pop
-                delayMs={taps.length > 0 ? WALK_MS / 2 : 0}
-                style={[styles.disc, squareAt(within, arrow, scale)]}
+        {keys.map((key, place) => (
+          <View key={key} style={[boxOf(key), styles.centred]}>
+            {keysLeft.includes(key) ? (
+              <View
+                accessible
+                role="img"
+                aria-label={t('pictures.key')}
+                style={[styles.disc, styles.key, disc]}
               >
-                <Icon
-                  name={`arrow-${heading}-bold`}
-                  size={arrow * scale * 0.74}
-                  color="onDark"
-                />
+                <Picture name="key" size={size * 0.48} />
+              </View>
+            ) : (
+              <Pop key={String(isIn)} delayMs={isIn ? 70 * place : 0}>
+                <Picture name="tulip" size={size * 0.6} />
               </Pop>
             )}
-          </Target>
-        );
-      })}
-      <Walker
-        key={String(outcome === 'shown')}
-        size={size * 0.78}
-        trail={steps.map(({ x, y }) => ({
-          x: x * scale,
-          y: y * scale,
-        }))}
-      >
-        <Picture name="foal-head" size={size * 0.78} />
-      </Walker>
-      {isIn && (
-        <Pop
-          delayMs={WALK_MS / 2}
-          style={[boxOf(home), styles.centred, styles.welcome]}
+          </View>
+        ))}
+        {/* The exit just taken stays, unseen, for the hand to point at. */}
+        {[...taps.slice(-1).map(Number), ...exits].map(exit => {
+          const heading = headingOf(centreOf(here), centreOf(exit));
+          // An arrow makes room for whatever stands on its cell.
+          const crowded = keysLeft.includes(exit) || isPathEnd(exit);
+          const arrow = crowded ? 42 : 62;
+          const towardsFoal = pointBetween(
+            centreOf(exit),
+            centreOf(here),
+            crowded ? 0.45 : 0,
+          );
+          const within = {
+            x: towardsFoal.x % CELL,
+            y: towardsFoal.y % CELL,
+          };
+          return (
+            <Target
+              key={exit}
+              id={exit}
+              label={t(
+                `exercises.way_home.${exits.includes(exit) ? heading : 'walked'}`,
+              )}
+              ring={null}
+              style={boxOf(exit)}
+            >
+              {exits.includes(exit) && (
+                <Pop
+                  delayMs={taps.length > 0 ? WALK_MS / 2 : 0}
+                  style={[styles.disc, squareAt(within, arrow, scale)]}
+                >
+                  <Icon
+                    name={`arrow-${heading}-bold`}
+                    size={arrow * scale * 0.74}
+                    color="onDark"
+                  />
+                </Pop>
+              )}
+            </Target>
+          );
+        })}
+        <Walker
+          key={String(outcome === 'shown')}
+          size={size * 0.78}
+          trail={steps.map(({ x, y }) => ({
+            x: x * scale,
+            y: y * scale,
+          }))}
         >
-          <Picture name="red-heart" size={size * 0.45} />
-        </Pop>
-      )}
-    </Field>
+          <Picture name="foal-head" size={size * 0.78} />
+        </Walker>
+        {isIn && (
+          <Pop
+            delayMs={WALK_MS / 2}
+            style={[boxOf(home), styles.centred, styles.welcome]}
+          >
+            <Picture name="red-heart" size={size * 0.45} />
+          </Pop>
+        )}
+      </Field>
+    </>
   );
 }
 

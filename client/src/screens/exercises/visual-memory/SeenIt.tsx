@@ -12,10 +12,10 @@ import { Icon } from '../../../components/Icon';
 import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale } from '../../../player/views/Field';
-import { FieldPanel } from '../../../player/views/FieldPanel';
 import { fitGrid, Grid } from '../../../player/views/Grid';
 import { Target } from '../../../player/views/Target';
-import { colors, radius } from '../../../theme';
+import { colors, radius, space } from '../../../theme';
+import { StageBackdrop } from '../parts/StageBackdrop';
 import { Tally } from '../parts/Tally';
 import { TurnSign } from '../parts/TurnSign';
 import { Album } from './Album';
@@ -24,14 +24,23 @@ import { photoName, PhotoPrint } from './PhotoPrint';
 const SIGN = { x: 29, y: 34 };
 /** The album's pages in small, which the child fills again. */
 const PAGES = { x: 175, y: 34 };
-const SPREAD = { width: 292, height: 322 };
+const SPREAD_WIDTH = 292;
+const HEADER_HEIGHT = 70;
 const tilts = [-2.5, 1.5, 2.5, -1, 0.5];
 
-const Table = memo(({ scale }: { scale: number }) => (
-  <FieldPanel scale={scale}>
-    <Rect {...FIELD} rx={24} fill="#1E6B72" />
-    <Rect {...FIELD} height={FIELD.height - 6} rx={24} fill="#2F8A8F" />
-  </FieldPanel>
+const Table = memo(() => (
+  <StageBackdrop>
+    {({ bounds: { left, top, width, height } }) => (
+      <Rect
+        x={left}
+        y={top}
+        width={width}
+        height={height}
+        rx={radius.header}
+        fill="#2F8A8F"
+      />
+    )}
+  </StageBackdrop>
 ));
 
 function Scene({ question, phase, taps, outcome, stage }: SceneProps<SeenIt>) {
@@ -43,59 +52,74 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<SeenIt>) {
   const isFound = (photo: number) =>
     album.includes(photo) && taps.includes(String(photo));
   const complete = outcome !== null && album.every(isFound);
-  const { columns, cell } = fitGrid(photos.length, SPREAD);
+  // The field takes the stage's full height, so that the photos are larger on a tall phone.
+  const field = {
+    width: FIELD.width,
+    height: (stage.height - 2 * space.small) / scale,
+  };
+  const spreadHeight = field.height - HEADER_HEIGHT;
+  const { columns, cell } = fitGrid(photos.length, {
+    width: SPREAD_WIDTH,
+    height: spreadHeight,
+  });
 
   return (
-    <Field scale={scale}>
-      <Table scale={scale} />
-      <TurnSign answering={answering} at={SIGN} scale={scale} />
-      <Tally count={album.length} at={PAGES} width={242} scale={scale}>
-        {(page, side) =>
-          (page === openAt || isFound(album[page])) && (
-            <PhotoPrint photo={photos[album[page]]} size={side} />
-          )
-        }
-      </Tally>
-      {answering ? (
-        <View style={[styles.spread, { height: (SPREAD.height + 12) * scale }]}>
-          <Grid columns={columns} cell={cell * scale}>
-            {photos.map((photo, place) => (
-              <Target
-                key={place}
-                id={place}
-                label={photoName(t, photo)}
-                ring={outcome === 'wrong' ? radius.small : null}
-                style={{ width: cell * scale, height: cell * scale }}
-              >
-                <View
-                  style={[
-                    {
-                      transform: [
-                        { rotate: `${tilts[place % tilts.length]}deg` },
-                      ],
-                    },
-                    complete && !isFound(place) && styles.lure,
-                  ]}
+    <>
+      <Table />
+      <Field scale={scale} field={field}>
+        <TurnSign answering={answering} at={SIGN} scale={scale} />
+        <Tally count={album.length} at={PAGES} width={242} scale={scale}>
+          {(page, side) =>
+            (page === openAt || isFound(album[page])) && (
+              <PhotoPrint photo={photos[album[page]]} size={side} />
+            )
+          }
+        </Tally>
+        {answering ? (
+          <View
+            style={[styles.spread, { height: (spreadHeight + 12) * scale }]}
+          >
+            <Grid columns={columns} cell={cell * scale}>
+              {photos.map((photo, place) => (
+                <Target
+                  key={place}
+                  id={place}
+                  label={photoName(t, photo)}
+                  ring={outcome === 'wrong' ? radius.small : null}
+                  style={{ width: cell * scale, height: cell * scale }}
                 >
-                  <PhotoPrint photo={photo} size={cell * 0.92 * scale} />
-                </View>
-                {isFound(place) && (
-                  <Pop style={styles.tick}>
-                    <Icon
-                      name="check-bold"
-                      size={cell * 0.22 * scale}
-                      color="onDark"
-                    />
-                  </Pop>
-                )}
-              </Target>
-            ))}
-          </Grid>
-        </View>
-      ) : (
-        <Album photo={photos[album[openAt]]} scale={scale} />
-      )}
-    </Field>
+                  <View
+                    style={[
+                      {
+                        transform: [
+                          { rotate: `${tilts[place % tilts.length]}deg` },
+                        ],
+                      },
+                      complete && !isFound(place) && styles.lure,
+                    ]}
+                  >
+                    <PhotoPrint photo={photo} size={cell * 0.92 * scale} />
+                  </View>
+                  {isFound(place) && (
+                    <Pop style={styles.tick}>
+                      <Icon
+                        name="check-bold"
+                        size={cell * 0.22 * scale}
+                        color="onDark"
+                      />
+                    </Pop>
+                  )}
+                </Target>
+              ))}
+            </Grid>
+          </View>
+        ) : (
+          <Field scale={scale}>
+            <Album photo={photos[album[openAt]]} scale={scale} />
+          </Field>
+        )}
+      </Field>
+    </>
   );
 }
 

@@ -13,43 +13,72 @@ import { Path, Rect } from 'react-native-svg';
 import { Icon } from '../../../components/Icon';
 import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
+import { moods } from '../../../components/scenery/moods';
+import { MountainRange, RANGE } from '../../../components/scenery/parts';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { FieldPanel } from '../../../player/views/FieldPanel';
 import { useFlourish } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
-import { colors } from '../../../theme';
+import { colors, radius } from '../../../theme';
 import { lineThrough } from '../parts/paths';
+import { createGroundPath, StageBackdrop } from '../parts/StageBackdrop';
 import { TurnSign } from '../parts/TurnSign';
 
 const SIGN = { x: FIELD.width / 2, y: 27 };
 const SKY = { x: FIELD.width / 2, y: 196, side: 288 };
 const GER = { x: 232, y: 364 };
 
-const Night = memo(({ scale }: { scale: number }) => (
-  <>
-    <FieldPanel scale={scale}>
-      <Rect {...FIELD} rx={24} fill="#1D2657" />
-      <Path d="M48 13a14 14 0 1 0 12 23a13 13 0 0 1-12-23z" fill="#FFF1BF" />
-      <Path
-        d="M22 38h.1M84 18h.1M108 36h.1M198 16h.1M224 37h.1M256 20h.1M282 34h.1M84 349h.1M182 352h.1"
-        stroke={colors.mountain}
-        strokeWidth={2.5}
-        strokeLinecap="round"
-      />
-      <Path
-        d="M0 366l44-20 40 17 46-15 56 20 64-22 54 18v10H0z"
-        fill="#323F7E"
-      />
-      <Path
-        d="M0 368q76-6 152 3t152-3a24 24 0 0 1-24 24H24a24 24 0 0 1-24-24z"
-        fill="#2C6468"
-      />
-    </FieldPanel>
-    <View style={squareAt(GER, 48, scale)}>
-      <Picture name="ger" size={48 * scale} />
-    </View>
-  </>
+const nightPalette = {
+  ...moods.dusk,
+  farMountain: '#28336D',
+  mountain: '#323F7E',
+  mountainShade: '#2C3874',
+};
+const MOUNTAIN_SCALE = 0.5;
+const distantStars =
+  'M22 38h.1M84 18h.1M108 36h.1M198 16h.1M224 37h.1M256 20h.1M282 34h.1M40-24h.1M96-44h.1M138-14h.1M190-38h.1M244-16h.1M270-46h.1';
+
+const Night = memo(() => (
+  <StageBackdrop>
+    {({ bounds }) => {
+      const { left, top, width, height } = bounds;
+      const rangeWidth = RANGE.width * MOUNTAIN_SCALE;
+      return (
+        <>
+          <Rect
+            x={left}
+            y={top}
+            width={width}
+            height={height}
+            rx={radius.header}
+            fill="#1D2657"
+          />
+          <Path
+            d="M48 13a14 14 0 1 0 12 23a13 13 0 0 1-12-23z"
+            fill="#FFF1BF"
+          />
+          <Path
+            d={distantStars}
+            stroke={colors.mountain}
+            strokeWidth={2.5}
+            strokeLinecap="round"
+          />
+          {range(Math.ceil(width / rangeWidth)).map(index => (
+            <MountainRange
+              key={index}
+              x={left + index * rangeWidth}
+              y={374}
+              scale={MOUNTAIN_SCALE}
+              palette={nightPalette}
+            />
+          ))}
+          <Path d={createGroundPath(bounds, 374, 3)} fill="#2C6468" />
+          <Path d={createGroundPath(bounds, 418, -9)} fill="#25565C" />
+        </>
+      );
+    }}
+  </StageBackdrop>
 ));
 
 /** The shortest lines that join all the stars, as a star chart draws them. */
@@ -138,27 +167,32 @@ function Scene({ question, phase, taps, stage }: SceneProps<StarPattern>) {
   }
 
   return (
-    <Field scale={scale}>
-      <Night scale={scale} />
-      <TurnSign answering={answering} at={SIGN} scale={scale} />
-      {complete && (
-        <Constellation stars={lit.map(cell => cells[cell])} scale={scale} />
-      )}
-      {cells.map(({ row, column, ...centre }, cell) => (
-        <Target
-          key={cell}
-          id={cell}
-          label={t(
-            `exercises.star_pattern.${shining.includes(cell) ? 'litStar' : 'star'}`,
-            { row: row + 1, column: column + 1 },
-          )}
-          ring={lit.includes(cell) ? null : size * 0.22 * scale}
-          style={squareAt(centre, size, scale)}
-        >
-          <Star look={lookOf(cell)} size={size * scale} />
-        </Target>
-      ))}
-    </Field>
+    <>
+      <Night />
+      <Field scale={scale}>
+        <View style={squareAt(GER, 48, scale)}>
+          <Picture name="ger" size={48 * scale} />
+        </View>
+        <TurnSign answering={answering} at={SIGN} scale={scale} />
+        {complete && (
+          <Constellation stars={lit.map(cell => cells[cell])} scale={scale} />
+        )}
+        {cells.map(({ row, column, ...centre }, cell) => (
+          <Target
+            key={cell}
+            id={cell}
+            label={t(
+              `exercises.star_pattern.${shining.includes(cell) ? 'litStar' : 'star'}`,
+              { row: row + 1, column: column + 1 },
+            )}
+            ring={lit.includes(cell) ? null : size * 0.22 * scale}
+            style={squareAt(centre, size, scale)}
+          >
+            <Star look={lookOf(cell)} size={size * scale} />
+          </Target>
+        ))}
+      </Field>
+    </>
   );
 }
 

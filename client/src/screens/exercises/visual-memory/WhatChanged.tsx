@@ -5,6 +5,7 @@ import {
   type WhatChanged,
 } from '@unaga/core/exercises/visual-memory/whatChanged';
 import { clamp } from 'es-toolkit';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -13,8 +14,10 @@ import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { Target } from '../../../player/views/Target';
 import { colors, radius, shadows } from '../../../theme';
+import { GerInterior } from '../parts/GerInterior';
 import { isExplained } from '../parts/outcomes';
 import { standInRows } from '../parts/rows';
+import { StageBackdrop } from '../parts/StageBackdrop';
 import { TurnSign } from '../parts/TurnSign';
 import { Cabinet, Curtain, INSIDE, SHELF_THICKNESS } from './Cabinet';
 import { tokenName, TokenPicture } from './TokenPicture';
@@ -29,6 +32,12 @@ const SHELVES = {
   width: INSIDE.width - 20,
   height: INSIDE.height,
 };
+
+const Room = memo(() => (
+  <StageBackdrop>
+    {({ bounds }) => <GerInterior bounds={bounds} wallY={24} floorY={340} />}
+  </StageBackdrop>
+));
 
 interface ChangeProps {
   from: Token;
@@ -71,31 +80,34 @@ function Scene({ question, phase, outcome, stage }: SceneProps<WhatChanged>) {
   const answering = phase === ANSWER;
 
   return (
-    <Field scale={scale}>
-      <Cabinet shelves={rows} scale={scale} />
-      {(answering ? after : before).map((token, place) => (
-        <Target
-          key={place}
-          id={place}
-          label={tokenName(t, token)}
-          style={squareAt(centres[place], size, scale)}
-        >
-          <View style={[styles.stand, answering && styles.key]}>
-            <TokenPicture token={token} size={size * 0.76 * scale} />
-          </View>
-        </Target>
-      ))}
-      <Curtain open={answering || phase === 'look'} scale={scale} />
-      <TurnSign answering={answering} at={SIGN} scale={scale} />
-      {isExplained(outcome) && (
-        <Change
-          from={before[changed]}
-          to={after[changed]}
-          over={{ x: centres[changed].x, y: centres[changed].y - size / 2 }}
-          scale={scale}
-        />
-      )}
-    </Field>
+    <>
+      <Room />
+      <Field scale={scale}>
+        <Cabinet shelves={rows} scale={scale} />
+        {(answering ? after : before).map((token, place) => (
+          <Target
+            key={place}
+            id={place}
+            label={tokenName(t, token)}
+            style={squareAt(centres[place], size, scale)}
+          >
+            <View style={[styles.stand, answering && styles.key]}>
+              <TokenPicture token={token} size={size * 0.76 * scale} />
+            </View>
+          </Target>
+        ))}
+        <Curtain open={answering || phase === 'look'} scale={scale} />
+        <TurnSign answering={answering} at={SIGN} scale={scale} />
+        {isExplained(outcome) && (
+          <Change
+            from={before[changed]}
+            to={after[changed]}
+            over={{ x: centres[changed].x, y: centres[changed].y - size / 2 }}
+            scale={scale}
+          />
+        )}
+      </Field>
+    </>
   );
 }
 

@@ -8,18 +8,17 @@ import { range } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Ellipse, Path, Rect } from 'react-native-svg';
+import { Ellipse, Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
-import { moods } from '../../../components/scenery/moods';
-import { Cloud, Flower, Tuft } from '../../../components/scenery/parts';
+import { Flower, Tuft } from '../../../components/scenery/parts';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
-import { FieldPanel } from '../../../player/views/FieldPanel';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
 import { isExplained } from '../parts/outcomes';
 import { standInRows } from '../parts/rows';
+import { createGroundPath, StageBackdrop } from '../parts/StageBackdrop';
 import { TurnSign } from '../parts/TurnSign';
 import { Burrow, Resident } from './Burrow';
 import { tokenName } from './TokenPicture';
@@ -28,35 +27,44 @@ const SLOPE = { x: 12, y: 36, width: 280, height: 258 };
 const CALLER = { x: FIELD.width / 2, y: 345 };
 const CALLER_SIZE = 84;
 const SIGN = { x: 27, y: 27 };
-const palette = moods.day;
 
-const Hill = memo(
-  ({ terraces, scale }: { terraces: number; scale: number }) => (
-    <FieldPanel scale={scale}>
-      <Rect {...FIELD} height={200} rx={24} fill="#C9EBFF" />
-      <Cloud x={268} y={22} scale={0.7} palette={palette} />
-      <Path
-        d="M0 84Q8 20 152 18t152 66v284q0 24-24 24H24q-24 0-24-24z"
-        fill="#5FB56E"
-      />
-      <Path d="M0 296h304v72q0 24-24 24H24q-24 0-24-24z" fill={colors.hill} />
-      <Path
-        d={range(1, terraces + 1)
-          .map(row => `M0 ${SLOPE.y + (row * SLOPE.height) / terraces - 2}h304`)
-          .join('')}
-        stroke="#EFDDB5"
-        strokeWidth={10}
-      />
-      <Path d="M128 296h48q6 56 44 96H84q38-40 44-96z" fill="#EFDDB5" />
-      <Ellipse cx={CALLER.x} cy={372} rx={34} ry={9} fill="#DEC797" />
-      <Tuft x={32} y={336} scale={1.3} palette={palette} />
-      <Tuft x={258} y={374} scale={1.3} palette={palette} />
-      <Flower x={58} y={364} scale={1.5} palette={palette} />
-      <Flower x={228} y={326} scale={1.3} palette={palette} />
-      <Flower x={278} y={338} scale={1.5} palette={palette} />
-    </FieldPanel>
-  ),
-);
+const Hill = memo(({ terraces }: { terraces: number }) => (
+  <StageBackdrop>
+    {({ bounds, palette }) => {
+      const { left, right, top, bottom } = bounds;
+      const summitY = top / 2;
+      return (
+        <>
+          <Path
+            d={`M${left} 64Q${left + 24} ${summitY} ${CALLER.x} ${summitY}Q${right - 24} ${summitY} ${right} 64V300H${left}z`}
+            fill={palette.tuft}
+          />
+          <Path d={createGroundPath(bounds, 296)} fill={palette.hill} />
+          <Path
+            d={range(1, terraces + 1)
+              .map(
+                row =>
+                  `M${left} ${SLOPE.y + (row * SLOPE.height) / terraces - 2}H${right}`,
+              )
+              .join('')}
+            stroke="#EFDDB5"
+            strokeWidth={10}
+          />
+          <Path
+            d={`M128 296h48Q190 380 250 ${bottom}H54Q114 380 128 296z`}
+            fill="#EFDDB5"
+          />
+          <Ellipse cx={CALLER.x} cy={372} rx={34} ry={9} fill="#DEC797" />
+          <Tuft x={32} y={336} scale={1.3} palette={palette} />
+          <Tuft x={258} y={374} scale={1.3} palette={palette} />
+          <Flower x={58} y={364} scale={1.5} palette={palette} />
+          <Flower x={228} y={326} scale={1.3} palette={palette} />
+          <Flower x={278} y={338} scale={1.5} palette={palette} />
+        </>
+      );
+    }}
+  </StageBackdrop>
+));
 
 function Scene({
   question,
@@ -79,52 +87,54 @@ function Scene({
     : residents.find(({ door }, turn) => opened[turn] !== door);
 
   return (
-    <Field scale={scale}>
-      <Hill terraces={rows} scale={scale} />
-      {centres.map((centre, door) => {
-        const resident = residents.find(one => one.door === door)?.token;
-        const open = opened.includes(door);
-        const number = door + 1;
-        return (
-          <Target
-            key={door}
-            id={door}
-            label={
-              open && resident
-                ? t('exercises.who_lives_where.openDoor', {
-                    number,
-                    resident: tokenName(t, resident),
-                  })
-                : t('exercises.who_lives_where.door', { number })
-            }
-            ring={outcome === 'wrong' ? radius.card : null}
-            style={squareAt(centre, size, scale)}
+    <>
+      <Hill terraces={rows} />
+      <Field scale={scale}>
+        {centres.map((centre, door) => {
+          const resident = residents.find(one => one.door === door)?.token;
+          const open = opened.includes(door);
+          const number = door + 1;
+          return (
+            <Target
+              key={door}
+              id={door}
+              label={
+                open && resident
+                  ? t('exercises.who_lives_where.openDoor', {
+                      number,
+                      resident: tokenName(t, resident),
+                    })
+                  : t('exercises.who_lives_where.door', { number })
+              }
+              ring={outcome === 'wrong' ? radius.card : null}
+              style={squareAt(centre, size, scale)}
+            >
+              <Burrow
+                resident={resident}
+                open={open}
+                size={size * 0.96 * scale}
+              />
+              {outcome === 'right' && open && (
+                <Pop delayMs={50 * opened.indexOf(door)} style={styles.heart}>
+                  <Picture name="red-heart" size={size * 0.3 * scale} />
+                </Pop>
+              )}
+            </Target>
+          );
+        })}
+        <TurnSign answering={answering} at={SIGN} scale={scale} />
+        {answering && caller && (
+          <Pop
+            key={caller.door}
+            style={[squareAt(CALLER, CALLER_SIZE, scale), styles.caller]}
           >
-            <Burrow
-              resident={resident}
-              open={open}
-              size={size * 0.96 * scale}
-            />
-            {outcome === 'right' && open && (
-              <Pop delayMs={50 * opened.indexOf(door)} style={styles.heart}>
-                <Picture name="red-heart" size={size * 0.3 * scale} />
-              </Pop>
-            )}
-          </Target>
-        );
-      })}
-      <TurnSign answering={answering} at={SIGN} scale={scale} />
-      {answering && caller && (
-        <Pop
-          key={caller.door}
-          style={[squareAt(CALLER, CALLER_SIZE, scale), styles.caller]}
-        >
-          <View accessible role="img" aria-label={tokenName(t, caller.token)}>
-            <Resident token={caller.token} size={CALLER_SIZE * 0.7 * scale} />
-          </View>
-        </Pop>
-      )}
-    </Field>
+            <View accessible role="img" aria-label={tokenName(t, caller.token)}>
+              <Resident token={caller.token} size={CALLER_SIZE * 0.7 * scale} />
+            </View>
+          </Pop>
+        )}
+      </Field>
+    </>
   );
 }
 
