@@ -148,6 +148,7 @@ function Scene({ question, taps, outcome, stage }: SceneProps<Towers>) {
         <MovesLeft
           left={movesLeft}
           total={moves}
+          hasFailed={outcome === 'wrong'}
           tokenSize={Math.min(chest * 0.4, (stage.width - 2.5 * chest) / moves)}
         />
       </View>
