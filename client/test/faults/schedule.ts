@@ -6,7 +6,7 @@ import { networkFaults } from './proxy';
 export const childDeviceNames = ['phone', 'tablet', 'sibling'];
 export const deviceNames = [...childDeviceNames, 'parent'];
 
-const STEP_COUNT = 24;
+const STEP_COUNT = 36;
 /** Restarting the server takes seconds, so only one schedule in this many does it. */
 const SIGKILL_INTERVAL = 50;
 
