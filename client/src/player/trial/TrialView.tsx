@@ -22,6 +22,9 @@ interface Props extends TrialSetup {
   onOver(): void;
 }
 
+/** The hand starts moving this long before a demonstrated tap, so that the child sees the question first. */
+const HAND_LEAD_MS = 800;
+
 function outcomeOf(
   { step, verdicts }: TrialState,
   inTest: boolean,
@@ -148,8 +151,11 @@ export function TrialView({
         <Hand
           target={pointedAt}
           views={views}
+          delayMs={
+            demonstrating ? Math.max(0, demonstratedMs - HAND_LEAD_MS) : 0
+          }
           travelMs={demonstrating ? Math.min(500, demonstratedMs * 0.7) : 160}
-          presses={taps.length}
+          pressCount={taps.length}
           holding={
             (outcome !== null || phase.open === true) && solution.length === 0
           }
