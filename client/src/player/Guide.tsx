@@ -19,38 +19,77 @@ interface Props {
 }
 
 // The strip cannot grow without pushing the exercise off the screen, and the line is also spoken.
-const fitted = {
+const shrinkToFit = {
   numberOfLines: 2,
   adjustsFontSizeToFit: true,
   maxFontSizeMultiplier: 1.3,
 };
 
+const NARROW_WIDTH = 380;
+/** The colours of the scenes' own turn signs: yellow to watch, and teal to tap. */
+const turnColors = {
+  watch: { borderColor: colors.sun, backgroundColor: colors.tileYellow },
+  tap: { borderColor: colors.child, backgroundColor: colors.childTint },
+};
+
+const getTurnColors = (turn: TurnKind) =>
+  turn === 'try' ? turnColors.tap : turnColors.watch;
+
+interface TurnBadgeProps {
+  turn: Exclude<TurnKind, 'scored'>;
+  size: number;
+}
+
+function TurnBadge({ turn, size }: TurnBadgeProps) {
+  const { t } = useTranslation();
+
+  return (
+    <Pop key={turn}>
+      <View
+        role="img"
+        aria-label={t(`player.turn.${turn}`)}
+        style={[
+          styles.badge,
+          getTurnColors(turn),
+          { width: size, height: size, borderWidth: Math.round(size / 16) },
+        ]}
+      >
+        <Picture
+          name={turn === 'try' ? 'pointer' : 'eyes'}
+          size={size * 0.64}
+        />
+      </View>
+    </Pop>
+  );
+}
+
 /** Says whose turn it is and what to do: by the foal alone, by the foal and a line, or by a line alone. */
 export function Guide({ turn, pose, prompt, skill, level }: Props) {
   const { t } = useTranslation();
   const { band, guideHeight, stage } = usePlayer();
-  const narrow = stage.width < 380;
+  const isNarrow = stage.width < NARROW_WIDTH;
+  const isWide = stage.width > MAX_CONTENT_WIDTH;
 
   if (band === 'teen') {
     const skillName = t(`skills.${skill}`);
-    const standing =
+    const skillCaption =
       level === null
         ? skillName
         : t('player.skillAtLevel', { skill: skillName, level });
     return (
-      <View style={[styles.lines, { height: guideHeight }]}>
+      <View style={[styles.column, { height: guideHeight }]}>
         <Text
-          variant="caption"
+          variant={turn === 'scored' ? 'caption' : 'label'}
           color={turn === 'scored' ? 'quiet' : 'violetDeep'}
           maxFontSizeMultiplier={1.3}
         >
-          {turn === 'scored' ? standing : t(`player.turn.${turn}`)}
+          {turn === 'scored' ? skillCaption : t(`player.turn.${turn}`)}
         </Text>
         <Text
           testID="prompt"
-          variant={narrow ? 'strong' : 'heading'}
+          variant={isNarrow ? 'strong' : 'heading'}
           centered
-          {...fitted}
+          {...shrinkToFit}
         >
           {t(prompt)}
         </Text>
@@ -58,37 +97,31 @@ export function Guide({ turn, pose, prompt, skill, level }: Props) {
     );
   }
 
-  const sign = turn !== 'scored' && (
-    <Pop key={turn}>
-      <View role="img" aria-label={t(`player.turn.${turn}`)}>
-        <Picture
-          name={turn === 'try' ? 'pointer' : 'eyes'}
-          size={band === 'little' ? 40 : 26}
-        />
-      </View>
-    </Pop>
-  );
-
   return (
-    <View style={[styles.beside, { height: guideHeight }]}>
+    <View style={[styles.row, { height: guideHeight }]}>
       <Foal
         pose={pose}
         size={Math.min(guideHeight, 140)}
         still={pose !== 'cheering'}
       />
-      {band === 'little' ? (
-        sign && <View style={[styles.bubble, styles.tinted]}>{sign}</View>
-      ) : (
-        <View style={[styles.bubble, turn !== 'scored' && styles.tinted]}>
+      {band === 'little' && turn !== 'scored' && (
+        <TurnBadge turn={turn} size={Math.max(guideHeight * 0.6, 60)} />
+      )}
+      {band === 'middle' && turn !== 'scored' && (
+        <View style={styles.aboveFoal}>
+          <TurnBadge turn={turn} size={guideHeight * 0.42} />
+        </View>
+      )}
+      {band === 'middle' && (
+        <View style={[styles.bubble, turn !== 'scored' && getTurnColors(turn)]}>
           <Text
             testID="prompt"
-            variant="strong"
-            style={[styles.line, narrow && styles.smaller]}
-            {...fitted}
+            variant={isWide ? 'heading' : 'strong'}
+            style={[styles.prompt, isNarrow && styles.narrowPrompt]}
+            {...shrinkToFit}
           >
             {t(prompt)}
           </Text>
-          <View style={styles.corner}>{sign}</View>
         </View>
       )}
     </View>
@@ -96,12 +129,12 @@ export function Guide({ turn, pose, prompt, skill, level }: Props) {
 }
 
 const styles = StyleSheet.create({
-  lines: {
+  column: {
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.inset,
   },
-  beside: {
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',
@@ -114,7 +147,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.small,
     paddingVertical: space.small,
     paddingHorizontal: space.gap,
     borderRadius: radius.card,
@@ -122,8 +154,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
-  tinted: { backgroundColor: colors.tileYellow },
-  line: { flexShrink: 1 },
-  smaller: { fontSize: 15, lineHeight: 20 },
-  corner: { position: 'absolute', top: -14, right: -6 },
+  prompt: { flexShrink: 1 },
+  narrowPrompt: { fontSize: 15, lineHeight: 20 },
+  aboveFoal: { position: 'absolute', top: 0, left: space.tiny },
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    boxShadow: shadows.card,
+  },
 });
