@@ -35,8 +35,8 @@ export interface StoredPractice {
 }
 
 /**
- * `recordIds` go as JSON, since PostgreSQL would plan again for the length of each array.
- * LIMIT 1 keeps each lookup an index probe, where a join could scan the child's whole history.
+ * The lists go as JSON, since PostgreSQL would plan again for the length of each array.
+ * OFFSET 0 keeps each lookup an index probe. A join would be planned for the average child, and scan a long history.
  */
 export async function readStoredPractice(
   db: Db,
@@ -47,22 +47,25 @@ export async function readStoredPractice(
 ) {
   const [stored] = await rows<StoredPractice>(
     db,
-    `WITH sent AS (SELECT value::uuid AS id FROM json_array_elements_text($3))
+    `WITH sent AS (SELECT value::uuid AS id FROM json_array_elements_text($3)),
+     days AS (
+       SELECT value::date AS day FROM json_array_elements_text($4)
+       UNION
+       SELECT date FROM sent, LATERAL (SELECT date FROM sessions WHERE child_id = $1 AND id = sent.id OFFSET 0) session
+     )
      SELECT
        ${SKILLS} AS skills,
        coalesce((SELECT (extract(epoch FROM last_played_at) * 1000)::bigint
                  FROM practice_devices WHERE child_id = $1 AND id = $2), 0) AS "lastPlayedMs",
-       ARRAY(SELECT id FROM sent, LATERAL (SELECT FROM attempts WHERE child_id = $1 AND id = sent.id LIMIT 1) attempt
+       ARRAY(SELECT id FROM sent, LATERAL (SELECT FROM attempts WHERE child_id = $1 AND id = sent.id OFFSET 0) attempt
              UNION ALL
              SELECT id FROM placement_tests JOIN sent USING (id) WHERE child_id = $1 AND state = 'completed') AS "finalIds",
-       (SELECT ${SESSION_TIMES} FROM sessions
-        WHERE child_id = $1 AND date = ANY ($4::date[] || ARRAY(
-          SELECT date FROM sent, LATERAL (SELECT date FROM sessions WHERE child_id = $1 AND id = sent.id LIMIT 1) session
-        ))) AS sessions`,
+       (SELECT ${SESSION_TIMES}
+        FROM days, LATERAL (SELECT * FROM sessions WHERE child_id = $1 AND date = day OFFSET 0) session) AS sessions`,
     childId,
     deviceId,
     JSON.stringify(recordIds),
-    dates,
+    JSON.stringify(dates),
   );
   return stored;
 }
