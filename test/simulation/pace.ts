@@ -2,7 +2,7 @@ import { isUntimedPuzzle, pace, type Exercise, type Trial } from '@unaga/core';
 import { range, sum, sumBy } from 'es-toolkit';
 
 // How fast the simulated child is. Everything else comes from the player's own timings.
-export const childPace = {
+const childPace = {
   firstTapMs: 2000,
   puzzleThoughtMs: 4500,
   nextTapMs: 700,

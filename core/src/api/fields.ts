@@ -64,7 +64,7 @@ export const CODE_LENGTH = 6;
 const CYRILLIC_TWINS = 'АСЕНКМРТХУҮ';
 const LATIN_TWINS = 'ACEHKMPTXYY';
 
-export const foldCode = (typed: string) =>
+const foldCode = (typed: string) =>
   typed
     .toUpperCase()
     .replace(/[\s\p{Pd}\p{Cf}]/gu, '')

@@ -18,4 +18,3 @@ export const avatars = [
   'penguin',
   'unicorn',
 ] as const satisfies PictureName[];
-export type Avatar = (typeof avatars)[number];

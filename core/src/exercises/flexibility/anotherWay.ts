@@ -39,7 +39,7 @@ const LOOKS = 6;
 const pairsAmong = (count: number) =>
   range(count).flatMap(later => range(later).map(earlier => [earlier, later]));
 
-export const likenessesOf = (gers: Ger[]): Likeness[] =>
+const likenessesOf = (gers: Ger[]): Likeness[] =>
   pairsAmong(gers.length).flatMap(pair =>
     gerFeatures.flatMap(feature => {
       const look = gers[pair[0]][feature];
