@@ -9,7 +9,7 @@ const locationGranted = {
   geolocation: { latitude: CITY_SQUARE.lat, longitude: CITY_SQUARE.lng },
 };
 
-const getPin = phone => button(phone, /’s pin/);
+const getPin = phone => button(phone, /map pin/);
 const getVisibleText = (phone, text) =>
   phone.getByText(text).filter({ visible: true });
 const openMap = phone => phone.getByRole('tab', { name: 'Map' }).click();
@@ -141,9 +141,9 @@ test('a pin turns grey after an hour, and its time shows without tiles or a key'
   await phone.clock.install();
   await signInParent(phone, parent.email);
   await openMap(phone);
-  await expect(button(phone, /’s pin, \d/)).toBeVisible();
+  await expect(button(phone, /\d, map pin$/)).toBeVisible();
   await phone.clock.fastForward(12 * MINUTE_MS);
-  await expect(button(phone, /’s pin, over an hour old, \d/)).toBeVisible();
+  await expect(button(phone, /\d, map pin, over an hour old$/)).toBeVisible();
 
   for (const map of ['blank', 'none']) {
     await phone.goto(`phone.html?map=${map}`);

@@ -49,6 +49,7 @@ export function BigKey({
         <Text
           variant={isCompact ? 'strong' : 'heading'}
           centered={inRow}
+          maxFontSizeMultiplier={inRow ? 1.2 : 1.4}
           style={styles.label}
         >
           {label}

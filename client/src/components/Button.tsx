@@ -75,7 +75,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   link: {
-    flexGrow: 1,
     flexShrink: 1,
     minHeight: MIN_TOUCH,
     paddingHorizontal: space.small,

@@ -10,6 +10,7 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'space-around',
     borderTopWidth: 1,
     borderColor: colors.line,
   },

@@ -2,7 +2,12 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { MAX_CONTENT_WIDTH, space } from '../theme';
+
+/** The side margin of a `Column`, which narrows to leave large text more room. */
+export const useColumnMargin = () =>
+  useIsLargeText() ? space.small : space.side;
 
 /** A page's content: within the side margins, clear of the home bar, and no wider than reads well. */
 export function Column({ style, ...rest }: ViewProps) {
@@ -10,7 +15,13 @@ export function Column({ style, ...rest }: ViewProps) {
   // A tab bar already keeps the page off the home bar.
   const paddingBottom =
     (use(BottomTabBarHeightContext) ? 0 : bottom) + space.inset;
-  return <View style={[styles.column, { paddingBottom }, style]} {...rest} />;
+  const paddingHorizontal = useColumnMargin();
+  return (
+    <View
+      style={[styles.column, { paddingBottom, paddingHorizontal }, style]}
+      {...rest}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -21,6 +32,5 @@ const styles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH,
     gap: space.inset,
     paddingTop: space.inset,
-    paddingHorizontal: space.side,
   },
 });

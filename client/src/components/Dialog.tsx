@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { colors, radius, space } from '../theme';
 import { Card } from './Card';
+import { useColumnMargin } from './Column';
 import { RoundButton } from './RoundButton';
-import { Fill, Row } from './Row';
+import { Row } from './Row';
 import { Text } from './Text';
 
 interface Props {
@@ -17,6 +19,8 @@ interface Props {
 export function Dialog({ title, onClose, children }: Props) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  const margin = useColumnMargin();
 
   return (
     <Modal
@@ -31,20 +35,20 @@ export function Dialog({ title, onClose, children }: Props) {
         style={styles.veil}
         contentContainerStyle={[
           styles.centre,
-          { paddingTop: top + space.side, paddingBottom: bottom + space.side },
+          {
+            paddingTop: top + margin,
+            paddingBottom: bottom + margin,
+            paddingHorizontal: margin,
+          },
         ]}
       >
         <Card style={styles.card}>
-          <Row>
-            <Fill>
-              <Text
-                role="heading"
-                variant="heading"
-                maxFontSizeMultiplier={1.3}
-              >
+          <Row style={isLargeText && styles.stackedHeader}>
+            <View style={isLargeText ? styles.stackedTitle : styles.title}>
+              <Text role="heading" variant="heading">
                 {title}
               </Text>
-            </Fill>
+            </View>
             <RoundButton
               icon="close"
               label={t('common.close')}
@@ -65,8 +69,14 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: space.side,
   },
+  title: { flex: 1 },
+  stackedHeader: {
+    flexDirection: 'column-reverse',
+    alignItems: 'flex-end',
+    gap: 0,
+  },
+  stackedTitle: { alignSelf: 'stretch' },
   card: {
     width: '100%',
     maxWidth: 400,

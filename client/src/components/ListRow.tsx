@@ -40,10 +40,14 @@ export function ListRow({
   onPress,
   children,
 }: Props) {
-  // Large text gets the full width: the icons are omitted and `children` move below the text.
+  // Large text gets the full width: the leading icon is omitted and `children` move below the text.
   const isLargeText = useIsLargeText();
   const color = danger ? 'error' : 'text';
-  const rowStyle = [styles.row, dense && styles.denseRow];
+  const rowStyle = [
+    styles.row,
+    dense && styles.denseRow,
+    isLargeText && styles.noGap,
+  ];
 
   const leadingContent = (
     <>
@@ -81,7 +85,7 @@ export function ListRow({
       style={({ pressed }) => [rowStyle, pressed && styles.pressed]}
     >
       {content}
-      {!isLargeText && <Icon name="chevron-right" color="quiet" />}
+      <Icon name="chevron-right" color="quiet" />
     </Pressable>
   ) : (
     <View style={rowStyle}>{content}</View>
@@ -99,6 +103,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.small,
   },
   denseRow: { minHeight: MIN_TOUCH, paddingVertical: space.tiny },
+  noGap: { gap: 0 },
   pressed: { backgroundColor: colors.line },
   disc: {
     width: DISC,

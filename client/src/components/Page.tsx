@@ -13,10 +13,12 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { colors, MAX_CONTENT_WIDTH, MIN_TOUCH, radius, space } from '../theme';
 import { Column } from './Column';
 import { RoundButton } from './RoundButton';
 import { Fill, Row } from './Row';
+import { Steppe } from './Steppe';
 import { Text } from './Text';
 
 /** Screens shorter than this get a compact header. */
@@ -45,7 +47,8 @@ export function PageFrame({
 }: Props & { keyboardVerticalOffset?: number }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const isCompact = useSafeAreaFrame().height < COMPACT_BELOW_HEIGHT;
+  const { height } = useSafeAreaFrame();
+  const isCompact = useIsLargeText() || height < COMPACT_BELOW_HEIGHT;
   const focused = useIsFocused();
   const ink = owner === 'parent' ? 'onDark' : 'text';
 
@@ -105,6 +108,10 @@ export function Page({
   ...frame
 }: Props &
   Pick<ScrollViewProps, 'refreshControl'> & { scrollRef?: Ref<ScrollView> }) {
+  const { width, height } = useSafeAreaFrame();
+  // A child's short forms would leave most of a tablet blank.
+  const hasScenery = frame.owner === 'child' && width > MAX_CONTENT_WIDTH;
+
   return (
     <PageFrame {...frame}>
       <ScrollView
@@ -115,6 +122,11 @@ export function Page({
         contentContainerStyle={styles.content}
       >
         <Column>{children}</Column>
+        {hasScenery && (
+          <View style={styles.scenery}>
+            <Steppe width={width} height={height * 0.34} />
+          </View>
+        )}
       </ScrollView>
     </PageFrame>
   );
@@ -137,6 +149,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.side,
   },
   compactBar: { paddingVertical: space.small },
+  scenery: {
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.header,
+    borderTopRightRadius: radius.header,
+  },
   titles: { minHeight: MIN_TOUCH, justifyContent: 'center' },
   content: { flexGrow: 1, paddingTop: radius.header },
 });

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { colors, MIN_TOUCH, radius, shadows, space } from '../theme';
 import { Text } from './Text';
 
@@ -15,8 +16,14 @@ export function Segments<Value extends string>({
   chosen,
   onChoose,
 }: Props<Value>) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isLargeText && styles.wrapped]}
+    >
       {options.map(option => (
         <Pressable
           key={option.value}
@@ -34,7 +41,7 @@ export function Segments<Value extends string>({
             variant="strong"
             color={option.value === chosen ? 'onDark' : 'text'}
             centered
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={1.3}
           >
             {option.text}
           </Text>
@@ -51,6 +58,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
+  wrapped: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -3,7 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
@@ -12,31 +12,50 @@ import { useUnread } from '../screens/chat/useUnread';
 import { DashboardScreen } from '../screens/parent/dashboard/DashboardScreen';
 import { MapScreen } from '../screens/parent/map/MapScreen';
 import { SettingsScreen } from '../screens/parent/settings/SettingsScreen';
-import { colors, fonts } from '../theme';
+import { colors, radius, space } from '../theme';
 import type { ParentTabRoutes } from './routes';
 
 const BAR_HEIGHT = 58;
 
 const Tabs = createBottomTabNavigator<ParentTabRoutes>();
 
-const tab = (title: string, icon: IconName): BottomTabNavigationOptions => ({
+/** The badge follows the label, so that the visible text reads in the order of the accessible name. */
+const createTabOptions = (
+  title: string,
+  icon: IconName,
+  badge?: string,
+): BottomTabNavigationOptions => ({
   title,
-  // On iOS the default label appends "tab, 1 of 4" in English.
   tabBarAccessibilityLabel: title,
   tabBarIcon: ({ focused }) => (
     <Icon name={icon} size={26} color={focused ? 'parent' : 'quiet'} />
   ),
   tabBarLabel: ({ focused }) => (
-    <Text
-      variant="label"
-      color={focused ? 'parent' : 'quiet'}
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      maxFontSizeMultiplier={1.2}
-      style={styles.label}
-    >
-      {title}
-    </Text>
+    <>
+      <Text
+        variant="label"
+        color={focused ? 'parent' : 'quiet'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
+        {title}
+      </Text>
+      {badge && (
+        <View style={styles.badge}>
+          <Text
+            variant="label"
+            color="onDark"
+            centered
+            maxFontSizeMultiplier={1.2}
+            style={styles.label}
+          >
+            {badge}
+          </Text>
+        </View>
+      )}
+    </>
   ),
 });
 
@@ -57,29 +76,27 @@ export function ParentTabs() {
       <Tabs.Screen
         name="Dashboard"
         component={DashboardScreen}
-        options={tab(t('parent.tabs.dashboard'), 'view-dashboard')}
+        options={createTabOptions(t('parent.tabs.dashboard'), 'view-dashboard')}
       />
       <Tabs.Screen
         name="Chat"
         component={ParentChatScreen}
         options={{
-          ...tab(t('chat.name'), 'chat'),
+          ...createTabOptions(t('chat.name'), 'chat', unread?.figure),
           ...(unread && {
-            tabBarBadge: unread.figure,
             tabBarAccessibilityLabel: `${t('chat.name')}, ${unread.label}`,
           }),
-          tabBarBadgeStyle: styles.badge,
         }}
       />
       <Tabs.Screen
         name="Map"
         component={MapScreen}
-        options={tab(t('location.map.tab'), 'map-marker')}
+        options={createTabOptions(t('location.map.tab'), 'map-marker')}
       />
       <Tabs.Screen
         name="Settings"
         component={SettingsScreen}
-        options={tab(t('parent.tabs.settings'), 'cog')}
+        options={createTabOptions(t('parent.tabs.settings'), 'cog')}
       />
     </Tabs.Navigator>
   );
@@ -88,9 +105,15 @@ export function ParentTabs() {
 const styles = StyleSheet.create({
   bar: { borderColor: colors.line },
   badge: {
+    position: 'absolute',
+    top: 2,
+    left: '50%',
+    minWidth: 18,
+    marginLeft: space.tiny,
+    paddingVertical: 1,
+    paddingHorizontal: space.tiny,
+    borderRadius: radius.round,
     backgroundColor: colors.parent,
-    fontFamily: fonts.bold,
-    fontWeight: 'normal',
   },
   label: { fontSize: 12, lineHeight: 16 },
 });

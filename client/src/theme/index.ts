@@ -58,7 +58,7 @@ export const space = {
 /** The smallest touch area anywhere in the app. */
 export const MIN_TOUCH = 48;
 /** Keeps a column readable on a tablet. */
-export const MAX_CONTENT_WIDTH = 560;
+export const MAX_CONTENT_WIDTH = 680;
 
 export const shadows = { card: '0 2px 10px rgba(45, 55, 72, 0.10)' } as const;
 

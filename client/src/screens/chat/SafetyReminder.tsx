@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSpokenLine } from '../../audio/useSpokenLine';
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { BigKey } from '../../components/BigKey';
 import { Dialog } from '../../components/Dialog';
 import { Medallion } from '../../components/Medallion';
-import { Fill, Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 
 const tips = [
@@ -28,12 +28,12 @@ export function SafetyReminder({ spoken, onAgree, onClose }: Props) {
   return (
     <Dialog title={t('chat.safety.title')} onClose={onClose}>
       {tips.map(({ tip, picture, fill }) => (
-        <Row key={tip}>
-          <Medallion picture={picture} size={48} fill={fill} />
-          <Fill>
-            <Text>{t(`chat.safety.${tip}`)}</Text>
-          </Fill>
-        </Row>
+        <AdaptiveRow
+          key={tip}
+          leading={<Medallion picture={picture} size={48} fill={fill} />}
+        >
+          <Text>{t(`chat.safety.${tip}`)}</Text>
+        </AdaptiveRow>
       ))}
       <BigKey
         quiet

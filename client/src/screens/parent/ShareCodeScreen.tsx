@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Medallion } from '../../components/Medallion';
@@ -29,11 +28,14 @@ export function ShareCodeScreen({
   }
 
   return (
-    <Page owner="parent" kicker={t('welcome.code')} title={child.nickname}>
+    <Page
+      owner="parent"
+      kicker={t('welcome.code')}
+      title={child.nickname}
+      actions={<Medallion picture={child.avatar} size={48} fill="card" />}
+    >
       <Card>
-        <AdaptiveRow leading={<Medallion picture={child.avatar} size={56} />}>
-          <Text>{t('parent.code.howTo')}</Text>
-        </AdaptiveRow>
+        <Text>{t('parent.code.howTo')}</Text>
         <View style={styles.plate}>
           <Text
             selectable

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { sharedDeviceApi, type Guardian } from '@unaga/core';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -9,7 +10,6 @@ import { TextField } from '../../components/form/TextField';
 import { useSubmit } from '../../components/form/useSubmit';
 import { Medallion } from '../../components/Medallion';
 import { Page } from '../../components/Page';
-import { Fill, Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useRuntime } from '../../store/hooks';
 
@@ -39,12 +39,11 @@ export function GuardianUnlock({ guardian, onBack, onForgotPassword }: Props) {
     >
       <FormProvider {...form}>
         <Card>
-          <Row>
-            <Medallion picture="ger" size={56} fill="parentTint" />
-            <Fill>
-              <Text color="quiet">{t('profiles.passwordLead')}</Text>
-            </Fill>
-          </Row>
+          <AdaptiveRow
+            leading={<Medallion picture="ger" size={56} fill="parentTint" />}
+          >
+            <Text color="quiet">{t('profiles.passwordLead')}</Text>
+          </AdaptiveRow>
           <TextField
             secret
             name="password"

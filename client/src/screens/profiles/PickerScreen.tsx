@@ -17,13 +17,15 @@ import { MAX_CONTENT_WIDTH, space } from '../../theme';
 import { ClosedNotice } from '../welcome/ClosedNotice';
 import { ProfileTile } from './ProfileTile';
 
+const MIN_COLUMN_WIDTH = 170;
+
 export function PickerScreen({ navigation }: WelcomeProps<'Picker'>) {
   const { t } = useTranslation();
   const { switching, catchUp } = useRuntime();
   const held = useAppSelector(selectHeldProfiles);
   const askedId = useAppSelector(state => state.profiles.askedId);
   const width = Math.min(useSafeAreaFrame().width, MAX_CONTENT_WIDTH);
-  const columns = width === MAX_CONTENT_WIDTH ? 3 : 2;
+  const columns = Math.max(Math.floor(width / MIN_COLUMN_WIDTH), 2);
   const tileWidth = Math.floor(
     (width - 2 * space.side - (columns - 1) * space.gap) / columns,
   );

@@ -36,7 +36,7 @@ export function HomeTile({
       ]}
     >
       <Picture name={picture} size={52} />
-      <Text variant="strong" centered>
+      <Text variant="strong" centered maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
       <View style={styles.badge}>{badge}</View>
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.tiny,
-    padding: space.gap,
+    paddingVertical: space.gap,
     borderRadius: radius.card,
   },
   pressed: { opacity: 0.85, transform: [{ scale: 0.97 }] },

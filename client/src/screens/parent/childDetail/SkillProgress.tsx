@@ -8,9 +8,8 @@ import {
 } from '@unaga/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
 import { Pending } from '../../../components/Pending';
 import { Picture } from '../../../components/Picture';
 import type { SkillStandings } from '../../../components/Radar';
@@ -19,10 +18,11 @@ import { Fill, Row } from '../../../components/Row';
 import { Segments } from '../../../components/Segments';
 import { Text } from '../../../components/Text';
 import { useLevelsQuery } from '../../../store/progress';
-import { colors, radius, skillPictures, space } from '../../../theme';
+import { colors, radius, space } from '../../../theme';
 import { LevelChange } from '../LevelChange';
 import { CHART_HEIGHT, LevelChart } from './LevelChart';
 import { LevelList } from './LevelList';
+import { SkillPicker } from './SkillPicker';
 
 interface Props {
   child: Child;
@@ -40,25 +40,7 @@ export function SkillProgress({ child, skills }: Props) {
 
   return (
     <>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={t('progress.chart.skill')}
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.chips}
-      >
-        {skillKeys.map(key => (
-          <Chip
-            key={key}
-            picture={skillPictures[key]}
-            text={t(`skills.${key}`)}
-            chosen={key === skill}
-            onPress={() => setSkill(key)}
-          />
-        ))}
-      </ScrollView>
-
+      <SkillPicker selected={skill} onSelect={setSkill} />
       <Card role="group" aria-label={t(`skills.${skill}`)}>
         <Row gap="small">
           <Fill>
@@ -117,8 +99,6 @@ export function SkillProgress({ child, skills }: Props) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -space.side },
-  chips: { gap: space.small, paddingHorizontal: space.side },
   level: { flexWrap: 'wrap' },
   idea: {
     gap: space.tiny,

@@ -43,14 +43,14 @@ export function TodaysPlan({ childId }: { childId: string }) {
                   size={36}
                   badge={played ? 'check-bold' : null}
                 />
-                <Fill>
+                <Fill style={styles.labels}>
                   <Text>{t(`skills.${skillKey}`)}</Text>
+                  {played && (
+                    <Text variant="caption" color="childDeep">
+                      {t('progress.plan.played')}
+                    </Text>
+                  )}
                 </Fill>
-                {played && (
-                  <Text variant="caption" color="childDeep">
-                    {t('progress.plan.played')}
-                  </Text>
-                )}
               </Row>
             ))}
           </View>
@@ -62,5 +62,12 @@ export function TodaysPlan({ childId }: { childId: string }) {
 
 const styles = StyleSheet.create({
   group: { gap: space.small, padding: space.small },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.small,
+  },
   skills: { gap: space.small },
 });

@@ -22,21 +22,20 @@ export function ReminderField() {
 
   return (
     <>
-      <Row>
-        <Fill>
-          <Text variant="strong">{t('progress.settings.reminder')}</Text>
-          <Text variant="caption" color="quiet">
-            {t('progress.settings.reminderHint')}
-          </Text>
-        </Fill>
-        <Switch
-          aria-label={t('progress.settings.reminder')}
-          hitSlop={space.gap}
-          trackColor={{ false: colors.fieldEdge, true: colors.childEdge }}
-          value={field.value !== null}
-          onValueChange={on => field.onChange(on ? timeWhenOn : null)}
-        />
-      </Row>
+      <Labelled hint={t('progress.settings.reminderHint')}>
+        <Row>
+          <Fill>
+            <Text variant="strong">{t('progress.settings.reminder')}</Text>
+          </Fill>
+          <Switch
+            aria-label={t('progress.settings.reminder')}
+            hitSlop={space.gap}
+            trackColor={{ false: colors.fieldEdge, true: colors.childEdge }}
+            value={field.value !== null}
+            onValueChange={on => field.onChange(on ? timeWhenOn : null)}
+          />
+        </Row>
+      </Labelled>
       {field.value !== null && (
         <Labelled
           hint={t('progress.settings.timeHint')}

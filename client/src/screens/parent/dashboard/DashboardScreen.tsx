@@ -14,7 +14,7 @@ import { useNow } from '../../../hooks/useNow';
 import { formatDate } from '../../../i18n/dates';
 import type { ParentTabProps } from '../../../navigation/routes';
 import { useGuardianProfile } from '../../../store/hooks';
-import { radius, space } from '../../../theme';
+import { radius } from '../../../theme';
 import { HandOverDialog } from '../../profiles/HandOverDialog';
 import { ConfirmEmailBanner } from '../account/ConfirmEmailBanner';
 import { AccountButton } from '../AccountButton';
@@ -70,7 +70,7 @@ export function DashboardScreen({ navigation }: ParentTabProps<'Dashboard'>) {
       {data?.children.length === 0 && (
         <Card>
           <View style={styles.middle}>
-            <Foal pose="waiting" size={150} />
+            <Foal pose="waiting" size={112} />
           </View>
           <Text role="heading" variant="heading" centered>
             {t('parent.dashboard.empty')}
@@ -105,7 +105,7 @@ export function DashboardScreen({ navigation }: ParentTabProps<'Dashboard'>) {
       )}
       {data && data.children.length > 0 && (
         <Button
-          tone="soft"
+          tone="link"
           icon="plus"
           label={t('parent.addChild.title')}
           onPress={addChild}
@@ -117,5 +117,5 @@ export function DashboardScreen({ navigation }: ParentTabProps<'Dashboard'>) {
 }
 
 const styles = StyleSheet.create({
-  middle: { alignSelf: 'center', marginTop: space.inset },
+  middle: { alignSelf: 'center' },
 });

@@ -11,7 +11,7 @@ import { space } from '../../../theme';
 import { useAccountMutation } from '../account/useAccountMutation';
 import { AlertRow } from './AlertRow';
 
-const MAX_VISIBLE_ALERTS = 5;
+const MAX_VISIBLE_ALERTS = 3;
 
 /** Lists the oldest unread alerts, because `markAlertsSeen` also marks every alert older than `upTo`. */
 export function UnreadAlerts() {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Card } from '../../../components/Card';
+import { useColumnMargin } from '../../../components/Column';
 import type { FoalPose } from '../../../components/foal/Foal';
 import { FoalOnSteppe } from '../../../components/FoalOnSteppe';
 import { Text } from '../../../components/Text';
@@ -15,12 +16,13 @@ interface Props {
 /** Takes the map's place when there is none to draw, or nobody to put on it. */
 export function NoMap({ pose, title, text }: Props) {
   const { width } = useSafeAreaFrame();
+  const margin = useColumnMargin();
 
   return (
     <Card style={styles.card}>
       <View style={styles.scene}>
         <FoalOnSteppe
-          width={Math.min(width, MAX_CONTENT_WIDTH) - 2 * space.side}
+          width={Math.min(width, MAX_CONTENT_WIDTH) - 2 * margin}
           height={180}
           pose={pose}
         />

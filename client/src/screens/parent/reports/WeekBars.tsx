@@ -61,6 +61,9 @@ export function WeekBars({
 
 const styles = StyleSheet.create({
   track: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 40,
     height: BAR_HEIGHT,
     justifyContent: 'flex-end',
     overflow: 'hidden',
