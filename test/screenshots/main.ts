@@ -1,7 +1,8 @@
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import { exercises, locales } from '@unaga/core';
-import { compact, difference, groupBy, uniq } from 'es-toolkit';
+import { compact, difference, groupBy, mapAsync, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { launchOptions, screenSizes } from '../support/chromium';
 import startEverything from '../support/globalSetup';
@@ -39,7 +40,11 @@ const validFilters = [
 const filters = z.enum(validFilters).array().parse(positionals);
 const selectedLocales = z.enum(locales).array().parse(values.locale);
 const recorderOptions = {
-  sizes: z.enum(Object.keys(screenSizes)).array().parse(values.size),
+  sizes: z
+    .enum(Object.keys(screenSizes))
+    .array()
+    .parse(values.size)
+    .toSorted((a, b) => screenSizes[a].width - screenSizes[b].width),
   textScale: z.coerce.number().min(1).parse(values['text-scale']),
   fullPage: values['full-page'],
 };
@@ -73,7 +78,7 @@ function reportProblem(message: string) {
   process.exitCode = 1;
 }
 
-/** Saves one file for each size, and returns the shots. */
+/** Saves one file for each size, and returns the captured route names. */
 async function recordSheet({ name, scenarios }: Sheet, locale) {
   const { sizes, textScale } = recorderOptions;
   const shots = [];
@@ -96,19 +101,21 @@ async function recordSheet({ name, scenarios }: Sheet, locale) {
     const path = `screenshots/${compact(parts).join('-')}.png`;
     await saveSheet(browser, path, shots, size);
   }
-  return shots;
+  return shots.flatMap(shot => shot.routes);
 }
 
 const stopServers = await startEverything();
 const browser = await chromium.launch(launchOptions);
 try {
-  const capturedRoutes = [];
-  for (const sheet of [...screenSheets, ...exerciseSheets]) {
-    const shotsByLocale = await Promise.all(
-      selectedLocales.map(locale => recordSheet(sheet, locale)),
-    );
-    capturedRoutes.push(...shotsByLocale.flat().flatMap(shot => shot.routes));
-  }
+  const jobs = [...screenSheets, ...exerciseSheets].flatMap(sheet =>
+    selectedLocales.map(locale => ({ sheet, locale })),
+  );
+  const routesByJob = await mapAsync(
+    jobs,
+    ({ sheet, locale }) => recordSheet(sheet, locale),
+    { concurrency: Math.max(availableParallelism() - 1, 1) },
+  );
+  const capturedRoutes = routesByJob.flat();
   if (isSelected('screens')) {
     for (const route of difference(listDeclaredRoutes(), capturedRoutes)) {
       reportProblem(`No tour captures the route ${route}`);

@@ -116,6 +116,7 @@ async function captureOwnerScreens(tour: Tour) {
 }
 
 async function captureEmails({ page, locale, sizes, shots }: Tour) {
+  await page.goto('about:blank');
   for (const [purpose, emailConfirmed, familyName] of [
     ['confirm', false],
     ['reset', true],

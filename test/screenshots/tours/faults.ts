@@ -47,8 +47,12 @@ async function captureFullDiskAsParent(tour: Tour) {
 
 async function captureStartFailure({ page, captureScreen }: Tour) {
   await page.addInitScript(() => {
-    Storage.prototype.getItem = () => {
-      throw new Error('Injected storage read failure');
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key.startsWith('parent/')) {
+        throw new Error('Injected storage read failure');
+      }
+      return getItem.call(this, key);
     };
   });
   await page.clock.runFor(1000);

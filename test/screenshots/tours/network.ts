@@ -17,6 +17,8 @@ const createQueryStateTour =
       );
 
     await interceptQueries();
+    // Sign-in itself needs this query.
+    await page.route('**/api/me', route => route.continue());
     await tour.signInParent(parent);
     await captureScreen(`Dashboard, ${state}`, 'parent.tabs.dashboard');
     await openTab('chat.name');
