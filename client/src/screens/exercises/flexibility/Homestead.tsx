@@ -83,7 +83,7 @@ export const Homestead = memo(({ ger, size }: { ger: Ger; size: number }) => {
   return (
     <View>
       <Svg width={size} height={size} viewBox="0 0 100 100">
-        <Ellipse cx={50} cy={86} rx={48} ry={11} fill={colors.grass} />
+        <Ellipse cx={50} cy={86} rx={48} ry={11} fill={colors.track} />
         {flags !== undefined && <Flags look={flags} />}
         <Path d="M14 52h72v31q-36 9-72 0z" fill="#FFFBF2" />
         <Path d="M14 64h72M14 75h72" stroke="#E6D9BF" strokeWidth={2} />

@@ -65,7 +65,7 @@ const River = memo(() => (
 
 const Stump = memo(({ size }: { size: number }) => (
   <Svg width={size} height={size} viewBox="0 0 100 100">
-    <Ellipse cx={50} cy={80} rx={46} ry={14} fill={colors.grass} />
+    <Ellipse cx={50} cy={80} rx={46} ry={14} fill={colors.track} />
     <Path
       d="M12 40h76v24q0 10 6 16-10 3-17-1-8 9-19 7l-8 5-7-5q-12 1-20-7-7 4-17 1 6-6 6-16z"
       fill="#A06A3B"

@@ -26,7 +26,7 @@ const grounds: Partial<Record<PictureName, string>> = {
   'crescent-moon': '#2F3F73',
   fire: '#6B2B2B',
   snowflake: '#E4F8FB',
-  snail: '#DDF3C8',
+  snail: '#FFF1BF',
   rocket: '#4A3585',
   elephant: '#FFE1E6',
   'lady-beetle': '#7CC47F',

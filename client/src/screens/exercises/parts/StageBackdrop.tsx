@@ -22,6 +22,14 @@ export interface BackdropCanvas {
   scale: number;
 }
 
+/** Cooler and paler greens, to match the teen band's violet tint. */
+const teenPalette: Palette = {
+  ...moods.day,
+  farHill: '#D3EBE2',
+  hill: '#BCE0D2',
+  tuft: '#78B8A2',
+};
+
 interface Props {
   /** Returns SVG elements in field units. */
   children(canvas: BackdropCanvas): ReactNode;
@@ -51,7 +59,7 @@ export function StageBackdrop({ children }: Props) {
     >
       {children({
         bounds: { left, top, right, bottom, width, height },
-        palette: band === 'teen' ? moods.dusk : moods.day,
+        palette: band === 'teen' ? teenPalette : moods.day,
         scale,
       })}
     </Svg>

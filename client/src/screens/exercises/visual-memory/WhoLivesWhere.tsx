@@ -28,7 +28,7 @@ const CALLER = { x: FIELD.width / 2, y: 345 };
 const CALLER_SIZE = 84;
 const SIGN = { x: 27, y: 27 };
 
-const Hill = memo(({ terraces }: { terraces: number }) => (
+const Hill = memo(({ terraceCount }: { terraceCount: number }) => (
   <StageBackdrop>
     {({ bounds, palette }) => {
       const { left, right, top, bottom } = bounds;
@@ -41,10 +41,10 @@ const Hill = memo(({ terraces }: { terraces: number }) => (
           />
           <Path d={createGroundPath(bounds, 296)} fill={palette.hill} />
           <Path
-            d={range(1, terraces + 1)
+            d={range(1, terraceCount + 1)
               .map(
                 row =>
-                  `M${left} ${SLOPE.y + (row * SLOPE.height) / terraces - 2}H${right}`,
+                  `M${left} ${SLOPE.y + (row * SLOPE.height) / terraceCount - 2}H${right}`,
               )
               .join('')}
             stroke="#EFDDB5"
@@ -88,7 +88,7 @@ function Scene({
 
   return (
     <>
-      <Hill terraces={rows} />
+      <Hill terraceCount={rows} />
       <Field scale={scale}>
         {centres.map((centre, door) => {
           const resident = residents.find(one => one.door === door)?.token;
