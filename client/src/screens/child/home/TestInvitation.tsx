@@ -1,6 +1,7 @@
 import { currentBlock, skillKeys } from '@unaga/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { BigKey } from '../../../components/BigKey';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
@@ -11,12 +12,14 @@ import { usePractice } from '../usePractice';
 export function TestInvitation({ onStart }: { onStart(): void }) {
   const { t } = useTranslation();
   const { test } = usePractice().practice;
+  const { width, height } = useSafeAreaFrame();
+  const isLargeScreen = width >= 375 && height >= 740;
   const blocksDone = test ? currentBlock(test.record) : 0;
 
   return (
     <>
-      <Card>
-        <Text variant="strong" centered>
+      <Card style={isLargeScreen && styles.largeCard}>
+        <Text variant={isLargeScreen ? 'heading' : 'strong'} centered>
           {t(
             test?.record.answers.length
               ? 'child.home.testResumes'
@@ -28,7 +31,7 @@ export function TestInvitation({ onStart }: { onStart(): void }) {
             <View key={skill} style={styles.skill}>
               <SkillTile
                 skill={skill}
-                size={44}
+                size={isLargeScreen ? 56 : 44}
                 badge={block < blocksDone ? 'check-bold' : null}
               />
             </View>
@@ -41,6 +44,7 @@ export function TestInvitation({ onStart }: { onStart(): void }) {
 }
 
 const styles = StyleSheet.create({
+  largeCard: { gap: space.side, paddingVertical: space.large },
   skills: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.small },
   skill: { width: '20%', alignItems: 'center' },
 });

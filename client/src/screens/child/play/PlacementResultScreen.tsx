@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -15,6 +16,9 @@ import type { ChildProps } from '../../../navigation/routes';
 import { usePractice } from '../usePractice';
 import { useCelebration } from './useCelebration';
 
+/** The scenery, title, skill list and footer, which a reader should see without scrolling. */
+const HEIGHT_WITHOUT_RADAR = 640;
+
 export function PlacementResultScreen({
   navigation,
 }: ChildProps<'PlacementResult'>) {
@@ -23,12 +27,15 @@ export function PlacementResultScreen({
   const { practice, band } = usePractice();
   const { skills } = practice.progress;
   const reads = band !== 'little';
-  const radarSize = Math.min(width - 72, height * 0.38, 400);
+  const radarSize = Math.min(
+    width - 72,
+    clamp(reads ? height - HEIGHT_WITHOUT_RADAR : height * 0.38, 210, 400),
+  );
   useCelebration(`child.say.testDone.${band}`, band);
 
   return (
     <ScenicPage
-      contentHeight={radarSize + (reads ? 340 : 200)}
+      contentHeight={radarSize + (reads ? 470 : 200)}
       renderScenery={size => (
         <FoalOnSteppe {...size} pose="cheering" dusk={band === 'teen'} />
       )}
@@ -48,10 +55,10 @@ export function PlacementResultScreen({
     >
       {reads && (
         <View>
-          <Text role="heading" variant="title" centered>
+          <Text role="heading" variant="heading" centered>
             {t('child.result.title')}
           </Text>
-          <Text color="quiet" centered>
+          <Text variant="caption" color="quiet" centered>
             {t('child.result.note')}
           </Text>
         </View>

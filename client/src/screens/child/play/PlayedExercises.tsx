@@ -26,7 +26,7 @@ export function PlayedExercises({
         const tile = (
           <SkillTile
             skill={skillKey}
-            size={reads ? 40 : 48}
+            size={reads ? 34 : 48}
             badge={rose ? 'arrow-up-bold' : null}
           />
         );
@@ -56,7 +56,7 @@ export function PlayedExercises({
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.small },
+  list: { gap: space.tiny, paddingVertical: space.gap },
   tiles: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -37,7 +37,7 @@ export function SummaryScreen({ navigation }: ChildProps<'Summary'>) {
 
   return (
     <ScenicPage
-      contentHeight={reads ? 640 : 360}
+      contentHeight={reads ? 700 : 400}
       renderScenery={size => (
         <OwnSteppe
           {...size}
@@ -106,7 +106,6 @@ export function SummaryScreen({ navigation }: ChildProps<'Summary'>) {
           </StatTiles>
         </>
       )}
-      {session && <PlayedExercises session={session} reads={reads} />}
       {gift && (
         <Card
           accessible
@@ -116,7 +115,7 @@ export function SummaryScreen({ navigation }: ChildProps<'Summary'>) {
         >
           <Picture name="wrapped-gift" size={36} />
           <Pop delayMs={700}>
-            <Picture name={gift.picture} size={56} />
+            <Picture name={gift.picture} size={48} />
           </Pop>
           {reads ? (
             <Fill>
@@ -127,6 +126,7 @@ export function SummaryScreen({ navigation }: ChildProps<'Summary'>) {
           )}
         </Card>
       )}
+      {session && <PlayedExercises session={session} reads={reads} />}
     </ScenicPage>
   );
 }
