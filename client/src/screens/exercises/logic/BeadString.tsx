@@ -16,12 +16,13 @@ import { Key } from '../../../player/views/Key';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { colors, radius } from '../../../theme';
 import { Figure, figureName, Inked, shapePaths } from '../parts/Figure';
+import { GerBackdrop } from '../parts/GerBackdrop';
 import { isExplained } from '../parts/outcomes';
 import { PlainShape } from '../parts/PlainShape';
 import { BeadMat, Emblem, felt } from './BeadMat';
 import { necklaceOn } from './necklace';
 
-const LARGEST_MAT = 600;
+const MAX_MAT_HEIGHT = 720;
 
 function beadName(t: TFunction, bead: Bead) {
   const figure = figureName(t, bead);
@@ -77,7 +78,7 @@ function Scene({ question, taps, outcome, band }: SceneProps<BeadString>) {
   const { t } = useTranslation();
   const { beads, options, answers, strands } = question;
   const tray = useTray(options.length, options.length > 4 ? 0.37 : 0.26);
-  const height = Math.min(tray.above.height, tray.above.width, LARGEST_MAT);
+  const height = Math.min(tray.above.height, tray.above.width, MAX_MAT_HEIGHT);
   const mat = { width: Math.min(tray.above.width, height * 1.25), height };
   const count = beads.length + answers.length;
   const { step, pointAt } = necklaceOn(mat, count);
@@ -108,53 +109,56 @@ function Scene({ question, taps, outcome, band }: SceneProps<BeadString>) {
   }
 
   return (
-    <TrayLayout
-      tray={tray}
-      keys={options.map((option, place) => (
-        <Key
-          key={place}
-          id={place}
-          label={beadName(t, option)}
-          size={tray.cell}
-        >
-          <BeadFigure bead={option} room={tray.cell * 0.74} />
-        </Key>
-      ))}
-    >
-      <View
-        accessible
-        role="img"
-        aria-label={t('exercises.bead_string.string', {
-          beads: threaded.map(bead => beadName(t, bead)).join(', '),
-        })}
-        style={[styles.centred, mat]}
+    <>
+      <GerBackdrop floorTop={tray.above.height * 0.36} />
+      <TrayLayout
+        tray={tray}
+        keys={options.map((option, place) => (
+          <Key
+            key={place}
+            id={place}
+            label={beadName(t, option)}
+            size={tray.cell}
+          >
+            <BeadFigure bead={option} room={tray.cell * 0.74} />
+          </Key>
+        ))}
       >
-        <BeadMat
-          {...mat}
-          beads={count}
-          repeats={explained ? strands[0].repeats : null}
-        />
-        {explained && strands.length > 1 ? (
-          <Pop style={styles.centred}>
-            <Patterns question={question} size={height * 0.105} />
-          </Pop>
-        ) : (
-          <View>
-            {band === 'teen' ? (
-              <Emblem size={height * 0.32} />
-            ) : (
-              <Picture name="camel-calf" size={height * 0.32} />
-            )}
-            {outcome === 'right' && (
-              <Pop style={styles.sparkles}>
-                <Picture name="sparkles" size={height * 0.14} />
-              </Pop>
-            )}
-          </View>
-        )}
-        {range(count).map(beadAt)}
-      </View>
-    </TrayLayout>
+        <View
+          accessible
+          role="img"
+          aria-label={t('exercises.bead_string.string', {
+            beads: threaded.map(bead => beadName(t, bead)).join(', '),
+          })}
+          style={[styles.centred, mat]}
+        >
+          <BeadMat
+            {...mat}
+            beads={count}
+            repeats={explained ? strands[0].repeats : null}
+          />
+          {explained && strands.length > 1 ? (
+            <Pop style={styles.centred}>
+              <Patterns question={question} size={height * 0.105} />
+            </Pop>
+          ) : (
+            <View>
+              {band === 'teen' ? (
+                <Emblem size={height * 0.32} />
+              ) : (
+                <Picture name="camel-calf" size={height * 0.32} />
+              )}
+              {outcome === 'right' && (
+                <Pop style={styles.sparkles}>
+                  <Picture name="sparkles" size={height * 0.14} />
+                </Pop>
+              )}
+            </View>
+          )}
+          {range(count).map(beadAt)}
+        </View>
+      </TrayLayout>
+    </>
   );
 }
 

@@ -16,9 +16,10 @@ import { squareAt } from '../../../player/views/Field';
 import { Key } from '../../../player/views/Key';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { colors, radius, space } from '../../../theme';
+import { Meadow } from '../parts/Meadow';
 
-const LARGEST_BED = 580;
-const LARGEST_PLOT = 170;
+const MAX_BED_SIZE = 700;
+const MAX_PLOT_SIZE = 210;
 const earth = {
   plank: '#8A5A33',
   furrow: '#B08454',
@@ -51,14 +52,14 @@ const Plot = memo(({ plant, size, sown, look }: PlotProps) => {
   );
 });
 
-function Scene({ question, taps, outcome }: SceneProps<OneOfEach>) {
+function Scene({ question, taps, outcome, band }: SceneProps<OneOfEach>) {
   const { t } = useTranslation();
   const { options, bed, gaps } = question;
   const side = options.length;
-  const tray = useTray(side, 0.24);
-  const room = Math.min(tray.above.width, tray.above.height, LARGEST_BED);
+  const tray = useTray(side, side > 4 ? 0.2 : 0.24);
+  const room = Math.min(tray.above.width, tray.above.height, MAX_BED_SIZE);
   const plank = Math.round(room * 0.04);
-  const size = Math.min(Math.floor((room - 2 * plank) / side), LARGEST_PLOT);
+  const size = Math.min(Math.floor((room - 2 * plank) / side), MAX_PLOT_SIZE);
 
   const growing = bed.map((plant, plot) =>
     gaps.includes(plot)
@@ -128,52 +129,55 @@ function Scene({ question, taps, outcome }: SceneProps<OneOfEach>) {
   }
 
   return (
-    <TrayLayout
-      tray={tray}
-      keys={options.map(option => (
-        <Key
-          key={option}
-          id={option}
-          label={t(`pictures.${option}`)}
-          size={tray.cell}
-        >
-          <Picture name={option} size={tray.cell * 0.6} />
-        </Key>
-      ))}
-    >
-      <View style={[styles.planks, { padding: plank }]}>
-        <View style={styles.bed}>
-          {rows.map((row, index) => (
-            <View
-              key={index}
-              accessible
-              role="img"
-              aria-label={t('exercises.one_of_each.row', {
-                number: index + 1,
-                plants: row.map(plotName).join(', '),
-              })}
-              style={styles.row}
-            >
-              {row.map(plot => (
-                <Plot
-                  key={plot}
-                  plant={reserved.includes(plot) ? stray : growing[plot]}
-                  size={size}
-                  sown={gaps.includes(plot)}
-                  look={lookOf(plot)}
-                />
-              ))}
-            </View>
-          ))}
-          {lines.map(tickOf)}
+    <>
+      <Meadow />
+      <TrayLayout
+        tray={tray}
+        keys={options.map(option => (
+          <Key
+            key={option}
+            id={option}
+            label={t(`pictures.${option}`)}
+            size={tray.cell}
+          >
+            <Picture name={option} size={tray.cell * 0.6} />
+          </Key>
+        ))}
+      >
+        <View style={[styles.planks, { padding: plank }]}>
+          <View style={styles.bed}>
+            {rows.map((row, index) => (
+              <View
+                key={index}
+                accessible
+                role="img"
+                aria-label={t('exercises.one_of_each.row', {
+                  number: index + 1,
+                  plants: row.map(plotName).join(', '),
+                })}
+                style={styles.row}
+              >
+                {row.map(plot => (
+                  <Plot
+                    key={plot}
+                    plant={reserved.includes(plot) ? stray : growing[plot]}
+                    size={size}
+                    sown={gaps.includes(plot)}
+                    look={lookOf(plot)}
+                  />
+                ))}
+              </View>
+            ))}
+            {lines.map(tickOf)}
+          </View>
+          {outcome === 'right' && band !== 'teen' && (
+            <Pop style={styles.visitor}>
+              <Picture name="butterfly" size={room * 0.16} />
+            </Pop>
+          )}
         </View>
-        {outcome === 'right' && (
-          <Pop style={styles.visitor}>
-            <Picture name="butterfly" size={room * 0.16} />
-          </Pop>
-        )}
-      </View>
-    </TrayLayout>
+      </TrayLayout>
+    </>
   );
 }
 

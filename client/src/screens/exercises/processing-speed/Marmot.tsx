@@ -16,10 +16,10 @@ import { Grid } from '../../../player/views/Grid';
 import { useTaskClock } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
 import { space } from '../../../theme';
-import { Turf } from '../parts/Turf';
+import { Hillside } from './Hillside';
 
 const RISE_MS = 70;
-const LARGEST_BURROW = 240;
+const MAX_BURROW_SIZE = 340;
 
 interface BurrowProps {
   animal: Burrower | null;
@@ -74,7 +74,7 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Burrows>) {
     Math.min(
       (stage.width - 2 * space.gap) / columns,
       (stage.height - 2 * space.inset) / rows,
-      LARGEST_BURROW,
+      MAX_BURROW_SIZE,
     ),
   );
   const fed = outcome === 'right' || outcome === 'noted';
@@ -92,7 +92,7 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Burrows>) {
 
   return (
     <View style={styles.stage}>
-      <Turf {...stage} kind="dry" />
+      <Hillside {...stage} margin={(stage.height - rows * cell) / 2} />
       <Grid columns={columns} cell={cell}>
         {question.holes.map((animal, hole) => (
           <Target

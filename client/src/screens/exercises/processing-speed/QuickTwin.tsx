@@ -15,6 +15,7 @@ import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { FieldPanel } from '../../../player/views/FieldPanel';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
+import { GerBackdrop } from '../parts/GerBackdrop';
 import { isExplained } from '../parts/outcomes';
 
 const borders = ['#C8452F', '#2867B2'];
@@ -65,48 +66,51 @@ function Scene({ question, phase, outcome, stage }: SceneProps<TwinRugs>) {
   const [one, other] = twins.map(twin => patches[twin]);
 
   return (
-    <Field scale={scale}>
-      <Rugs scale={scale} />
-      {linked && (
-        <FieldPanel scale={scale}>
-          <Line
-            x1={one.x}
-            y1={one.y}
-            x2={other.x}
-            y2={other.y}
-            stroke={colors.right}
-            strokeWidth={5}
-            strokeDasharray={[9, 10]}
-            strokeLinecap="round"
-          />
-        </FieldPanel>
-      )}
-      {patches.map((patch, index) => (
-        <Target
-          key={index}
-          id={index}
-          label={t(`pictures.${patch.picture}`)}
-          ring={linked ? null : radius.round}
-          style={[
-            squareAt(patch, patchSize, scale),
-            phase !== ANSWER && styles.unseen,
-          ]}
-        >
-          {linked && twins.includes(index) && <View style={styles.button} />}
-          <View
+    <>
+      <GerBackdrop floorTop={stage.height * 0.93} />
+      <Field scale={scale}>
+        <Rugs scale={scale} />
+        {linked && (
+          <FieldPanel scale={scale}>
+            <Line
+              x1={one.x}
+              y1={one.y}
+              x2={other.x}
+              y2={other.y}
+              stroke={colors.right}
+              strokeWidth={5}
+              strokeDasharray={[9, 10]}
+              strokeLinecap="round"
+            />
+          </FieldPanel>
+        )}
+        {patches.map((patch, index) => (
+          <Target
+            key={index}
+            id={index}
+            label={t(`pictures.${patch.picture}`)}
+            ring={linked ? null : radius.round}
             style={[
-              { transform: [{ rotate: `${patch.turn}deg` }] },
-              linked && !twins.includes(index) && styles.faded,
+              squareAt(patch, patchSize, scale),
+              phase !== ANSWER && styles.unseen,
             ]}
           >
-            <Picture
-              name={patch.picture}
-              size={patchSize * scale * patch.scale * 0.8}
-            />
-          </View>
-        </Target>
-      ))}
-    </Field>
+            {linked && twins.includes(index) && <View style={styles.button} />}
+            <View
+              style={[
+                { transform: [{ rotate: `${patch.turn}deg` }] },
+                linked && !twins.includes(index) && styles.faded,
+              ]}
+            >
+              <Picture
+                name={patch.picture}
+                size={patchSize * scale * patch.scale * 0.8}
+              />
+            </View>
+          </Target>
+        ))}
+      </Field>
+    </>
   );
 }
 

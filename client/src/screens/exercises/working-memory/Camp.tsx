@@ -11,18 +11,14 @@ import Animated, {
   useAnimatedStyle,
   useDerivedValue,
 } from 'react-native-reanimated';
-import { Path, Rect } from 'react-native-svg';
+import { Ellipse, Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
-import { moods } from '../../../components/scenery/moods';
-import {
-  Cloud,
-  Flower,
-  MountainRange,
-  Tuft,
-} from '../../../components/scenery/parts';
+import { Flower, Tuft } from '../../../components/scenery/parts';
+import { usePlayer } from '../../../player/context';
 import { squareAt } from '../../../player/views/Field';
-import { FieldPanel } from '../../../player/views/FieldPanel';
 import { useTaskClock } from '../../../player/views/motion';
+import { MeadowGround } from '../parts/Meadow';
+import { StageBackdrop } from '../parts/StageBackdrop';
 
 /** Where a ger stands, and how large it is. */
 interface Pitch extends Point {
@@ -42,8 +38,13 @@ export const pitches: Record<number, Pitch[]> = {
 const HALT = { x: FIELD.width / 2, y: 282 };
 const GUEST_SIZE = 124;
 const ROAD_Y = 332;
+const plants = [
+  { Plant: Tuft, x: 34, y: 250 },
+  { Plant: Flower, x: 62, y: 282 },
+  { Plant: Tuft, x: 262, y: 288 },
+  { Plant: Flower, x: 274, y: 236 },
+];
 const facingLeft: Guest[] = ['cow', 'duck', 'hedgehog', 'horse', 'turtle'];
-const palette = moods.day;
 
 /** The doorway of the ger's picture. */
 const doorOf = ({ x, y, size }: Pitch) => ({
@@ -53,28 +54,40 @@ const doorOf = ({ x, y, size }: Pitch) => ({
   height: size * 0.27,
 });
 
-export const Ground = memo(
-  ({ gers, scale }: { gers: number; scale: number }) => (
-    <FieldPanel scale={scale}>
-      <Rect {...FIELD} fill="#C9EBFF" />
-      <Cloud x={258} y={30} scale={0.8} palette={palette} />
-      <MountainRange x={0} y={104} scale={0.76} palette={palette} />
-      <Path d="M0 112q76-18 152-6t152-4v290H0z" fill={palette.hill} />
-      <Path
-        d={`M0 ${ROAD_Y}h${FIELD.width}${pitches[gers].map(({ x }) => `M${x} 160C${x} 250 ${HALT.x} 230 ${HALT.x} ${ROAD_Y}`).join('')}`}
-        fill="none"
-        stroke="#EFDDB5"
-        strokeWidth={46}
-      />
-      <Tuft x={34} y={250} scale={1.4} palette={palette} />
-      <Tuft x={262} y={288} scale={1.4} palette={palette} />
-      <Tuft x={92} y={382} scale={1.4} palette={palette} />
-      <Flower x={62} y={282} scale={1.5} palette={palette} />
-      <Flower x={274} y={236} scale={1.3} palette={palette} />
-      <Flower x={222} y={374} scale={1.5} palette={palette} />
-    </FieldPanel>
-  ),
-);
+export const Ground = memo(({ gers }: { gers: number }) => {
+  const doorPaths = pitches[gers]
+    .map(({ x }) => `M${x} 160C${x} 250 ${HALT.x} 230 ${HALT.x} ${ROAD_Y}`)
+    .join('');
+
+  return (
+    <StageBackdrop>
+      {({ bounds, palette }) => (
+        <>
+          <MeadowGround bounds={bounds} palette={palette} />
+          {pitches[gers].map(({ x, y, size }) => (
+            <Ellipse
+              key={x}
+              cx={x}
+              cy={y + size * 0.33}
+              rx={size * 0.56}
+              ry={size * 0.13}
+              fill={palette.grass}
+            />
+          ))}
+          <Path
+            d={`M${bounds.left} ${ROAD_Y}H${bounds.right}${doorPaths}`}
+            fill="none"
+            stroke="#EFDDB5"
+            strokeWidth={46}
+          />
+          {plants.map(({ Plant, x, y }) => (
+            <Plant key={x} x={x} y={y} scale={1.4} palette={palette} />
+          ))}
+        </>
+      )}
+    </StageBackdrop>
+  );
+});
 
 /** Faces the way the guests walk. */
 export function GuestPicture({ guest, size }: { guest: Guest; size: number }) {
@@ -100,8 +113,10 @@ export function Walker({
   scale,
 }: WalkerProps) {
   const { t } = useTranslation();
+  const { stage } = usePlayer();
   const door = doorOf(pitch);
-  const roadEnd = enters ? -GUEST_SIZE / 2 : FIELD.width + GUEST_SIZE / 2;
+  const offscreenDistance = (stage.width / scale + GUEST_SIZE) / 2;
+  const roadEnd = HALT.x + (enters ? -offscreenDistance : offscreenDistance);
   const elapsed = useTaskClock('running', ms);
   // From 0 at the road's end to 1 inside, whichever way the guest is going.
   const inward = useDerivedValue(() =>

@@ -54,57 +54,59 @@ function Scene({ question, index, phase, outcome, stage }: SceneProps<Beat>) {
   }));
 
   return (
-    <Field scale={scale}>
-      <Gorge scale={scale} />
-      <Bearings sky={sky} scale={scale} />
-      <View
-        style={[
-          squareAt(sky.link, 38, scale),
-          styles.centred,
-          styles.link,
-          revealed && (matches ? styles.same : styles.unlike),
-        ]}
-      >
-        <Icon
-          name={linkIcon(question, revealed)}
-          size={24 * scale}
-          color={revealed && matches ? 'onDark' : 'text'}
+    <>
+      <Gorge />
+      <Field scale={scale}>
+        <Bearings sky={sky} scale={scale} />
+        <View
+          style={[
+            squareAt(sky.link, 38, scale),
+            styles.centred,
+            styles.link,
+            revealed && (matches ? styles.same : styles.unlike),
+          ]}
+        >
+          <Icon
+            name={linkIcon(question, revealed)}
+            size={24 * scale}
+            color={revealed && matches ? 'onDark' : 'text'}
+          />
+        </View>
+        <Animated.View
+          style={[squareAt(DRUM_AT, DRUM_SIZE, scale), styles.ring, ringing]}
         />
-      </View>
-      <Animated.View
-        style={[squareAt(DRUM_AT, DRUM_SIZE, scale), styles.ring, ringing]}
-      />
-      <Target
-        id={DRUM}
-        label={
-          phase === ANSWER
-            ? t('exercises.echo.drumShowing', {
-                picture: t(`pictures.${picture}`),
-              })
-            : t('exercises.echo.drum')
-        }
-        ring={null}
-        style={squareAt(DRUM_AT, DRUM_SIZE, scale)}
-      >
-        <Drum size={DRUM_SIZE * scale} />
-        {phase === ANSWER && (
-          <Pop>
-            <Picture name={picture} size={PICTURE_SIZE * scale} />
-          </Pop>
-        )}
-      </Target>
-      {range(Math.min(index, back + 1)).map(cloud => (
-        <Drifter
-          key={index - cloud}
-          picture={earlier[cloud]}
-          turn={index - cloud - 1}
-          turns={turns}
-          clarity={revealed && cloud === back - 1 ? 1 : hint}
-          sky={sky}
-          scale={scale}
-        />
-      ))}
-    </Field>
+        <Target
+          id={DRUM}
+          label={
+            phase === ANSWER
+              ? t('exercises.echo.drumShowing', {
+                  picture: t(`pictures.${picture}`),
+                })
+              : t('exercises.echo.drum')
+          }
+          ring={null}
+          style={squareAt(DRUM_AT, DRUM_SIZE, scale)}
+        >
+          <Drum size={DRUM_SIZE * scale} />
+          {phase === ANSWER && (
+            <Pop>
+              <Picture name={picture} size={PICTURE_SIZE * scale} />
+            </Pop>
+          )}
+        </Target>
+        {range(Math.min(index, back + 1)).map(cloud => (
+          <Drifter
+            key={index - cloud}
+            picture={earlier[cloud]}
+            turn={index - cloud - 1}
+            turns={turns}
+            clarity={revealed && cloud === back - 1 ? 1 : hint}
+            sky={sky}
+            scale={scale}
+          />
+        ))}
+      </Field>
+    </>
   );
 }
 

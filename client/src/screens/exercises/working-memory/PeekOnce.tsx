@@ -14,6 +14,7 @@ import { FieldPanel } from '../../../player/views/FieldPanel';
 import { useSteps } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
 import { radius } from '../../../theme';
+import { GerBackdrop } from '../parts/GerBackdrop';
 import { standInRows } from '../parts/rows';
 import { Tally } from '../parts/Tally';
 import { TurnSign } from '../parts/TurnSign';
@@ -28,7 +29,7 @@ const HEAP = { x: FIELD.width / 2, y: MAT.y + MAT.height / 2 };
 
 const Rug = memo(({ scale }: { scale: number }) => (
   <FieldPanel scale={scale}>
-    <Rect {...FIELD} rx={24} fill="#A8452B" />
+    <Rect {...FIELD} rx={24} fill="#6B3F22" />
     <Rect x={6} y={60} width={292} height={326} rx={19} fill="#F6EBD3" />
     <Rect
       x={11}
@@ -114,7 +115,12 @@ function Board({
 
 /** A replay starts again from full boxes. */
 function Scene(props: SceneProps<PeekOnce>) {
-  return <Board key={String(props.outcome === 'shown')} {...props} />;
+  return (
+    <>
+      <GerBackdrop floorTop={props.stage.height * 0.78} />
+      <Board key={String(props.outcome === 'shown')} {...props} />
+    </>
+  );
 }
 
 export const peekOnceScene = defineScene(peekOnce, { Scene });

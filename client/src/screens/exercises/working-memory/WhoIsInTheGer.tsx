@@ -11,16 +11,23 @@ import { Icon } from '../../../components/Icon';
 import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
-import { Field, fieldScale, squareAt } from '../../../player/views/Field';
+import {
+  Field,
+  fieldScale,
+  squareAt,
+  UNDER_HOME_BAR,
+} from '../../../player/views/Field';
 import { fitGrid, Grid } from '../../../player/views/Grid';
 import { Key } from '../../../player/views/Key';
-import { colors, radius } from '../../../theme';
+import { colors, radius, space } from '../../../theme';
 import { Tally } from '../parts/Tally';
 import { TurnSign } from '../parts/TurnSign';
 import { Ground, GuestPicture, pitches, Walker } from './Camp';
 
 const SIGN = { x: 28, y: 28 };
-const LINE_UP = { width: FIELD.width - 8, height: 196 };
+/** In field units, just below the gers. */
+const MIN_TRAY_TOP = 188;
+const MIN_COLUMNS = 3;
 /** Puffs from the stove's pipe, as shares of the ger's size from its centre. */
 const smoke = [
   { x: 0.09, y: -0.41, size: 0.1 },
@@ -33,6 +40,7 @@ function Scene({
   taps,
   outcome,
   stage,
+  band,
 }: SceneProps<WhoIsInTheGer>) {
   const { t } = useTranslation();
   const { gers, walks, asked, inside, options, walkMs } = question;
@@ -41,8 +49,20 @@ function Scene({
   const home = camp[asked];
   const answering = phase === ANSWER;
   const walk = walks.find((_, turn) => walkPhase(turn) === phase);
-  const { columns, cell } = fitGrid(options.length, LINE_UP);
-  const side = cell * scale;
+  const keyArea = {
+    width: stage.width - 2 * space.small,
+    height:
+      stage.height / 2 +
+      (FIELD.height / 2 - MIN_TRAY_TOP) * scale -
+      2 * space.small,
+  };
+  const { columns, rows, cell } = fitGrid(
+    options.length,
+    keyArea,
+    keyArea.width / MIN_COLUMNS,
+  );
+  const trayHeight =
+    Math.min(rows * cell + space.inset, keyArea.height) + 2 * space.small;
 
   /** Why a guest is or is not an answer, once that may show. */
   function signOf(guest: Guest) {
@@ -54,9 +74,9 @@ function Scene({
   }
 
   return (
-    <Field scale={scale}>
-      <View style={styles.panel}>
-        <Ground gers={gers} scale={scale} />
+    <>
+      <Ground gers={gers} />
+      <Field scale={scale}>
         {camp.map((pitch, ger) => (
           <View
             key={ger}
@@ -77,24 +97,23 @@ function Scene({
             scale={scale}
           />
         )}
-      </View>
-      <TurnSign answering={answering} at={SIGN} scale={scale} />
-      {outcome === 'right' &&
-        smoke.map(({ x, y, size }, puff) => (
-          <Pop
-            key={puff}
-            delayMs={140 * puff}
-            style={squareAt(
-              { x: home.x + x * home.size, y: home.y + y * home.size },
-              size * home.size,
-              scale,
-            )}
-          >
-            <Picture name="red-heart" size={size * home.size * scale} />
-          </Pop>
-        ))}
-      {answering && (
-        <>
+        <TurnSign answering={answering} at={SIGN} scale={scale} />
+        {outcome === 'right' &&
+          band !== 'teen' &&
+          smoke.map(({ x, y, size }, puff) => (
+            <Pop
+              key={puff}
+              delayMs={140 * puff}
+              style={squareAt(
+                { x: home.x + x * home.size, y: home.y + y * home.size },
+                size * home.size,
+                scale,
+              )}
+            >
+              <Picture name="red-heart" size={size * home.size * scale} />
+            </Pop>
+          ))}
+        {answering && (
           <Tally
             count={inside.length}
             at={{ x: home.x, y: home.y + home.size * 0.2 }}
@@ -107,51 +126,46 @@ function Scene({
               )
             }
           </Tally>
-          <View
-            style={[
-              styles.lineUp,
-              {
-                height: (LINE_UP.height + 8) * scale,
-              },
-            ]}
-          >
-            <Grid columns={columns} cell={side}>
-              {options.map(guest => {
-                const sign = signOf(guest);
-                return (
-                  <Key
-                    key={guest}
-                    id={guest}
-                    label={t(`pictures.${guest}`)}
-                    size={side}
+        )}
+      </Field>
+      {answering && (
+        <View style={[styles.tray, { height: trayHeight + UNDER_HOME_BAR }]}>
+          <Grid columns={columns} cell={cell}>
+            {options.map(guest => {
+              const sign = signOf(guest);
+              return (
+                <Key
+                  key={guest}
+                  id={guest}
+                  label={t(`pictures.${guest}`)}
+                  size={cell}
+                >
+                  <View
+                    style={
+                      outcome !== null &&
+                      !inside.includes(guest) &&
+                      styles.faded
+                    }
                   >
-                    <View
-                      style={
-                        outcome !== null &&
-                        !inside.includes(guest) &&
-                        styles.faded
-                      }
+                    <GuestPicture guest={guest} size={cell * 0.7} />
+                  </View>
+                  {sign && (
+                    <Pop
+                      style={[
+                        styles.sign,
+                        sign === 'check-bold' && styles.found,
+                      ]}
                     >
-                      <GuestPicture guest={guest} size={side * 0.7} />
-                    </View>
-                    {sign && (
-                      <Pop
-                        style={[
-                          styles.sign,
-                          sign === 'check-bold' && styles.found,
-                        ]}
-                      >
-                        <Icon name={sign} size={side * 0.22} color="onDark" />
-                      </Pop>
-                    )}
-                  </Key>
-                );
-              })}
-            </Grid>
-          </View>
-        </>
+                      <Icon name={sign} size={cell * 0.22} color="onDark" />
+                    </Pop>
+                  )}
+                </Key>
+              );
+            })}
+          </Grid>
+        </View>
       )}
-    </Field>
+    </>
   );
 }
 
@@ -167,21 +181,17 @@ export const whoIsInTheGerScene = defineScene(whoIsInTheGer, {
 });
 
 const styles = StyleSheet.create({
-  panel: {
-    position: 'absolute',
-    inset: 0,
-    borderRadius: radius.header,
-    overflow: 'hidden',
-  },
   faded: { opacity: 0.35 },
-  lineUp: {
+  tray: {
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: 0,
+    bottom: -UNDER_HOME_BAR,
+    paddingBottom: UNDER_HOME_BAR,
     justifyContent: 'center',
-    borderRadius: radius.header,
-    backgroundColor: '#F6EBD3',
+    borderTopLeftRadius: radius.tray,
+    borderTopRightRadius: radius.tray,
+    backgroundColor: colors.card,
   },
   sign: {
     position: 'absolute',
