@@ -6,7 +6,7 @@ import { colors } from '../../../theme';
 import { Horns } from './Horns';
 
 export const paint = { wood: '#C8502B', shade: '#8F3217', tile: '#FFFAF0' };
-export const RIM = 10;
+export const RIM = 7;
 const CORNER = 18;
 const THINNEST_LID = 18;
 

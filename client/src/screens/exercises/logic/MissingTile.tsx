@@ -15,13 +15,14 @@ import { Key } from '../../../player/views/Key';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { colors, radius, space } from '../../../theme';
 import { figureName } from '../parts/Figure';
+import { GerBackdrop } from '../parts/GerBackdrop';
 import { isExplained } from '../parts/outcomes';
 import { Chest, paint, RIM } from './Chest';
 import { FeatureTag, TileFace } from './TileFace';
 
-const SEAM = 3;
-const LARGEST_BOARD = 480;
-const KEY_MARGINS = 18;
+const SEAM = 2;
+const MAX_BOARD_SIZE = 600;
+const KEY_MARGINS = 17;
 
 const markNames = [
   'top',
@@ -102,7 +103,7 @@ function Scene({ question, taps, outcome }: SceneProps<MissingTile>) {
     Math.min(
       tray.above.height - 2 * RIM,
       tray.above.width - 2 * space.large,
-      LARGEST_BOARD,
+      MAX_BOARD_SIZE,
     ) / side,
   );
   const height = cell * side + 2 * RIM;
@@ -127,43 +128,46 @@ function Scene({ question, taps, outcome }: SceneProps<MissingTile>) {
     );
 
   return (
-    <TrayLayout
-      tray={tray}
-      keys={options.map((option, place) => (
-        <Key
-          key={place}
-          id={place}
-          label={tileName(t, option)}
-          size={tray.cell}
-        >
-          <TileFace tile={option} size={tray.cell - KEY_MARGINS} />
-        </Key>
-      ))}
-    >
-      <View style={[styles.chest, chest]}>
-        <Chest {...chest} headroom={(tray.above.height - height) / 2} />
-        <Grid columns={side} cell={cell}>
-          {tiles.map((tile, place) => (
-            <View key={place} style={square}>
-              {faceOf(tile)}
-              {reasonOn(tile, place)}
+    <>
+      <GerBackdrop floorTop={tray.above.height / 2 + height * 0.35} />
+      <TrayLayout
+        tray={tray}
+        keys={options.map((option, place) => (
+          <Key
+            key={place}
+            id={place}
+            label={tileName(t, option)}
+            size={tray.cell}
+          >
+            <TileFace tile={option} size={tray.cell - KEY_MARGINS} />
+          </Key>
+        ))}
+      >
+        <View style={[styles.chest, chest]}>
+          <Chest {...chest} headroom={(tray.above.height - height) / 2} />
+          <Grid columns={side} cell={cell}>
+            {tiles.map((tile, place) => (
+              <View key={place} style={square}>
+                {faceOf(tile)}
+                {reasonOn(tile, place)}
+              </View>
+            ))}
+            <View style={square}>
+              {chosen ? (
+                <>
+                  <Pop key={taps[0]} style={square}>
+                    {faceOf(chosen)}
+                  </Pop>
+                  {reasonOn(chosen, tiles.length)}
+                </>
+              ) : (
+                <View style={styles.hole} />
+              )}
             </View>
-          ))}
-          <View style={square}>
-            {chosen ? (
-              <>
-                <Pop key={taps[0]} style={square}>
-                  {faceOf(chosen)}
-                </Pop>
-                {reasonOn(chosen, tiles.length)}
-              </>
-            ) : (
-              <View style={styles.hole} />
-            )}
-          </View>
-        </Grid>
-      </View>
-    </TrayLayout>
+          </Grid>
+        </View>
+      </TrayLayout>
+    </>
   );
 }
 

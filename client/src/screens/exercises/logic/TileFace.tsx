@@ -24,15 +24,20 @@ function placings(count: number) {
 
 const stud = (x: number, y: number) => oval(x, y, 3);
 const markPaths = [
-  'M30 8h40',
-  stud(88, 12),
-  'M92 30v40',
-  stud(88, 88),
-  'M30 92h40',
-  stud(12, 88),
-  'M8 30v40',
-  stud(12, 12),
+  'M30 6h40',
+  stud(90, 10),
+  'M94 30v40',
+  stud(90, 90),
+  'M30 94h40',
+  stud(10, 90),
+  'M6 30v40',
+  stud(10, 10),
 ];
+
+/** Margins are percentages of the tile's size. */
+const MARKED_MARGIN = 14;
+const SMALL_TILE_SIZE = 90;
+const getPlainMargin = (size: number) => (size < SMALL_TILE_SIZE ? 3 : 7);
 
 interface Props {
   tile: Tile;
@@ -41,7 +46,7 @@ interface Props {
 
 export const TileFace = memo(({ tile, size }: Props) => {
   const marked = tile.marks.length > 0;
-  const margin = marked ? 17 : 8;
+  const margin = marked ? MARKED_MARGIN : getPlainMargin(size);
 
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100">

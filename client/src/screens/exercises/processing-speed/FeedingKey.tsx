@@ -1,4 +1,4 @@
-import { ANSWER } from '@unaga/core';
+import { ANSWER, type Size } from '@unaga/core';
 import {
   feedingKey,
   type Feeding,
@@ -12,6 +12,7 @@ import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { squareAt } from '../../../player/views/Field';
+import type { GridFit } from '../../../player/views/Grid';
 import { Key } from '../../../player/views/Key';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { colors, radius, space } from '../../../theme';
@@ -25,7 +26,7 @@ const MEAL = { x: 146, y: 59 };
 const MEAL_SIZE = 40;
 const HEART = { x: 120, y: 17 };
 const HEART_SIZE = 20;
-const LARGEST_PAIR = 150;
+const MAX_PAIR_WIDTH = 150;
 
 const posts = range(-236, 440, 42)
   .map(x => `M${x} 40v34`)
@@ -71,20 +72,32 @@ const Yard = memo(({ width, scale }: { width: number; scale: number }) => (
   </Svg>
 ));
 
-function Scene({ question, phase, outcome }: SceneProps<Feeding>) {
+/** Uses two rows where that draws the pairs at least a quarter larger. */
+function fitMenu(pairCount: number, { width, height }: Size): GridFit {
+  function fitRows(rows: number, maxHeightFraction: number) {
+    const columns = Math.ceil(pairCount / rows);
+    const cell = Math.min(
+      (width - space.inset) / columns,
+      height * maxHeightFraction,
+      MAX_PAIR_WIDTH,
+    );
+    return { columns, rows, cell };
+  }
+  const oneRow = fitRows(1, 0.22);
+  const twoRows = fitRows(2, 0.14);
+  return twoRows.cell > 1.25 * oneRow.cell ? twoRows : oneRow;
+}
+
+function Scene({ question, phase, outcome, band }: SceneProps<Feeding>) {
   const { t } = useTranslation();
   const { menu, keys, guest } = question;
   const { animal, food } = menu[guest];
   const tray = useTray(keys.length, 0.33);
   const { width, height } = tray.above;
-  const cell = Math.min(
-    (width - space.inset) / menu.length,
-    height * 0.22,
-    LARGEST_PAIR,
-  );
+  const { columns, rows, cell } = fitMenu(menu.length, tray.above);
   const scale = Math.min(
     width / YARD.width,
-    (height - 2.1 * cell - space.inset) / YARD.height,
+    (height - rows * (2.1 * cell + space.inset)) / YARD.height,
   );
   const keyWidth = Math.floor(
     Math.min(
@@ -112,7 +125,12 @@ function Scene({ question, phase, outcome }: SceneProps<Feeding>) {
       <View style={[styles.panel, tray.above]}>
         <Yard width={width} scale={scale} />
         <View style={styles.sky}>
-          <MenuBoard menu={menu} cell={cell} lit={fed ? guest : null} />
+          <MenuBoard
+            menu={menu}
+            columns={columns}
+            cell={cell}
+            lit={fed ? guest : null}
+          />
         </View>
         <View
           style={{ width: YARD.width * scale, height: YARD.height * scale }}
@@ -135,7 +153,7 @@ function Scene({ question, phase, outcome }: SceneProps<Feeding>) {
               <Picture name={food} size={MEAL_SIZE * scale} />
             </Pop>
           )}
-          {outcome === 'right' && (
+          {outcome === 'right' && band !== 'teen' && (
             <Pop delayMs={80} style={squareAt(HEART, HEART_SIZE, scale)}>
               <Picture name="red-heart" size={HEART_SIZE * scale} />
             </Pop>

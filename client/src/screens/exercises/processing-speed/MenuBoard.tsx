@@ -10,18 +10,24 @@ const ROPE_LENGTH = 400;
 
 interface Props {
   menu: Menu;
+  columns: number;
   /** The width of one pair; it is twice as high. */
   cell: number;
   /** The pair that explains the answer. */
   lit: number | null;
 }
 
-export const MenuBoard = memo(({ menu, cell, lit }: Props) => {
+export const MenuBoard = memo(({ menu, columns, cell, lit }: Props) => {
   const { t } = useTranslation();
   const half = { width: cell * 0.94, height: cell * 1.04 };
 
   return (
-    <View style={[styles.board, { gap: cell * 0.06 }]}>
+    <View
+      style={[
+        styles.board,
+        { width: columns * cell + 2 * space.tiny, columnGap: cell * 0.06 },
+      ]}
+    >
       <View style={styles.ropes} />
       {menu.map(({ animal, food }, pair) => (
         <View
@@ -49,6 +55,9 @@ export const MenuBoard = memo(({ menu, cell, lit }: Props) => {
 const styles = StyleSheet.create({
   board: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    rowGap: space.gap,
     padding: space.tiny,
     borderRadius: radius.small,
     backgroundColor: '#A06A3B',

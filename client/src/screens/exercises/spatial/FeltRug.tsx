@@ -57,7 +57,7 @@ function hang({ columns, design, turn }: FeltRug, wall: Size) {
   } as const;
 }
 
-function Scene({ question, taps, outcome, stage }: SceneProps<FeltRug>) {
+function Scene({ question, taps, outcome, stage, band }: SceneProps<FeltRug>) {
   const { t } = useTranslation();
   const { columns, design, given, tiles, seams, turn } = question;
   // On a short stage the rugs hang side by side, which leaves more room for the keys.
@@ -127,7 +127,7 @@ function Scene({ question, taps, outcome, stage }: SceneProps<FeltRug>) {
               )}
             </View>
           )}
-          {outcome === 'right' && (
+          {outcome === 'right' && band !== 'teen' && (
             <Pop style={styles.cub}>
               <Picture name="snow-leopard" size={cubSize} />
             </Pop>

@@ -77,9 +77,9 @@ export const PaperMap = memo(({ question, radius, aligned }: Props) => {
           cx={spots[answer].x}
           cy={spots[answer].y}
           r={size * 0.42 + 8}
-          fill={colors.sun}
+          fill={colors.card}
           stroke={colors.parent}
-          strokeWidth={7}
+          strokeWidth={9}
         />
       </Svg>
       {[...spots, ...landmarks].map(({ x, y, picture }, place) => {

@@ -47,7 +47,7 @@ const from = (centre: Point, { x, y }: Point, shrink = 1) => ({
   y: centre.y + y * shrink,
 });
 
-function Scene({ question, outcome, stage }: SceneProps<TreasureMap>) {
+function Scene({ question, outcome, stage, band }: SceneProps<TreasureMap>) {
   const { t } = useTranslation();
   const { spots, landmarks, size, turn, answer } = question;
   const isTall = fieldScale(stage, layouts.tall.field) >= ROOMY_SCALE;
@@ -68,9 +68,11 @@ function Scene({ question, outcome, stage }: SceneProps<TreasureMap>) {
     <>
       <Turf {...stage} kind="dry" />
       <Field scale={scale} field={field}>
-        <View style={squareAt(dog, dog.size, scale)}>
-          <Picture name="herding-dog" size={dog.size * scale} />
-        </View>
+        {band !== 'teen' && (
+          <View style={squareAt(dog, dog.size, scale)}>
+            <Picture name="herding-dog" size={dog.size * scale} />
+          </View>
+        )}
         <View
           style={[
             styles.meadow,

@@ -17,12 +17,14 @@ import { colors } from '../../../theme';
 import { LIFT, SAND, Standing } from './Standing';
 
 // Lengths are in radii of the ground.
-const CAMEL = { distance: 1.5, size: 0.74 };
+const CAMEL = { distance: 1.28, size: 0.62 };
 const SPAN = 2 * CAMEL.distance;
-const MARGINS = { side: 0.48, top: 0.72, bottom: 0.44 };
+const MARGINS = { side: 0.38, top: 0.6, bottom: 0.36 };
+/** The side of the ground's and the arrows' drawings, at 100 SVG units per radius. */
+const DRAWING_SIZE = 3;
 
 /** Arrowheads along the camel's line of sight. */
-const gaze = range(-84, 126, 28)
+const gaze = range(-84, 100, 28)
   .map(y => `M-9 ${y}l9-11 9 11`)
   .join('');
 
@@ -31,7 +33,7 @@ function cameraFor({ width, height }: Size) {
   const heightAt = (slant: number) =>
     MARGINS.top + SPAN * slant + MARGINS.bottom;
   const widest = width / (SPAN + 2 * MARGINS.side);
-  const slant = clamp((height / widest - heightAt(0)) / SPAN, 0.62, 0.82);
+  const slant = clamp((height / widest - heightAt(0)) / SPAN, 0.62, 0.9);
   const scale = Math.min(widest, height / heightAt(slant));
   const middle = {
     x: width / scale / 2,
@@ -94,11 +96,13 @@ export const Turntable = memo(({ things, side, revealed, ...room }: Props) => {
   const camera = cameraFor(room);
   const { slant, scale, middle } = camera;
   const drawing = {
-    width: SPAN * scale,
-    height: SPAN * scale,
+    width: DRAWING_SIZE * scale,
+    height: DRAWING_SIZE * scale,
     viewBox: '-150 -150 300 300',
   };
-  const size = things.length === 1 ? 0.9 : 0.74 - 0.04 * things.length;
+  // A lone lamb is as large as it can be without hiding a camel behind it.
+  const lambSize = side === 180 ? 1.4 * slant : 1.26;
+  const size = things.length === 1 ? lambSize : 0.74 - 0.04 * things.length;
   const afterwards = seenFrom(things, { side, mirrored: false });
   const camel = turned({ x: 0, y: CAMEL.distance }, side);
 
@@ -128,17 +132,17 @@ export const Turntable = memo(({ things, side, revealed, ...room }: Props) => {
 
   return (
     <View style={room}>
-      <Svg {...drawing} style={squareAt(middle, SPAN, scale)}>
+      <Svg {...drawing} style={squareAt(middle, DRAWING_SIZE, scale)}>
         <Ellipse cy={7} rx={108} ry={108 * slant} fill="#B08044" />
         <Ellipse rx={108} ry={108 * slant} fill={SAND} />
       </Svg>
-      <Animated.View style={[squareAt(middle, SPAN, scale), gazing]}>
+      <Animated.View style={[squareAt(middle, DRAWING_SIZE, scale), gazing]}>
         <Svg {...drawing}>
           <Path
             d={gaze}
             fill="none"
             stroke={colors.parent}
-            strokeOpacity={0.6}
+            strokeOpacity={0.8}
             strokeWidth={4}
             strokeLinecap="round"
             strokeLinejoin="round"
