@@ -98,7 +98,14 @@ function Leap({ trot, paddock }: { trot: Trot; paddock: Size }) {
   );
 }
 
-function Scene({ question, index, phase, outcome, stage }: SceneProps<Trot>) {
+function Scene({
+  question,
+  index,
+  phase,
+  taps,
+  outcome,
+  stage,
+}: SceneProps<Trot>) {
   const { t } = useTranslation();
   const { starts, leaper, marks } = question;
   const paddock = {
@@ -106,6 +113,7 @@ function Scene({ question, index, phase, outcome, stage }: SceneProps<Trot>) {
     height: (stage.height - 2 * space.gap) / starts.length,
   };
   const ring = ringIn(paddock);
+  const isTooEarly = outcome === 'wrong' && phase === TROT;
 
   return (
     <View style={styles.stage}>
@@ -136,7 +144,14 @@ function Scene({ question, index, phase, outcome, stage }: SceneProps<Trot>) {
             style={squareAt(ring.centre, ring.radius * 0.96, 1)}
           >
             <View style={styles.mat}>
-              <Picture name="drum" size={ring.radius * 0.6} />
+              <Picture
+                name={
+                  isTooEarly && taps[0] === String(horse)
+                    ? 'hourglass-not-done'
+                    : 'drum'
+                }
+                size={ring.radius * 0.6}
+              />
             </View>
           </Target>
           <CirclingHorse
