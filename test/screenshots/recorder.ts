@@ -50,6 +50,7 @@ const measureScrollOverflow = (page: Page) =>
       0,
       ...[...document.querySelectorAll('div')]
         .filter(element => getComputedStyle(element).overflowY === 'auto')
+        .filter(element => !element.closest('[aria-hidden=true], [inert]'))
         .map(element => element.scrollHeight - element.clientHeight),
     ),
   );

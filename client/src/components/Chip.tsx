@@ -27,7 +27,11 @@ export function Chip({ text, picture, chosen, onPress, style }: Props) {
       ]}
     >
       {picture && <Picture name={picture} size={22} />}
-      <Text variant="strong" color={chosen ? 'parentDeep' : 'text'}>
+      <Text
+        variant="strong"
+        maxFontSizeMultiplier={1.4}
+        color={chosen ? 'parentDeep' : 'text'}
+      >
         {text}
       </Text>
     </Pressable>

@@ -41,7 +41,11 @@ export function ScenicPage({
 
   return (
     <>
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        tabIndex={0}
+        bounces={false}
+        contentContainerStyle={styles.content}
+      >
         <View style={[styles.scenery, { height }]}>
           {renderScenery({ width, height })}
           <Row style={[styles.bar, { top: top + space.gap }]}>{bar}</Row>

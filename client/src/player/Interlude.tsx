@@ -69,7 +69,10 @@ export function Interlude({ pose, emblem, title, note, children }: Props) {
   if (band === 'teen') {
     const banner = { width: cardWidth, height: stage.height * 0.34 };
     return (
-      <ScrollView contentContainerStyle={[styles.page, styles.centered]}>
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={[styles.page, styles.centered]}
+      >
         <View
           role="group"
           aria-label={title}
@@ -104,7 +107,7 @@ export function Interlude({ pose, emblem, title, note, children }: Props) {
   return (
     <View style={styles.screen}>
       <Campsite {...stage} />
-      <ScrollView contentContainerStyle={styles.page}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
         <SparklingFoal pose={pose} size={foalSize} />
         <View
           role="group"

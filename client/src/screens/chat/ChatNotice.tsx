@@ -49,7 +49,12 @@ export function ChatNotice({ wordless }: { wordless: boolean }) {
           color={notice.color}
         />
         {(!wordless || notice.color === 'error') && (
-          <Text variant="caption" color={notice.color} style={styles.words}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={1.3}
+            color={notice.color}
+            style={styles.words}
+          >
             {t(notice.text)}
           </Text>
         )}

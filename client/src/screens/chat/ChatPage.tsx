@@ -29,7 +29,7 @@ function NoMessages({ reader }: Pick<Props, 'reader'>) {
   const loadFailed = useAppSelector(state => state.chat.loadFailed);
 
   return (
-    <ScrollView contentContainerStyle={styles.empty}>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
       {loadFailed && !arrived ? (
         <Foal pose="thinking" size={104} />
       ) : (

@@ -54,11 +54,17 @@ export function Composer({ reader }: { reader: Exclude<Reader, 'little'> }) {
         <Row style={styles.remarks}>
           <Fill>
             {fault && (
-              <AlertText variant="caption">{errorText(t, fault)}</AlertText>
+              <AlertText variant="caption" maxFontSizeMultiplier={1.3}>
+                {errorText(t, fault)}
+              </AlertText>
             )}
           </Fill>
           {length >= COUNTED_FROM && (
-            <Text variant="caption" color={fault ? 'error' : 'quiet'}>
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={1.3}
+              color={fault ? 'error' : 'quiet'}
+            >
               {length} / {fields.MESSAGE_LENGTH}
             </Text>
           )}
@@ -68,6 +74,7 @@ export function Composer({ reader }: { reader: Exclude<Reader, 'little'> }) {
         <Fill>
           <Input
             multiline
+            maxFontSizeMultiplier={1.5}
             autoCorrect
             aria-label={t('chat.message')}
             placeholder={t('chat.message')}

@@ -18,6 +18,7 @@ export function LevelChange({ by }: { by: number }) {
         style={[styles.pill, up && styles.up]}
       >
         <Text
+          maxFontSizeMultiplier={1.4}
           variant="strong"
           color={up ? 'right' : 'text'}
           centered

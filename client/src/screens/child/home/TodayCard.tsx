@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { AdaptiveRow } from '../../../components/AdaptiveRow';
 import { Card } from '../../../components/Card';
-import { Fill } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme';
 import { MinutesRing } from './MinutesRing';
@@ -19,25 +19,23 @@ export function TodayCard({ seconds, targetMin, completed, children }: Props) {
 
   return (
     <Card style={styles.card}>
-      <MinutesRing seconds={seconds} targetMin={targetMin} />
-      <Fill style={styles.plan}>
-        {completed && (
-          <Text variant="strong" color="childDeep">
-            {t('child.home.completed')}
-          </Text>
-        )}
-        {children}
-      </Fill>
+      <AdaptiveRow
+        leading={<MinutesRing seconds={seconds} targetMin={targetMin} />}
+      >
+        <View style={styles.plan}>
+          {completed && (
+            <Text variant="strong" color="childDeep">
+              {t('child.home.completed')}
+            </Text>
+          )}
+          {children}
+        </View>
+      </AdaptiveRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.gap,
-    padding: space.gap,
-  },
+  card: { padding: space.gap },
   plan: { gap: space.small },
 });

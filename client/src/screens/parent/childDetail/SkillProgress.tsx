@@ -9,6 +9,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AdaptiveRow } from '../../../components/AdaptiveRow';
 import { Card } from '../../../components/Card';
 import { Pending } from '../../../components/Pending';
 import { Picture } from '../../../components/Picture';
@@ -83,14 +84,11 @@ export function SkillProgress({ child, skills }: Props) {
         />
         <Text>{t(`skillGuide.${skill}.about`)}</Text>
         <View style={styles.idea}>
-          <Row gap="small">
-            <Picture name="ger" size={28} />
-            <Fill>
-              <Text role="heading" variant="strong">
-                {t('progress.together')}
-              </Text>
-            </Fill>
-          </Row>
+          <AdaptiveRow leading={<Picture name="ger" size={28} />}>
+            <Text role="heading" variant="strong" maxFontSizeMultiplier={1.8}>
+              {t('progress.together')}
+            </Text>
+          </AdaptiveRow>
           <Text>{t(`skillGuide.${skill}.${bandForAge(child.age)}`)}</Text>
         </View>
       </Card>

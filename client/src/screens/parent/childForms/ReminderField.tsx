@@ -1,7 +1,7 @@
 import type { Child } from '@unaga/core';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 import { Labelled } from '../../../components/form/Labelled';
 import { Fill, Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
@@ -41,10 +41,8 @@ export function ReminderField() {
           hint={t('progress.settings.timeHint')}
           error={fieldState.error}
         >
-          <Row>
-            <Fill>
-              <Text variant="strong">{t('progress.settings.time')}</Text>
-            </Fill>
+          <Row style={styles.timeRow}>
+            <Text variant="strong">{t('progress.settings.time')}</Text>
             <TimePicker
               label={t('progress.settings.time')}
               value={field.value}
@@ -56,3 +54,7 @@ export function ReminderField() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  timeRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
+});
