@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { errorText } from '../i18n/errorText';
 import { colors, space } from '../theme';
+import { AlertText } from './AlertText';
 import { Banner } from './Banner';
 import { Button } from './Button';
+import { Foal } from './foal/Foal';
 
 interface Query {
   data?: unknown;
@@ -22,19 +24,37 @@ export function QueryState({ of: query }: { of: Query }) {
       error && <Banner icon="cloud-off-outline" text={t('common.stale')} />
     );
   }
-  return error ? (
-    <>
-      <Banner text={errorText(t, error.code)} />
-      <Button label={t('common.retry')} busy={isFetching} onPress={refetch} />
-    </>
-  ) : (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      size="large"
-      color={colors.parent}
-      style={styles.spinner}
-    />
+  return (
+    <View style={styles.placeholder}>
+      <Foal pose={error ? 'thinking' : 'waiting'} size={104} />
+      {error ? (
+        <>
+          <AlertText color="text" centered>
+            {errorText(t, error.code)}
+          </AlertText>
+          <Button
+            icon="refresh"
+            label={t('common.retry')}
+            busy={isFetching}
+            onPress={refetch}
+          />
+        </>
+      ) : (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          size="large"
+          color={colors.parent}
+        />
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ spinner: { margin: space.inset } });
+const styles = StyleSheet.create({
+  placeholder: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.gap,
+  },
+});

@@ -8,8 +8,10 @@ import { placementTours, sessionTours } from './play';
 import { profileTours } from './profiles';
 import { progressTours } from './progress';
 
-/** Each entry becomes one sheet. */
+/** Each entry becomes one sheet. The slowest come first, so that the rest run beside them. */
 export const tours = {
+  test: placementTours,
+  session: sessionTours,
   parent: onboardingTours,
   signIn: childSignInTours,
   account: accountTours,
@@ -21,6 +23,4 @@ export const tours = {
   map: mapTours,
   network: networkTours,
   faults: faultTours,
-  test: placementTours,
-  session: sessionTours,
 };

@@ -30,11 +30,7 @@ function NoMessages({ reader }: Pick<Props, 'reader'>) {
 
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
-      {loadFailed && !arrived ? (
-        <Foal pose="thinking" size={104} />
-      ) : (
-        <Foal pose="waiting" size={140} />
-      )}
+      {arrived && <Foal pose="waiting" size={140} />}
       {!arrived && (
         <QueryState
           of={{

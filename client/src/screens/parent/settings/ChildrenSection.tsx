@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
+import { Pending } from '../../../components/Pending';
 import { useParentNavigation } from '../../../navigation/routes';
 import { useChildren } from '../useChildren';
 import { ReminderStatus } from './ReminderStatus';
@@ -10,11 +11,12 @@ import { settingsInBrief } from './settingsInBrief';
 export function ChildrenSection() {
   const { t } = useTranslation();
   const navigation = useParentNavigation();
-  const { data } = useChildren();
+  const query = useChildren();
 
   return (
     <ListSection title={t('progress.settings.children')}>
-      {data?.children.map(child => (
+      {!query.data && <Pending query={query} height={60} />}
+      {query.data?.children.map(child => (
         <Fragment key={child.id}>
           <ListRow
             picture={child.avatar}
