@@ -134,7 +134,8 @@ export const saveUpload = (
      ), new_days AS (
        INSERT INTO completed_days (child_id, date) SELECT $1, unnest($7::date[])
      ), device AS (
-       INSERT INTO practice_devices (child_id, id, last_played_at) VALUES ($1, $8, $9)
+       INSERT INTO practice_devices (child_id, id, last_played_at)
+       SELECT $1, $8, $9 WHERE $9::timestamptz > 'epoch'
        ON CONFLICT (child_id, id) DO UPDATE SET last_played_at = excluded.last_played_at
      )
      UPDATE children
