@@ -28,6 +28,8 @@ export function createPool(connectionString: string, log: Logger) {
     // JIT compilation takes far longer than any of these statements runs.
     options: '-c jit=off',
     connectionTimeoutMillis: 10_000,
+    // A new connection plans every statement again, so the default of 10 s slows a quiet server.
+    idleTimeoutMillis: 120_000,
     statement_timeout: 30_000,
     // Enforced by the client, for a server that has stopped responding.
     query_timeout: 35_000,
