@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@unaga/core';
 import { countBy, range, retry } from 'es-toolkit';
 import { completedTest } from '../../core/test/support/records';
 import { START, testApi } from './support/api';
+import { waitUntil } from './support/database';
 import {
   nextEvent,
   testSockets,
@@ -46,6 +47,18 @@ it('tells a child’s devices and the guardians of a changed setting', async () 
   await parent.must(`PATCH /children/${child.id}`, { dailyTargetMin: 18 });
 
   expect(await told).toEqual([{ topic: 'children' }, { topic: 'children' }]);
+});
+
+it('delivers every change of a batch, in order', async () => {
+  const { parent, child } = await api.family();
+  const socket = await connect(parent);
+
+  // A child's sign-in publishes both topics in one tick.
+  await api.childDevice(child);
+
+  await waitUntil(() =>
+    expect(changesHeardBy(socket).slice(-2)).toEqual(['family', 'children']),
+  );
 });
 
 it('tells a sibling nothing of location or progress, and another family nothing at all', async () => {
