@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { colors, radius, shadows, space } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -25,6 +26,7 @@ export function BigKey({
   onPress,
 }: Props) {
   const isCompact = !wordless && (quiet || inRow);
+  const isStacked = useIsLargeText() && !quiet;
 
   return (
     <Pressable
@@ -34,6 +36,7 @@ export function BigKey({
       style={({ pressed }) => [
         styles.key,
         quiet && styles.quiet,
+        isStacked && styles.stacked,
         inRow && styles.inRow,
         pressed && styles.pressed,
       ]}
@@ -48,7 +51,7 @@ export function BigKey({
       {!wordless && (
         <Text
           variant={isCompact ? 'strong' : 'heading'}
-          centered={inRow}
+          centered={inRow || isStacked}
           maxFontSizeMultiplier={inRow ? 1.2 : 1.4}
           style={styles.label}
         >
@@ -81,6 +84,7 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  stacked: { flexDirection: 'column', gap: 0 },
   inRow: {
     flex: 1,
     alignSelf: 'stretch',

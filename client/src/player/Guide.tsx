@@ -81,7 +81,8 @@ export function Guide({ turn, pose, prompt, skill, level }: Props) {
         <Text
           variant={turn === 'scored' ? 'caption' : 'label'}
           color={turn === 'scored' ? 'quiet' : 'violetDeep'}
-          maxFontSizeMultiplier={1.3}
+          {...shrinkToFit}
+          numberOfLines={1}
         >
           {turn === 'scored' ? skillCaption : t(`player.turn.${turn}`)}
         </Text>

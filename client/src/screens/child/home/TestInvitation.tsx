@@ -19,7 +19,11 @@ export function TestInvitation({ onStart }: { onStart(): void }) {
   return (
     <>
       <Card style={isLargeScreen && styles.largeCard}>
-        <Text variant={isLargeScreen ? 'heading' : 'strong'} centered>
+        <Text
+          variant={isLargeScreen ? 'heading' : 'strong'}
+          centered
+          maxFontSizeMultiplier={1.3}
+        >
           {t(
             test?.record.answers.length
               ? 'child.home.testResumes'

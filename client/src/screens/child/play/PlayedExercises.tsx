@@ -35,7 +35,9 @@ export function PlayedExercises({
           <Row key={place}>
             {tile}
             <Fill>
-              <Text variant="strong">{t(`skills.${skillKey}`)}</Text>
+              <Text variant="strong" maxFontSizeMultiplier={1.6}>
+                {t(`skills.${skillKey}`)}
+              </Text>
               {rose && (
                 <Text variant="caption" color="right">
                   {t('child.levelUp', { level: levelAfter })}
