@@ -37,7 +37,7 @@ export function ProfileTile({ profile, width, onPress }: Props) {
         size={Math.round(width * 0.64)}
         fill={isChild ? 'tileYellow' : 'parentTint'}
       />
-      <Text variant="strong" centered numberOfLines={2}>
+      <Text variant="strong" centered maxFontSizeMultiplier={1.3}>
         {name}
       </Text>
       {!isChild && (
