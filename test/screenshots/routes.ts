@@ -17,6 +17,7 @@ export async function listFocusedRoutes(page: Page) {
     fibers
       .map(fiber => fiber.memoizedProps)
       .filter(props => props?.route && props.navigation?.isFocused())
-      .map(props => props.route.name),
+      .map(props => props.navigation.getState())
+      .map(({ routes, index }) => routes[index].name),
   );
 }
