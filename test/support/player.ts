@@ -92,7 +92,10 @@ export async function act(page: Page, sight: Sight | null, right = true) {
       tapCount === 0 && exercise.phases(question)[0].name !== phase.name;
     await page.clock.fastForward(waited ? 20 : pace.SETTLE_MS);
     const { x, y } = centreOf(sight, tap.target);
-    await page.touchscreen.tap(x, y);
+    // The session can end while the clock advances, and the tap would then hit the next screen.
+    if (await page.getByTestId(/^trial\//).isVisible()) {
+      await page.touchscreen.tap(x, y);
+    }
   } else {
     await page.clock.fastForward(Math.ceil(phase.ms));
   }
