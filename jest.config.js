@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 const project = name => ({
   displayName: name,
   testMatch: [`<rootDir>/${name}/test/**/*.test.ts`],
@@ -13,12 +15,14 @@ const project = name => ({
     ],
   },
   // These ship as ES modules only.
-  transformIgnorePatterns: ['/node_modules/(?!(@noble|jose|node-pg-migrate)/)'],
+  transformIgnorePatterns: ['/node_modules/(?!(@noble|node-pg-migrate)/)'],
   // Looking a global up through Jest's sandbox is slow, and the solvers lean on Math.
   sandboxInjectedGlobals: ['Math'],
 });
 
 export default {
   testTimeout: 120_000,
+  // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.
+  maxWorkers: Math.min(availableParallelism(), 3),
   projects: ['core', 'client', 'backend'].map(project),
 };

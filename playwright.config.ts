@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions, screenSizes } from './test/support/chromium';
 
@@ -6,7 +7,7 @@ export default defineConfig({
   globalSetup: './test/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '75%',
+  workers: Math.min(availableParallelism(), 6),
   reporter: 'dot',
   timeout: 240_000,
   expect: { timeout: 20_000 },

@@ -95,8 +95,12 @@ export function browserPush(phone: string): PushService {
     async openSettings() {
       await Notification.requestPermission();
     },
-    delivery: async () =>
-      Notification.permission === 'denied' ? 'blocked' : 'on_time',
+    async delivery() {
+      const { state } = await navigator.permissions.query({
+        name: 'notifications',
+      });
+      return state === 'denied' ? 'blocked' : 'on_time';
+    },
     schedule: async (reminderTime, { childId, days, title, body }) =>
       replace(
         childId,

@@ -1,8 +1,9 @@
 import which from 'which';
 
+// The headless shell has no browser UI, so a journey costs about half the CPU time.
 const executablePath =
   process.env.CHROMIUM_PATH ??
-  ['chromium', 'chromium-browser', 'google-chrome']
+  ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
     .map(name => which.sync(name, { nothrow: true }))
     .find(Boolean);
 
