@@ -1,24 +1,38 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { css } from 'react-native-reanimated';
 import { colors, radius, space } from '../../theme';
 import { usePlayer } from '../context';
-import { useTaskClock } from '../views/motion';
 
-export function DeadlineBar({ ms }: { ms: number }) {
+const shrinkKeyframes = css.keyframes({
+  from: { transform: [{ scaleX: 1 }] },
+  to: { transform: [{ scaleX: 0 }] },
+});
+
+function ShrinkingBar({ ms }: { ms: number }) {
   const { band } = usePlayer();
-  const elapsed = useTaskClock('running', ms);
-  const shrinking = useAnimatedStyle(() => ({
-    transform: [{ scaleX: 1 - elapsed.value / ms }],
-  }));
+  const backgroundColor = band === 'teen' ? colors.violet : colors.childDeep;
 
   return (
     <View testID="deadline" style={styles.track}>
       <Animated.View
-        style={[styles.bar, band === 'teen' && styles.firm, shrinking]}
+        style={[animatedStyles.bar, { backgroundColor, animationDuration: ms }]}
       />
     </View>
   );
 }
+
+export const DeadlineBar = memo(ShrinkingBar);
+
+const animatedStyles = css.create({
+  bar: {
+    height: 5,
+    borderRadius: radius.round,
+    animationName: shrinkKeyframes,
+    animationTimingFunction: 'linear',
+    animationFillMode: 'forwards',
+  },
+});
 
 const styles = StyleSheet.create({
   track: {
@@ -28,6 +42,4 @@ const styles = StyleSheet.create({
     right: space.large,
     pointerEvents: 'none',
   },
-  bar: { height: 5, borderRadius: radius.round, backgroundColor: colors.card },
-  firm: { backgroundColor: colors.violet },
 });

@@ -1,6 +1,7 @@
 import { pace } from '@unaga/core';
 import {
   useCallback,
+  useDeferredValue,
   useEffect,
   useLayoutEffect,
   useMemo,
@@ -24,11 +25,17 @@ export function useTrial(setup: TrialSetup, demonstrating: boolean) {
   const { moveMs = 0 } = exercise;
   const { clock } = useDevice();
   const { paused } = usePlayer();
-  const [state, dispatch] = useReducer(
+  const [latestState, dispatch] = useReducer(
     (before: TrialState, event: TrialEvent) =>
       advanceTrial(setup, before, event),
     trialStart,
   );
+  // The reducer judges a tap at once. The scene renders it at low priority, so that a slow render delays neither the press animation nor the next touch.
+  const deferredState = useDeferredValue(latestState);
+  const hasUnrenderedTap =
+    deferredState.step === 'asking' &&
+    latestState.taps.length > deferredState.taps.length;
+  const state = hasUnrenderedTap ? deferredState : latestState;
 
   const { questionIndex, step, taps } = state;
   const question = trial.questions[questionIndex];
