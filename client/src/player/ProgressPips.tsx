@@ -14,6 +14,7 @@ export function ProgressPips({ done, total }: Progress) {
   const { t } = useTranslation();
   const { band } = usePlayer();
   const backgroundColor = band === 'teen' ? colors.violet : colors.childDeep;
+  const trackColor = band === 'teen' ? colors.violetEdge : colors.mountain;
 
   return (
     <View
@@ -26,7 +27,7 @@ export function ProgressPips({ done, total }: Progress) {
       style={styles.row}
     >
       {range(total).map(pip => (
-        <View key={pip} style={styles.pip}>
+        <View key={pip} style={[styles.pip, { backgroundColor: trackColor }]}>
           <View
             style={[
               styles.fill,
@@ -52,7 +53,6 @@ const styles = StyleSheet.create({
     height: 12,
     overflow: 'hidden',
     borderRadius: radius.round,
-    backgroundColor: colors.track,
   },
   fill: { height: '100%' },
 });

@@ -21,6 +21,7 @@ export const colors = {
   childTint: '#CCF2EF',
   keyEdge: '#A9DEDA',
   amber: '#FFB74D',
+  amberDeep: '#C96A06',
   sun: '#FCD53F',
   violet: '#7E57C2',
   violetDeep: '#5E35B1',

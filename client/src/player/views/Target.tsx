@@ -24,7 +24,7 @@ interface Props {
 const ringColors = {
   right: colors.right,
   shown: colors.right,
-  wrong: colors.amber,
+  wrong: colors.amberDeep,
   noted: colors.violet,
 };
 const screenReaderActions = [{ name: 'activate' }];

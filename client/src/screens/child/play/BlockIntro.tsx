@@ -50,6 +50,7 @@ export function BlockIntro({ block, skill, onStart, onRest }: Props) {
       })}
     >
       <BigKey
+        quiet={sleepy}
         icon="play"
         label={t(first ? 'child.test.begin' : 'child.test.goOn')}
         wordless={wordless}
@@ -57,7 +58,7 @@ export function BlockIntro({ block, skill, onStart, onRest }: Props) {
       />
       {!first && (
         <BigKey
-          quiet
+          quiet={!sleepy}
           icon="home"
           label={t('child.test.rest')}
           wordless={wordless}

@@ -4,13 +4,13 @@ import {
   bandForAge,
   currentBlock,
   ITEMS_PER_BLOCK,
+  noteTaught,
   placementBlock,
   placementExerciseFor,
   skillKeys,
   skipBlock,
   startTest,
 } from '@unaga/core';
-import { noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import type { ChildProps } from '../../../navigation/routes';
@@ -44,6 +44,13 @@ export function PlacementTestScreen({
     apply((before, moment) => startTest(before, age, moment));
     return () => apply(abandonTest);
   }, [apply, age]);
+
+  function recordLesson(lesson: string) {
+    // The test's lesson has only one try, so ages 3–5 get the full lesson in practice too.
+    if (bandForAge(age) !== 'little') {
+      apply(before => noteTaught(before, lesson));
+    }
+  }
 
   function endBlock() {
     if (placed) {
@@ -87,7 +94,7 @@ export function PlacementTestScreen({
             purpose="placement"
             isTaught={() => false}
             closing={placed || answered === ITEMS_PER_BLOCK}
-            onTaught={noop}
+            onTaught={recordLesson}
             onScored={scored =>
               apply((before, moment) => answerTest(before, scored, moment))
             }
