@@ -35,7 +35,7 @@ export function ScenicPage({
     Math.round(
       Math.min(
         Math.max(screenHeight - top - bottom - contentHeight, 176),
-        screenHeight * 0.42,
+        screenHeight * 0.54,
       ),
     );
 

@@ -16,7 +16,7 @@ import { OwnSteppe } from './OwnSteppe';
 import { PracticeDay } from './PracticeDay';
 import { TestInvitation } from './TestInvitation';
 
-const practiceContentHeights = { little: 380, middle: 380, teen: 640 };
+const practiceContentHeights = { little: 490, middle: 490, teen: 640 };
 
 function Home({ navigation }: ChildProps<'Home'>) {
   const { t } = useTranslation();

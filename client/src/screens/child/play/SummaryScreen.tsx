@@ -24,6 +24,7 @@ import { PlayedExercises } from './PlayedExercises';
 import { useCelebration } from './useCelebration';
 
 const MOST_FLAMES = 7;
+const RESULT_ROW_HEIGHT = 48;
 
 export function SummaryScreen({ navigation }: ChildProps<'Summary'>) {
   const { t } = useTranslation();
@@ -37,7 +38,9 @@ export function SummaryScreen({ navigation }: ChildProps<'Summary'>) {
 
   return (
     <ScenicPage
-      contentHeight={reads ? 700 : 400}
+      contentHeight={
+        reads ? 370 + RESULT_ROW_HEIGHT * (session?.results.length ?? 0) : 430
+      }
       renderScenery={size => (
         <OwnSteppe
           {...size}
