@@ -10,7 +10,6 @@ import {
   playOn,
   pondering,
   signInChild,
-  signInParent,
   startFamily,
   submitChild,
   writingOn,

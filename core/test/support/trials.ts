@@ -2,7 +2,6 @@ import { LEVEL_MAX, LEVEL_MIN, type Exercise, type Purpose } from '@unaga/core';
 import { range } from 'es-toolkit';
 
 export const levels = range(LEVEL_MIN, LEVEL_MAX + 1);
-const purposes: Purpose[] = ['practice', 'placement', 'lesson'];
 
 export function trialsAt<Question, Settings>(
   exercise: Exercise<Question, Settings>,
