@@ -31,6 +31,7 @@ async function captureProfiles(tour: Tour) {
     siblings.push(sibling);
   }
 
+  await page.context().grantPermissions(['notifications']);
   await tour.signInParent(parent);
   await tour.openTab('parent.tabs.settings');
   await captureScreen('Reminders in Settings', 'reminders.status.blocked');
