@@ -108,7 +108,8 @@ function Scene({ question, taps, outcome, stage }: SceneProps<Towers>) {
     const lifted = peg === liftedFrom && pegs[peg].at(-1) === ink;
     return (
       <TowerBall
-        key={ink}
+        // A new stage size remounts the ball, which would otherwise animate as a move.
+        key={`${ink}/${stage.width}/${stage.height}`}
         ink={ink}
         {...ballBox(layout, peg, lifted ? heights[peg] + HOVER : place)}
         clearance={ballBox(layout, 0, heights[0] + HOVER).bottom}
