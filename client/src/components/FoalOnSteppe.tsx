@@ -10,7 +10,7 @@ interface Props extends Size {
 }
 
 export function FoalOnSteppe({ width, height, pose, dusk = false }: Props) {
-  const size = height * (dusk ? 0.46 : 0.6);
+  const size = Math.min(height * (dusk ? 0.46 : 0.6), width * 0.52);
 
   return (
     <>
