@@ -1,4 +1,3 @@
-import { DAY_MS } from '@unaga/core';
 import { button, enterPin } from '../../support/app';
 import { getNotification } from '../../support/profiles';
 import { api } from '../../support/test';
@@ -31,7 +30,6 @@ async function captureProfiles(tour: Tour) {
     siblings.push(sibling);
   }
 
-  await page.context().grantPermissions(['notifications']);
   await tour.signInParent(parent);
   await tour.openTab('parent.tabs.settings');
   await captureScreen('Reminders in Settings', 'reminders.status.blocked');
@@ -66,7 +64,12 @@ async function captureProfiles(tour: Tour) {
   await captureScreen('Wrong password', 'errors.password_incorrect');
   await pressButton('common.back');
 
-  await page.clock.fastForward(DAY_MS);
+  // A reminder expires at midnight, so the clock stops at tomorrow's reminderTime.
+  const delayMs = await page.evaluate(
+    hour => new Date().setHours(24 + hour, 0, 0, 0) - Date.now(),
+    parseInt(reminderTime, 10),
+  );
+  await page.clock.fastForward(delayMs);
   await captureScreen('Reminders ring');
   await page.context().setOffline(true);
   await getNotification(page).getByText(child.nickname).click();
