@@ -1,19 +1,6 @@
 import reactNative from '@react-native/eslint-config/flat';
 import i18next from 'eslint-plugin-i18next';
-
-const forbidImports = (...group) => ({
-  'no-restricted-imports': [
-    'error',
-    {
-      patterns: [
-        {
-          group: ['@unaga/dev', '**/dev/**', '**/test/**', ...group],
-          message: 'Imports run one way: dev → client, backend → core.',
-        },
-      ],
-    },
-  ],
-});
+import { importDirections } from './eslint.imports.js';
 
 // eslint-plugin-i18next checks JSX text. These selectors add strings in text props and in child expressions.
 const textProp =
@@ -58,7 +45,6 @@ export default [
   {
     files: ['core/src/**'],
     rules: {
-      ...forbidImports('@unaga/*', 'react*', 'node:*'),
       'no-restricted-properties': [
         'error',
         { object: 'Math', property: 'random', message: 'Take a Random.' },
@@ -66,12 +52,7 @@ export default [
       ],
     },
   },
-  { files: ['backend/src/**'], rules: forbidImports('@unaga/client') },
-  {
-    files: ['client/src/**'],
-    ignores: ['client/src/main.tsx'],
-    rules: forbidImports('@unaga/backend', '**/device/native/**'),
-  },
+  ...importDirections,
   {
     files: ['client/src/**/*.tsx'],
     plugins: { i18next },

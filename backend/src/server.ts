@@ -5,6 +5,7 @@ import stoppable from 'stoppable';
 import { createApp } from './app';
 import { createLimits } from './auth/limits';
 import { createTokens } from './auth/tokens';
+import { serveChat } from './chat/serveChat';
 import { startJobs } from './jobs/runner';
 import { createLive } from './live/live';
 import { serveSockets } from './live/sockets';
@@ -34,6 +35,7 @@ export async function startServer(services: Services, address: ListenOptions) {
     DRAIN_TIMEOUT_MS,
   );
   const sockets = serveSockets(server, context);
+  serveChat(context);
   await once(server.listen(address), 'listening');
 
   return {

@@ -3,23 +3,25 @@ import { createApi } from './api/api';
 import { createFamilyChat } from './chat/familyChat';
 import type { Device } from './device/types';
 import { createTranslator } from './i18n';
+import { persistDashboards } from './profiles/persistDashboards';
 import { persistProfiles } from './profiles/persistProfiles';
-import { keepRoster } from './profiles/roster';
+import { createPinChecker } from './profiles/pins';
+import { openSignIns } from './profiles/signIns';
 import { createSwitching } from './profiles/switching';
 import { startReminders } from './reminders/reminders';
-import { keepSharing } from './sharing/sharingKeeper';
+import { startSharingController } from './sharing/sharingController';
 import { openBufferedStorage } from './storage/bufferedStorage';
 import { familyData } from './store/familyData';
 import { selectAskedProfile, selectOpenProfile } from './store/profiles';
 import { storageStatus } from './store/storageStatus';
 import { createStore, watch, type State } from './store/store';
-import { keepDashboards } from './sync/keepDashboards';
 import { startLiveChannel } from './sync/liveChannel';
+import { createPracticeControllers } from './sync/practiceControllers';
 
 /** The app without its screens. It starts from the device's storage alone and never waits for the network. */
 export async function startRuntime(platform: Device) {
-  const api = createApi(platform, (id, because) => {
-    roster.forget(id, because).catch(noop);
+  const api = createApi(platform, (id, errorCode) => {
+    signIns.removeProfile(id, errorCode).catch(noop);
   });
   const store = createStore(api);
   const storage = await openBufferedStorage(platform.storage, outcome =>
@@ -41,7 +43,8 @@ export async function startRuntime(platform: Device) {
     sharing.catchUp();
     live.wake();
     chat.catchUp();
-    roster.requestContact();
+    getServerTasks().forEach(task => task.request());
+    void signIns.refreshClosedGuardians();
     reminders.requestPlan();
     store.dispatch(familyData.internalActions.onFocus());
   }
@@ -53,22 +56,43 @@ export async function startRuntime(platform: Device) {
     () => store.dispatch(familyData.util.resetApiState()),
   );
 
-  const roster = await keepRoster(device, api, store, chat.forget);
-  const sharing = await keepSharing(device, api, store);
-  await keepDashboards(store, storage);
+  const pins = createPinChecker(device, api);
+  const practiceControllers = createPracticeControllers(
+    device,
+    api,
+    store.dispatch,
+    pins.syncWithServer,
+  );
+  const signIns = await openSignIns(device, api, store, {
+    practiceControllers,
+    pins,
+    onRemoveProfile: chat.releaseThread,
+  });
+  const getServerTasks = () => [
+    signIns.revocation,
+    ...practiceControllers.getSyncTasks(),
+  ];
+  const sharing = await startSharingController(device, api, store);
+  await persistDashboards(store, storage);
   const live = startLiveChannel(device, api, store, chat.follow);
   live.onChange('location', sharing.refresh);
   live.onChange('children', () =>
-    roster.keepers.forEach(keeper => keeper.sync.request()),
+    practiceControllers.getSyncTasks().forEach(task => task.request()),
   );
-  const switching = createSwitching(device, api, store, roster);
+  const switching = createSwitching(device, api, store, {
+    practiceControllers,
+    pins,
+    signIns,
+  });
   const reminders = startReminders(device, api, store, translator);
   const stopTaps = device.push.onReceive(switching.goTo);
   const stopWaking = device.background.onWake(() =>
     // A network that hangs may outlast the time that the system gives, so the first plan does not wait for it.
     Promise.allSettled([
       reminders.plan(),
-      roster.syncChildren().then(reminders.plan),
+      Promise.allSettled(getServerTasks().map(task => task.run())).then(
+        reminders.plan,
+      ),
     ]),
   );
   const stopListening = device.network.onChange(
@@ -83,7 +107,8 @@ export async function startRuntime(platform: Device) {
     stopTaps();
     stopWaking();
     reminders.stop();
-    roster.stop();
+    signIns.revocation.stop();
+    practiceControllers.stop();
     stopPersisting();
     storage.stop();
   }
@@ -95,9 +120,9 @@ export async function startRuntime(platform: Device) {
     live,
     chat,
     sharing,
-    keepers: roster.keepers,
-    signIn: roster.signIn,
-    signOut: roster.signOut,
+    practiceControllers,
+    signIn: signIns.signIn,
+    signOut: signIns.signOut,
     switching,
     reminders,
     catchUp,

@@ -21,11 +21,11 @@ let line, phone, parent, child;
 const state = () => phone.app.store.getState();
 const practice = () => state().practices[child.id].practice;
 const apply = (rule, ...inputs) =>
-  phone.app.keepers
+  phone.app.practiceControllers
     .get(child.id)
     .apply((before, moment) => rule(before, ...inputs, moment));
 const sync = () =>
-  phone.app.keepers
+  phone.app.practiceControllers
     .get(child.id)
     .sync.run()
     .then(

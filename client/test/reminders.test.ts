@@ -2,7 +2,7 @@ import { addDays, DAY_MS, localDay, MINUTE_MS, utcOffsetOf } from '@unaga/core';
 import { countBy } from 'es-toolkit';
 import { testApi } from '../../backend/test/support/api';
 import { completedTest, session } from '../../core/test/support/records';
-import { ringsAt } from '../src/reminders/plan';
+import { getTriggerTimeMs } from '../src/device/triggerTime';
 import { eventually, sharedPhone } from './support/sharedPhone';
 
 const api = testApi();
@@ -10,7 +10,8 @@ let phone, parent, child, today;
 
 const change = ({ id }, changes) =>
   parent.must(`PATCH /children/${id}`, changes);
-const waitUntil = (day, time) => api.wait(ringsAt(day, time) - api.now());
+const waitUntil = (day, time) =>
+  api.wait(getTriggerTimeMs(day, time) - api.now());
 const daysRung = () => phone.push.ring().map(({ day }) => day);
 const expectNext = ring =>
   eventually(() => expect(phone.push.pending[0]).toMatchObject(ring));

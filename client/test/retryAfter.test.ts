@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { authApi, MINUTE_MS } from '@unaga/core';
 import { createHttp } from '../src/api/http';
-import { retrying } from '../src/sync/retrying';
+import { createRetryingTask } from '../src/lib/retryingTask';
 
 const errorBody = JSON.stringify({
   error: { code: 'too_many_tries', message: 'Too many tries.' },
@@ -41,7 +41,7 @@ describe.each([
     await once(server.listen(0, '127.0.0.1'), 'listening');
     const send = createHttp(`http://127.0.0.1:${server.address().port}`);
     sendRequest = jest.fn(() => send(authApi.profile, {}));
-    sync = retrying(sendRequest);
+    sync = createRetryingTask(sendRequest);
     await expect(sync.run()).rejects.toThrow();
   });
 

@@ -138,7 +138,7 @@ it('closes a damaged open profile and says to sign in again', async () => {
 it('queues new records after the old ones when the practice state was damaged', async () => {
   phone.storage.entries.set(`v1/practice/${child}/state`, '{}');
   await phone.restart();
-  const { apply } = phone.app.keepers.get(child);
+  const { apply } = phone.app.practiceControllers.get(child);
   const block = { results: Array(6).fill(true), reactionMs: 77 };
   apply((practice, moment) => startTest(practice, 7, moment));
   apply((practice, moment) => answerTest(practice, block, moment));

@@ -15,7 +15,8 @@ const MAX_BACKOFF_MS = 5 * 60_000;
 let phone;
 const dispatch = action => phone.app.store.dispatch(action);
 const waitForSaves = () => new Promise(setImmediate);
-const finishExercise = () => phone.app.keepers.get(child).apply(endExercise);
+const finishExercise = () =>
+  phone.app.practiceControllers.get(child).apply(endExercise);
 const queueMessage = () =>
   dispatch(chat.actions.queued({ id: randomUUID(), body: 'third' }));
 

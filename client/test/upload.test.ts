@@ -16,14 +16,16 @@ import { testPhone } from './support/phone';
 const api = testApi();
 let phone, parent, child, clockOffsetMs;
 
-const getKeeper = () => phone.app.keepers.get(child.id);
+const getPracticeController = () => phone.app.practiceControllers.get(child.id);
 const createAttempt = (fields?) => attempt(api.now().toISOString(), fields);
 
 /** Queues `records`, syncs, and returns the record count of each upload that had any. */
 async function uploadRecords(records) {
   const sendAs = jest.spyOn(phone.app.api, 'sendAs');
-  getKeeper().apply(practice => changed({ ...practice }, ...records));
-  await getKeeper().sync.run();
+  getPracticeController().apply(practice =>
+    changed({ ...practice }, ...records),
+  );
+  await getPracticeController().sync.run();
   return sendAs.mock.calls
     .filter(([, endpoint]) => endpoint === practiceApi.sync)
     .map(([, , { input }]) => input.records.length)
@@ -85,12 +87,12 @@ it('stays signed in when refreshed tokens cannot be saved', async () => {
 
 it('counts a day that was played on a reset clock and uploaded after its correction', async () => {
   clockOffsetMs = -9000 * DAY_MS;
-  getKeeper().apply((practice, moment) =>
+  getPracticeController().apply((practice, moment) =>
     startPlaying(practice, { age: 7, targetMin: 15 }, moment),
   );
-  getKeeper().apply(practice => elapse(practice, 15 * MINUTE_MS));
+  getPracticeController().apply(practice => elapse(practice, 15 * MINUTE_MS));
   clockOffsetMs = 0;
-  await getKeeper().sync.run();
+  await getPracticeController().sync.run();
 
   expect((await parent.must('GET /dashboard')).children).toMatchObject([
     { streak: 1, today: { activeSeconds: 900 } },

@@ -1,6 +1,6 @@
 import { partition, uniq } from 'es-toolkit';
 import type { PushService } from '../../client/src/device/types';
-import { ringsAt } from '../../client/src/reminders/plan';
+import { getTriggerTimeMs } from '../../client/src/device/triggerTime';
 import { browserClock } from './clock';
 import './push.css';
 
@@ -106,7 +106,7 @@ export function browserPush(phone: string): PushService {
         childId,
         days.map(day => ({
           childId,
-          at: ringsAt(day, reminderTime),
+          at: getTriggerTimeMs(day, reminderTime),
           title,
           body,
         })),

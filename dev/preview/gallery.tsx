@@ -1,10 +1,4 @@
-import {
-  ageBands,
-  exerciseById,
-  exercises,
-  locales,
-  type Exercise,
-} from '@unaga/core';
+import { ageBands, exercises, locales } from '@unaga/core';
 import { useState } from 'react';
 import { z } from 'zod';
 import { DeviceProviders } from '../../client/src/DeviceProviders';
@@ -12,6 +6,7 @@ import { createTranslator } from '../../client/src/i18n';
 import { ExerciseRun } from '../../client/src/player/ExerciseRun';
 import { PlayerFrame } from '../../client/src/player/PlayerFrame';
 import { ProgressPips } from '../../client/src/player/ProgressPips';
+import type { SceneEntry } from '../../client/src/player/scene';
 import { sceneOf } from '../../client/src/screens/exercises';
 import { browserDevice } from '../device';
 import { mount } from './mount';
@@ -29,7 +24,7 @@ const query = z
   .parse(Object.fromEntries(new URLSearchParams(location.search)));
 
 /** Plays one exercise in the real player, and notes each scored item on the page for whoever is checking. */
-function OneExercise({ exercise }: { exercise: Exercise }) {
+function OneExercise({ scene }: { scene: SceneEntry }) {
   const [paused, setPaused] = useState(false);
   const [muted, setMuted] = useState(false);
 
@@ -39,14 +34,14 @@ function OneExercise({ exercise }: { exercise: Exercise }) {
       paused={paused}
       muted={muted}
       progress={<ProgressPips done={2} total={6} />}
-      instruction={sceneOf(exercise.id).linesAt(query.level).lesson}
+      instruction={scene.linesAt(query.level).lesson}
       onPause={() => setPaused(true)}
       onResume={() => setPaused(false)}
       onMute={setMuted}
       onLeave={() => location.assign('?')}
     >
       <ExerciseRun
-        exercise={exercise}
+        scene={scene}
         level={query.level}
         purpose={query.purpose}
         firstSeed={query.seed}
@@ -96,7 +91,7 @@ void mount(
       device={browserDevice('gallery')}
       translator={createTranslator(query.locale)}
     >
-      <OneExercise exercise={exerciseById(query.exercise)} />
+      <OneExercise scene={sceneOf(query.exercise)} />
     </DeviceProviders>
   ) : (
     <Contents />

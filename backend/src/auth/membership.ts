@@ -1,7 +1,7 @@
 import type { ListedGuardian } from '@unaga/core';
 import type { Pool } from 'pg';
 import { alertAboutDeparture } from '../db/alerts';
-import { listChildIds, saveCode, withUnusedCode } from '../db/children';
+import { listChildIds, saveCode } from '../db/children';
 import { deleteCodesOf } from '../db/emailCodes';
 import { lockFamily } from '../db/families';
 import { exitFamily, listGuardians } from '../db/guardians';
@@ -10,6 +10,7 @@ import { deleteChildSignIns, deleteGuardianSignIns } from '../db/signIns';
 import { Refusal } from '../http/errors';
 import type { Context } from '../http/route';
 import { callerOf, type Caller } from './access';
+import { saveUnusedCode } from './childCodes';
 
 interface Members {
   self: ListedGuardian;
@@ -63,7 +64,7 @@ export async function depart(
   await deleteGuardianSignIns(db, id);
   await deleteCodesOf(db, id, ['invitation']);
   for (const childId of await listChildIds(db, familyId)) {
-    await withUnusedCode(code =>
+    await saveUnusedCode(code =>
       inSavepoint(db, () => saveCode(db, childId, code)),
     );
     await deleteChildSignIns(db, childId);

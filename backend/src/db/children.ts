@@ -7,9 +7,9 @@ import {
   type pinLock,
   type Streak,
 } from '@unaga/core';
-import { omit, retry } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import { DatabaseError } from 'pg';
-import { randomCode, type PinHashes } from '../auth/secrets';
+import type { PinHashes } from '../auth/secrets';
 import { SHARING_ON } from './locations';
 import { firstRow, rows, type Db } from './pool';
 
@@ -31,16 +31,8 @@ export const asChild = (row: ChildRow, now: Date): Child => ({
   age: ageOn(row.birthDate, todayOf(row, now)),
 });
 
-/** Draws another code if some child already has the one drawn. */
-export const withUnusedCode = <Result>(
-  save: (code: string) => Promise<Result>,
-) =>
-  retry(() => save(randomCode()), {
-    retries: 8,
-    shouldRetry: error =>
-      error instanceof DatabaseError &&
-      error.constraint === 'children_code_key',
-  });
+export const isDuplicateCodeError = (error: unknown) =>
+  error instanceof DatabaseError && error.constraint === 'children_code_key';
 
 type StoredChild = Omit<Required<NewChild>, 'pin'> &
   PinHashes & {

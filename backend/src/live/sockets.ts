@@ -1,7 +1,6 @@
 import { EventEmitter } from 'node:events';
 import type { Server } from 'node:http';
 import { callerOf } from '../auth/access';
-import { serveChat } from '../chat/serveChat';
 import { getClientNetwork } from '../http/clientNetwork';
 import { createUnavailableRefusal, refusalFor } from '../http/errors';
 import type { Context } from '../http/route';
@@ -67,7 +66,6 @@ export function serveSockets(server: Server, context: Context) {
       },
     ),
   );
-  serveChat(context);
   io.attach(server);
 
   return {

@@ -11,6 +11,7 @@ import {
   guardianOfChild,
   theChildOrGuardian,
 } from '../auth/access';
+import { saveUnusedCode } from '../auth/childCodes';
 import { runAsMember } from '../auth/membership';
 import { hashPin } from '../auth/secrets';
 import {
@@ -21,7 +22,6 @@ import {
   saveCode,
   todayOf,
   updateChild,
-  withUnusedCode,
 } from '../db/children';
 import { findGuardian } from '../db/guardians';
 import { deleteChildSignIns } from '../db/signIns';
@@ -53,7 +53,7 @@ export const childRoutes = [
       checkAge(details.birthDate, todayOf(details, now()));
 
       const hashes = await hashPin(pin);
-      const child = await withUnusedCode(code =>
+      const child = await saveUnusedCode(code =>
         runAsMember(pool, caller, (db, { childIds }) => {
           if (childIds.length >= MAX_CHILD_COUNT) {
             throw new Refusal(409, 'family_full');
@@ -109,7 +109,7 @@ export const childRoutes = [
     childrenApi.regenerateCode,
     guardianOfChild,
     async ({ caller }, { pool, live }) => {
-      const reply = await withUnusedCode(code =>
+      const reply = await saveUnusedCode(code =>
         runAsMember(pool, caller, async db => {
           await saveCode(db, caller.childId, code);
           await deleteChildSignIns(db, caller.childId);

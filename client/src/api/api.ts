@@ -15,7 +15,7 @@ export function createApi(
   const refreshing = new Mutex();
   const secretName = (profileId: string) => `tokens.${profileId}`;
 
-  async function keepTokens(profileId: string, tokens: Tokens) {
+  async function saveTokens(profileId: string, tokens: Tokens) {
     // Stored before use: the server honours the previous pair only until this one is refreshed.
     await secrets.write(secretName(profileId), JSON.stringify(tokens));
     held.set(profileId, tokens);
@@ -28,7 +28,7 @@ export function createApi(
     fresh: Tokens,
   ) {
     try {
-      return await keepTokens(profileId, fresh);
+      return await saveTokens(profileId, fresh);
     } catch {
       // On a full disk the stored refresh token stays in use, so syncing continues and a restart finds a valid token.
       const tokens = { ...current, accessToken: fresh.accessToken };
@@ -89,7 +89,7 @@ export function createApi(
 
   return {
     send,
-    keepTokens,
+    saveTokens,
     storedTokens,
     accessTokenOf: async (profileId: string) =>
       (await tokensOf(profileId)).accessToken,

@@ -1,12 +1,16 @@
 import { authApi, type DeviceEvents, type ServerEvents } from '@unaga/core';
 import { io, type Socket } from 'socket.io-client';
-import { retrying } from '../sync/retrying';
+import { createRetryingTask } from '../lib/retryingTask';
 import type { Api } from './api';
 
 type LiveSocket = Socket<ServerEvents, DeviceEvents>;
 
 /** One profile's socket, which keeps coming back until it is closed. */
-export function openLive(profileId: string, apiUrl: string, api: Api) {
+export function openLiveConnection(
+  profileId: string,
+  apiUrl: string,
+  api: Api,
+) {
   // Socket.IO would read a path in the address as a namespace.
   const prefix = apiUrl.replace(/^\w+:\/\/[^/]+/, '');
   const socket: LiveSocket = io(apiUrl.slice(0, -prefix.length || undefined), {
@@ -24,7 +28,7 @@ export function openLive(profileId: string, apiUrl: string, api: Api) {
   let turnedAway = false;
 
   // Socket.IO gives up once the server turns it away. An ordinary call refreshes the token, or learns that the sign-in is over.
-  const readmission = retrying(async () => {
+  const readmission = createRetryingTask(async () => {
     await api.sendAs(profileId, authApi.profile);
     if (!closed && !socket.active) {
       await new Promise<void>((resolve, reject) =>
@@ -67,4 +71,4 @@ export function openLive(profileId: string, apiUrl: string, api: Api) {
   };
 }
 
-export type LiveLine = ReturnType<typeof openLive>;
+export type LiveConnection = ReturnType<typeof openLiveConnection>;

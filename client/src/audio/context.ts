@@ -1,4 +1,4 @@
-import { requiredContext } from '../components/requiredContext';
+import { requiredContext } from '../lib/requiredContext';
 import type { Audio } from './audio';
 
 export const [AudioContext, useAudio] = requiredContext<Audio>('Audio');

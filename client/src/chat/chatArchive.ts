@@ -6,11 +6,11 @@ import { settleChanges } from '../storage/bufferedStorage';
 import { createCollection } from '../storage/collection';
 import { parseStored, storageKey } from '../storage/records';
 import type { OwnChat } from '../store/chat';
-import { newestOf, type Thread } from './thread';
+import { newestOf, type Thread } from '../store/thread';
 
-const KEPT_MESSAGES = 100;
+const STORED_MESSAGE_COUNT = 100;
 
-export interface Chatter {
+export interface ChatOwner {
   id: string;
   familyId: string;
 }
@@ -37,14 +37,15 @@ const ownSchema = z.object({
 const defaultOwn = { outboxIds: [], draft: '', readSeq: 0, reminded: false };
 
 // One copy serves a family's profiles, so what one of them learns has been deleted is gone for all.
-const threadKey = ({ familyId }: Chatter) =>
+const threadKey = ({ familyId }: ChatOwner) =>
   storageKey('chat', familyId, 'thread');
-const ownKey = ({ id, familyId }: Chatter) => storageKey('chat', familyId, id);
+const ownKey = ({ id, familyId }: ChatOwner) =>
+  storageKey('chat', familyId, id);
 
 /** One profile's chat in buffered storage. Each unsent message has its own key. */
-export function createChatArchive(storage: KeyValueStorage, chatter: Chatter) {
+export function createChatArchive(storage: KeyValueStorage, owner: ChatOwner) {
   const outboxRecords = createCollection(storage, {
-    path: ['chat', chatter.familyId, chatter.id, 'outbox'],
+    path: ['chat', owner.familyId, owner.id, 'outbox'],
     schema: unsentSchema,
   });
   const writeJson = (key: string, value: unknown) =>
@@ -53,35 +54,29 @@ export function createChatArchive(storage: KeyValueStorage, chatter: Chatter) {
   return {
     async read(): Promise<{ own: OwnChat; thread: Thread | null }> {
       const [stored, unsentById] = await Promise.all([
-        storage.read([ownKey(chatter), threadKey(chatter)]),
+        storage.read([ownKey(owner), threadKey(owner)]),
         outboxRecords.load(),
       ]);
       const { outboxIds, ...own } =
-        parseStored(ownSchema, stored[ownKey(chatter)]) ?? defaultOwn;
+        parseStored(ownSchema, stored[ownKey(owner)]) ?? defaultOwn;
       const outbox = compact(
         union(outboxIds, Object.keys(unsentById)).map(id => unsentById[id]),
       );
       return {
         own: { ...own, outbox },
-        thread: parseStored(threadSchema, stored[threadKey(chatter)]),
+        thread: parseStored(threadSchema, stored[threadKey(owner)]),
       };
     },
     saveOwn({ outbox, ...own }: OwnChat) {
       void outboxRecords.save(keyBy(outbox, ({ id }) => id));
-      void writeJson(ownKey(chatter), {
+      void writeJson(ownKey(owner), {
         ...own,
         outboxIds: outbox.map(({ id }) => id),
       });
     },
     saveThread: (thread: Thread) =>
-      writeJson(threadKey(chatter), newestOf(thread, KEPT_MESSAGES)),
-    removeThread: () => settleChanges(storage.remove([threadKey(chatter)])),
-    async removeOwn() {
-      const keys = await storage.keys();
-      await settleChanges(
-        storage.remove(keys.filter(key => key.startsWith(ownKey(chatter)))),
-      );
-    },
+      writeJson(threadKey(owner), newestOf(thread, STORED_MESSAGE_COUNT)),
+    removeThread: () => settleChanges(storage.remove([threadKey(owner)])),
   };
 }
 

@@ -1,13 +1,12 @@
-import { compact } from 'es-toolkit';
 import type { Api } from '../api/api';
-import type { LiveLine } from '../api/live';
+import type { LiveConnection } from '../api/live';
 import type { KeyValueStorage } from '../device/types';
 import { memberOf, type HeldProfile } from '../store/profiles';
 import type { Store } from '../store/store';
 import { createChatArchive } from './chatArchive';
-import { keepChat, type ChatKeeper } from './chatKeeper';
+import { startChatController, type ChatController } from './chatController';
 
-function chatterOf(profile?: HeldProfile) {
+function getChatOwner(profile?: HeldProfile) {
   const familyId = profile && memberOf(profile).familyId;
   return familyId ? { id: profile.id, familyId } : null;
 }
@@ -18,41 +17,40 @@ export function createFamilyChat(
   api: Api,
   store: Store,
 ) {
-  let keeper: ChatKeeper | null = null;
+  let controller: ChatController | null = null;
 
   return {
-    follow(profile: HeldProfile | undefined, line: LiveLine | null) {
-      const chatter = chatterOf(profile);
-      keeper?.close();
-      keeper =
-        chatter &&
-        line &&
-        keepChat(
-          chatter,
-          line,
-          createChatArchive(storage, chatter),
+    follow(
+      profile: HeldProfile | undefined,
+      connection: LiveConnection | null,
+    ) {
+      const owner = getChatOwner(profile);
+      controller?.close();
+      controller =
+        owner &&
+        connection &&
+        startChatController(
+          owner,
+          connection,
+          createChatArchive(storage, owner),
           api,
           store,
         );
     },
-    catchUp: () => keeper?.catchUp(),
-    markRead: (seq: number) => keeper?.markRead(seq),
-    pageBack: async (before: number) => keeper?.pageBack(before),
+    catchUp: () => controller?.catchUp(),
+    markRead: (seq: number) => controller?.markRead(seq),
+    pageBack: async (before: number) => controller?.pageBack(before),
 
-    /** For a profile that is about to be signed out. Its unsent messages wait for its next sign-in, unless it no longer exists. */
-    async forget(profileId: string, removed: boolean) {
-      const { [profileId]: leaving, ...others } =
+    /** Deletes the stored thread with the family's last profile, or when it holds a removed child's messages. */
+    async releaseThread(profileId: string, isChildRemoved: boolean) {
+      const { [profileId]: profile, ...otherProfiles } =
         store.getState().profiles.held;
-      const chatter = chatterOf(leaving);
-      const stillRead = compact(Object.values(others).map(chatterOf)).some(
-        ({ familyId }) => familyId === chatter?.familyId,
+      const owner = getChatOwner(profile);
+      const hasOtherReader = Object.values(otherProfiles).some(
+        other => getChatOwner(other)?.familyId === owner?.familyId,
       );
-      if (chatter) {
-        const archive = createChatArchive(storage, chatter);
-        await Promise.all([
-          (removed || !stillRead) && archive.removeThread(),
-          removed && archive.removeOwn(),
-        ]);
+      if (owner && (isChildRemoved || !hasOtherReader)) {
+        await createChatArchive(storage, owner).removeThread();
       }
     },
   };

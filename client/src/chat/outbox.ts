@@ -1,53 +1,53 @@
 import { delay } from 'es-toolkit';
-import type { LiveLine } from '../api/live';
+import type { LiveConnection } from '../api/live';
 import { chat, type Unsent } from '../store/chat';
 import { watch, type Store } from '../store/store';
 
-const ANSWER_WITHIN_MS = 10_000;
-const BETWEEN_TRIES_MS = 2000;
+const ACK_TIMEOUT_MS = 10_000;
+const RETRY_DELAY_MS = 2000;
 
-/** Sends the open profile's waiting messages in order, one at a time, whenever there is a connection. Returns the way to stop. */
-export function deliverOutbox({ socket, drop }: LiveLine, store: Store) {
+/** Sends the open profile's waiting messages in order, one at a time, whenever there is a connection. Returns the stop function. */
+export function deliverOutbox({ socket, drop }: LiveConnection, store: Store) {
   let busy = false;
   let stopped = false;
 
-  const note = (action: Parameters<Store['dispatch']>[0]) =>
+  const dispatchUnlessStopped = (action: Parameters<Store['dispatch']>[0]) =>
     stopped || store.dispatch(action);
 
   // Socket.IO would keep an offline emit and replay it unasked, so nothing is handed over until it is connected.
-  const nextToSend = () =>
+  const findNextMessage = () =>
     !stopped &&
     socket.connected &&
     store.getState().chat.own.outbox.find(({ status }) => status === 'sending');
 
   async function tryToSend({ id, body }: Unsent) {
     const outcome = await socket
-      .timeout(ANSWER_WITHIN_MS)
+      .timeout(ACK_TIMEOUT_MS)
       .emitWithAck('message:send', { id, body })
       .catch(() => null);
 
     if (!outcome) {
       if (socket.connected) {
-        note(chat.actions.tryFailed(id));
+        dispatchUnlessStopped(chat.actions.tryFailed(id));
         // It may be dead without knowing. If no new connection can be made, the device is offline and no more tries count.
         drop();
       }
     } else if ('message' in outcome) {
-      note(chat.actions.arrived(outcome.message));
+      dispatchUnlessStopped(chat.actions.arrived(outcome.message));
     } else if (outcome.retryAfterMs) {
-      note(chat.actions.conditionsChanged({ slowed: true }));
+      dispatchUnlessStopped(chat.actions.conditionsChanged({ slowed: true }));
       await delay(outcome.retryAfterMs);
-      note(chat.actions.conditionsChanged({ slowed: false }));
+      dispatchUnlessStopped(chat.actions.conditionsChanged({ slowed: false }));
     } else {
-      note(chat.actions.tryFailed(id));
-      await delay(BETWEEN_TRIES_MS);
+      dispatchUnlessStopped(chat.actions.tryFailed(id));
+      await delay(RETRY_DELAY_MS);
     }
   }
 
   async function sendAll() {
     if (!busy) {
       busy = true;
-      for (let next = nextToSend(); next; next = nextToSend()) {
+      for (let next = findNextMessage(); next; next = findNextMessage()) {
         await tryToSend(next);
       }
       busy = false;

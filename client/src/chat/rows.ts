@@ -1,7 +1,7 @@
 import { localDay, MINUTE_MS, type ChatMember, type Day } from '@unaga/core';
 import { keyBy } from 'es-toolkit';
 import type { Unsent } from '../store/chat';
-import type { Thread } from './thread';
+import type { Thread } from '../store/thread';
 
 const SAME_RUN_MS = 5 * MINUTE_MS;
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AllowRemindersButton } from '../reminders/AllowRemindersButton';
+import { AllowRemindersButton } from './AllowRemindersButton';
 import { useRuntime } from '../store/hooks';
 import { BigKey } from './BigKey';
 import { Button } from './Button';

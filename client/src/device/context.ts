@@ -1,4 +1,4 @@
-import { requiredContext } from '../components/requiredContext';
+import { requiredContext } from '../lib/requiredContext';
 import type { Device } from './types';
 
 export const [DeviceContext, useDevice] = requiredContext<Device>('Device');

@@ -14,14 +14,14 @@ import { randomInt } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { FoalPose } from '../components/foal/Foal';
 import type { SpokenLine } from '../i18n';
-import { sceneOf } from '../screens/exercises';
 import { usePlayer } from './context';
 import { Guide } from './Guide';
+import type { SceneEntry } from './scene';
 import { TrialView, type Answer } from './trial/TrialView';
 import { useTurnSpeech } from './useTurnSpeech';
 
 interface Props {
-  exercise: Exercise;
+  scene: SceneEntry;
   /** Of the next trial. */
   level: number;
   purpose: 'practice' | 'placement';
@@ -61,7 +61,7 @@ function poseFor(
 
 /** One exercise from its lesson to its last trial, in a test or a session. */
 export function ExerciseRun({
-  exercise,
+  scene,
   level,
   purpose,
   firstSeed,
@@ -72,7 +72,7 @@ export function ExerciseRun({
   onDone,
 }: Props) {
   const { paused, hush, setIdleLimit } = usePlayer();
-  const scene = sceneOf(exercise.id);
+  const { exercise } = scene;
 
   const roundFor = (turn: Turn, seed: number): Round => ({
     turn,
@@ -155,7 +155,7 @@ export function ExerciseRun({
       />
       <TrialView
         key={trial.seed}
-        exercise={exercise}
+        scene={scene}
         trial={trial}
         demonstrating={turn.kind === 'demonstration'}
         onAnswer={takeAnswer}

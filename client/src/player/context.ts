@@ -1,6 +1,6 @@
 import type { AgeBand, Size } from '@unaga/core';
 import type { Chime } from '../audio/clipNames';
-import { requiredContext } from '../components/requiredContext';
+import { requiredContext } from '../lib/requiredContext';
 import type { SpokenLine } from '../i18n';
 
 interface Player {

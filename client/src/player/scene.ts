@@ -38,7 +38,7 @@ interface SceneParts<Question, Settings> {
 }
 
 export interface SceneEntry {
-  exerciseId: string;
+  exercise: Exercise;
   name: Extract<TextKey, `exercises.${string}.name`>;
   Scene: ComponentType<SceneProps<unknown>>;
   showsDeadline: boolean;
@@ -58,7 +58,7 @@ export function defineScene<Question, Settings>(
     lesson: `exercises.${exercise.id}.say.lesson`,
   } as Lines;
   return {
-    exerciseId: exercise.id,
+    exercise,
     name: `exercises.${exercise.id}.name` as SceneEntry['name'],
     Scene: memo(Scene) as SceneEntry['Scene'],
     showsDeadline,

@@ -4,8 +4,8 @@ import type { Api } from '../api/api';
 import { isUnauthorised } from '../api/ApiError';
 import type { SecretStore } from '../device/types';
 import { parseStored } from '../storage/records';
-import { oneAtATime } from '../sync/oneAtATime';
-import { retrying } from '../sync/retrying';
+import { createSerialQueue } from '../lib/serialQueue';
+import { createRetryingTask } from '../lib/retryingTask';
 
 const SECRET_NAME = 'ended';
 
@@ -21,16 +21,16 @@ type Ended = z.infer<typeof endedSchema>;
  * Keeps the last token of each profile that has left the device, and opens nothing with it.
  * It lets a sign-out reach the server later, and asks whether a child whose practice is still here has been removed.
  */
-export function keepEndedSignIns(
+export function createEndedSignIns(
   secrets: SecretStore,
   { send }: Api,
   onChildRemoved: (childId: string) => Promise<void>,
 ) {
-  const inTurn = oneAtATime();
+  const enqueue = createSerialQueue();
   const read = async () =>
     parseStored(z.array(endedSchema), await secrets.read(SECRET_NAME)) ?? [];
   const change = (edit: (all: Ended[]) => Ended[]) =>
-    inTurn(async () =>
+    enqueue(async () =>
       secrets.write(SECRET_NAME, JSON.stringify(edit(await read()))),
     );
 
@@ -50,8 +50,8 @@ export function keepEndedSignIns(
     }
   }
 
-  const settling = retrying(async () => {
-    const all = await inTurn(read);
+  const revocation = createRetryingTask(async () => {
+    const all = await enqueue(read);
     for (const [place, ended] of all.entries()) {
       const { childRemoved } = await revoke(ended);
       if (childRemoved) {
@@ -69,10 +69,10 @@ export function keepEndedSignIns(
   });
 
   return {
-    settling,
+    revocation,
     async add(ended: Ended) {
       await change(kept => [...kept, ended]);
-      settling.request();
+      revocation.request();
     },
   };
 }

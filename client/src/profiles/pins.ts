@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Api } from '../api/api';
 import type { Device } from '../device/types';
 import { parseStored } from '../storage/records';
-import { oneAtATime } from '../sync/oneAtATime';
+import { createSerialQueue } from '../lib/serialQueue';
 
 const keptPinSchema = z.object({
   pinHash: z.string(),
@@ -16,11 +16,11 @@ type KeptPin = z.infer<typeof keptPinSchema>;
 const secretName = (childId: string) => `pin.${childId}`;
 
 /** Checks children's PINs with no server, under the server's five-miss rule. */
-export function keepPins(
+export function createPinChecker(
   { secrets, clock }: Pick<Device, 'secrets' | 'clock'>,
   api: Api,
 ) {
-  const inTurn = oneAtATime();
+  const enqueue = createSerialQueue();
 
   const write = (childId: string, kept: KeptPin) =>
     secrets.write(secretName(childId), JSON.stringify(kept));
@@ -47,14 +47,14 @@ export function keepPins(
 
   /** Zero when the child may try. */
   const lockedForMs = (childId: string) =>
-    inTurn(async () => waitOf(await read(childId)));
+    enqueue(async () => waitOf(await read(childId)));
 
   return {
     lockedForMs,
 
     /** A miss is stored before it is answered, so closing the app takes none back. */
     admits: (childId: string, pin: string) =>
-      inTurn(async () => {
+      enqueue(async () => {
         const kept = await read(childId);
         if (!kept || pinLock.isLocked(kept, clock.now())) {
           return false;
@@ -72,11 +72,11 @@ export function keepPins(
       }),
 
     hashOf: (childId: string) =>
-      inTurn(async () => (await read(childId))?.pinHash),
+      enqueue(async () => (await read(childId))?.pinHash),
 
     /** For each contact with the server: a PIN that was reset takes over and ends a lock, and guardians learn of a lock that stands. */
-    async agreeWithServer(childId: string, pinHash: string) {
-      await inTurn(async () => {
+    async syncWithServer(childId: string, pinHash: string) {
+      await enqueue(async () => {
         if ((await read(childId))?.pinHash !== pinHash) {
           await write(childId, { pinHash, ...pinLock.noMisses });
         }
@@ -91,6 +91,8 @@ export function keepPins(
     },
 
     forget: (childId: string) =>
-      inTurn(() => secrets.remove(secretName(childId))),
+      enqueue(() => secrets.remove(secretName(childId))),
   };
 }
+
+export type PinChecker = ReturnType<typeof createPinChecker>;

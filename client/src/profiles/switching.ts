@@ -4,24 +4,30 @@ import { ApiError } from '../api/ApiError';
 import type { Device } from '../device/types';
 import { profiles, selectOpenProfile } from '../store/profiles';
 import type { Store } from '../store/store';
-import type { Roster } from './roster';
+import type { PracticeControllers } from '../sync/practiceControllers';
+import type { PinChecker } from './pins';
+import type { SignIns } from './signIns';
+
+interface Dependencies {
+  practiceControllers: PracticeControllers;
+  pins: PinChecker;
+  signIns: SignIns;
+}
 
 /** Every way from one profile of this device to another. */
 export function createSwitching(
   device: Pick<Device, 'name'>,
   api: Api,
   { dispatch, getState }: Store,
-  roster: Roster,
+  { practiceControllers, pins, signIns }: Dependencies,
 ) {
-  const { pins } = roster;
-
   /** A miss may be the PIN that a guardian has just set, so the server is asked before it stands. */
   async function isRightPin(childId: string, pin: string) {
     const hashBefore = await pins.hashOf(childId);
     if (await pins.admits(childId, pin)) {
       return true;
     }
-    await roster.syncBriefly(childId);
+    await practiceControllers.syncWithTimeout(childId);
     return (
       (await pins.hashOf(childId)) !== hashBefore && pins.admits(childId, pin)
     );
@@ -33,7 +39,7 @@ export function createSwitching(
     dispatch(profiles.actions.askedFor(id));
     if (openId) {
       // A reminder can be tapped in the middle of a sibling's game, which then waits as after a restart.
-      roster.keepers
+      practiceControllers
         .get(openId)
         ?.apply(practice => changed(reopened(practice)));
     }
@@ -90,11 +96,11 @@ export function createSwitching(
     /** The open guardian vouches for the child. Only the first time needs the server. */
     async handOver(guardianId: string, childId: string) {
       // The child's sign-in here may have been ended a moment ago.
-      await roster.syncBriefly(childId);
+      await practiceControllers.syncWithTimeout(childId);
       if (getState().profiles.held[childId]) {
         dispatch(profiles.actions.opened(childId));
       } else {
-        await roster.signIn(
+        await signIns.signIn(
           await api.sendAs(guardianId, sharedDeviceApi.handOver, {
             id: childId,
             input: { deviceName: device.name },

@@ -1,5 +1,4 @@
 import { addDays, bandForAge, dayTotal, type Day } from '@unaga/core';
-import { parseISO } from 'date-fns';
 import { range } from 'es-toolkit';
 import { selectHeldProfiles } from '../store/profiles';
 import type { State } from '../store/store';
@@ -29,7 +28,3 @@ export function daysToRing(today: Day, doneToday: boolean, sharedBy: number) {
   const slots = Math.min(DAYS_AHEAD, Math.floor(MOST_PENDING / sharedBy));
   return range(slots).map(ahead => addDays(today, ahead + Number(doneToday)));
 }
-
-/** By the device's own wall clock, so a change to summer time moves nothing. */
-export const ringsAt = (day: Day, reminderTime: string) =>
-  parseISO(`${day}T${reminderTime}`).getTime();

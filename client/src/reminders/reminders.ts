@@ -4,7 +4,7 @@ import type { i18n } from 'i18next';
 import type { Api } from '../api/api';
 import type { Device } from '../device/types';
 import { watch, type State, type Store } from '../store/store';
-import { retrying } from '../sync/retrying';
+import { createRetryingTask } from '../lib/retryingTask';
 import { daysToRing, selectReminderFacts } from './plan';
 
 /** Keeps the device's notifications in line with its children's reminders, and the server told of how they stand. */
@@ -20,7 +20,7 @@ export function startReminders(
   const told = new Map<string, string>();
   let askedPermission = false;
 
-  const registering = retrying(async () => {
+  const registering = createRetryingTask(async () => {
     const delivery = await push.delivery();
     await Promise.all(
       factsOf(store.getState()).map(async ({ childId, reminderTime }) => {
@@ -36,7 +36,7 @@ export function startReminders(
     );
   });
 
-  const planning = retrying(async () => {
+  const planning = createRetryingTask(async () => {
     const planned = await push.scheduledChildren();
     const today = localDay(clock.now());
     const wanted = factsOf(store.getState()).filter(

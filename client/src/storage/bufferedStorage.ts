@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../device/types';
-import { retrying } from '../sync/retrying';
+import { createRetryingTask } from '../lib/retryingTask';
 
 /**
  * Wraps `disk` so that a failed write or removal stays in memory and is retried, and reads already reflect it.
@@ -30,7 +30,7 @@ export async function openBufferedStorage(
     }
   }
 
-  const flush = retrying(async () => {
+  const flush = createRetryingTask(async () => {
     try {
       await flushPending();
     } catch (error) {

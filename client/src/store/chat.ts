@@ -6,7 +6,7 @@ import {
   withNewestPage,
   withOlderPage,
   type Thread,
-} from '../chat/thread';
+} from './thread';
 
 const MOST_TRIES = 3;
 
@@ -65,12 +65,10 @@ export const chat = createSlice({
     closed: () => initialState,
     opened(
       state,
-      {
-        payload,
-      }: PayloadAction<{ own: OwnChat | null; thread: Thread | null }>,
+      { payload }: PayloadAction<{ own: OwnChat; thread: Thread | null }>,
     ) {
       state.opened = true;
-      state.own = payload.own ?? initialState.own;
+      state.own = payload.own;
       state.thread = payload.thread;
     },
     conditionsChanged(state, { payload }: PayloadAction<Partial<Conditions>>) {

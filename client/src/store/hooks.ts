@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { requiredContext } from '../components/requiredContext';
+import { requiredContext } from '../lib/requiredContext';
 import type { Runtime } from '../runtime';
 import type { HeldProfile } from './profiles';
 import type { State, Store } from './store';

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '../device/types';
 import { settleChanges } from '../storage/bufferedStorage';
 import { parseStored, storageKey } from '../storage/records';
-import { newId } from './newId';
+import { newId } from '../lib/newId';
 import { practiceSchema } from './practiceSchema';
 
 const SEQUENCE_DIGITS = 9;
@@ -42,12 +42,12 @@ export async function openArchive(storage: KeyValueStorage, childId: string) {
   const queuePrefix = `${childPrefix}queue/`;
   const asidePrefix = `${childPrefix}aside/`;
 
-  const listKeys = async (prefix: string) =>
-    (await storage.keys()).filter(key => key.startsWith(prefix)).sort();
+  const listQueueKeys = async () =>
+    (await storage.keys()).filter(key => key.startsWith(queuePrefix)).sort();
 
   /** A queue can outlive a damaged state, and new records must sort after it. */
   async function createState() {
-    const lastKey = (await listKeys(queuePrefix)).at(-1);
+    const lastKey = (await listQueueKeys()).at(-1);
     return {
       practice: newPractice,
       deviceId: newId(),
@@ -127,7 +127,7 @@ export async function openArchive(storage: KeyValueStorage, childId: string) {
       // A record uploaded before its state is saved would be created again, with a new id, after a crash.
       const journalKeys = Object.keys(state.journal);
       await lastSave;
-      const keys = union(await listKeys(queuePrefix), journalKeys).sort();
+      const keys = union(await listQueueKeys(), journalKeys).sort();
 
       const entries: QueueEntry[] = [];
       const damagedKeys: string[] = [];
@@ -146,9 +146,9 @@ export async function openArchive(storage: KeyValueStorage, childId: string) {
     acknowledge: removeRecords,
     setAside,
 
-    async wipe() {
+    /** Stops a save in progress from writing its records after the child's keys are deleted. */
+    discardJournal() {
       state = { ...state, journal: {} };
-      await removeRecords(await listKeys(childPrefix));
     },
   };
 }

@@ -1,6 +1,6 @@
 import { liveTopics, type LiveTopic } from '@unaga/core';
 import type { Api } from '../api/api';
-import { openLive, type LiveLine } from '../api/live';
+import { openLiveConnection, type LiveConnection } from '../api/live';
 import type { Device } from '../device/types';
 import { familyData } from '../store/familyData';
 import {
@@ -23,10 +23,13 @@ export function startLiveChannel(
   device: Device,
   api: Api,
   store: Store,
-  onLine: (profile: HeldProfile | undefined, line: LiveLine | null) => void,
+  onConnection: (
+    profile: HeldProfile | undefined,
+    connection: LiveConnection | null,
+  ) => void,
 ) {
   const listeners = new Set<Listener>();
-  let live: LiveLine | null = null;
+  let live: LiveConnection | null = null;
 
   function announce(topics: readonly LiveTopic[]) {
     store.dispatch(familyData.util.invalidateTags([...topics]));
@@ -35,12 +38,12 @@ export function startLiveChannel(
 
   function follow(profile?: HeldProfile) {
     live?.close();
-    live = profile ? openLive(profile.id, device.apiUrl, api) : null;
+    live = profile ? openLiveConnection(profile.id, device.apiUrl, api) : null;
     live?.socket
       .on('changed', ({ topic }) => announce([topic]))
       // Anything may have changed while there was no connection.
       .on('connect', () => announce(liveTopics));
-    onLine(profile, live);
+    onConnection(profile, live);
   }
 
   const followOpenProfile = () => follow(selectOpenProfile(store.getState()));

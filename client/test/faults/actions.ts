@@ -28,7 +28,7 @@ export const createHistory = () => ({
 
 export const applyRule = (device, rule, ...inputs) =>
   device
-    .getKeeper()
+    .getPracticeController()
     .apply((practice, moment) => rule(practice, ...inputs, moment));
 
 /** The reaction time identifies the attempt, so one that is stored under two ids is detected. */
@@ -115,7 +115,10 @@ export async function play(history, device, { exercises }) {
 
 /** After a restart, ends an exercise whose answers were saved. */
 export async function finishInterruptedExercise(device) {
-  if (device.getKeeper() && device.getPractice().session?.tally.total > 0) {
+  if (
+    device.getPracticeController() &&
+    device.getPractice().session?.tally.total > 0
+  ) {
     applyRule(device, endExercise);
     await device.waitForSaves();
   }

@@ -82,7 +82,8 @@ export function createDevice(name, proxy, getServerTime) {
     launch,
     getState: () => device.app.store.getState(),
     getPractice: () => device.getState().practices[device.memberId].practice,
-    getKeeper: () => device.app.keepers.get(device.memberId),
+    getPracticeController: () =>
+      device.app.practiceControllers.get(device.memberId),
     listKeys: () => [...entries.keys()],
     killAfterWrites(writeCount) {
       appProcess.writesBeforeKill = writeCount;

@@ -155,7 +155,7 @@ async function recover(world) {
 async function openChildHomes(world) {
   for (const name of childDeviceNames) {
     applyRule(world.devices[name], settleDay);
-    await world.devices[name].getKeeper().sync.run();
+    await world.devices[name].getPracticeController().sync.run();
   }
   await world.proxy.waitUntilIdle();
 }

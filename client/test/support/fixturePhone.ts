@@ -25,7 +25,9 @@ export async function createFixturePhone() {
     },
     async captureUpload(childId) {
       const sendAs = jest.spyOn(phone.app.api, 'sendAs');
-      await Promise.allSettled([phone.app.keepers.get(childId).sync.run()]);
+      await Promise.allSettled([
+        phone.app.practiceControllers.get(childId).sync.run(),
+      ]);
       const [, , { input }] = sendAs.mock.calls.findLast(
         ([id, endpoint]) => id === childId && endpoint === practiceApi.sync,
       );

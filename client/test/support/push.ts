@@ -1,4 +1,4 @@
-import { ringsAt } from '../../src/reminders/plan';
+import { getTriggerTimeMs } from '../../src/device/triggerTime';
 
 /** A PushService that records its calls. As on a phone, what is planned outlives the app. */
 export function recordingPush(now) {
@@ -33,7 +33,7 @@ export function recordingPush(now) {
             ...reminder,
             day,
             reminderTime,
-            at: ringsAt(day, reminderTime),
+            at: getTriggerTimeMs(day, reminderTime),
           }))
           .filter(({ at }) => at > now()),
       ];

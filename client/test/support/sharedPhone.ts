@@ -20,9 +20,9 @@ export async function sharedPhone(api) {
       phone.app.signIn(
         await phone.app.api.send(authApi.signInChild, { input: { code, pin } }),
       ),
-    sync: ({ id }) => phone.app.keepers.get(id).sync.run(),
+    sync: ({ id }) => phone.app.practiceControllers.get(id).sync.run(),
     practise({ id }, ms) {
-      const { apply } = phone.app.keepers.get(id);
+      const { apply } = phone.app.practiceControllers.get(id);
       apply((practice, moment) =>
         startPlaying(practice, { age: 7, targetMin: 15 }, moment),
       );

@@ -2,7 +2,7 @@ import { useNavigation, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useBackInterceptor } from '../../navigation/useBackInterceptor';
+import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { Text } from '../Text';

@@ -4,7 +4,7 @@ import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { detailOf } from '../../api/ApiError';
 import { errorText } from '../../i18n/errorText';
-import { useBackInterceptor } from '../../navigation/useBackInterceptor';
+import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 
 /**
  * Submits a form, and puts a refusal beside the field that it is about, or else in `fault`.

@@ -11,7 +11,7 @@ import {
   uniq,
 } from 'es-toolkit';
 import type { Linking } from 'react-native';
-import { ringsAt } from '../../reminders/plan';
+import { getTriggerTimeMs } from '../triggerTime';
 import { colors } from '../../theme';
 import type { PushService } from '../types';
 
@@ -105,7 +105,7 @@ export function createPush(
     async schedule(reminderTime, { childId, days, title, body, channelName }) {
       const rings = days.map(day => ({
         id: `${childId}/${day}/${reminderTime}`,
-        timestamp: ringsAt(day, reminderTime),
+        timestamp: getTriggerTimeMs(day, reminderTime),
       }));
       // Today's is kept after its time, since an inexact alarm may be still to come.
       await cancel(

@@ -1,13 +1,12 @@
-import { ANSWER, type Verdict } from '@unaga/core';
+import { ANSWER, type Trial, type Verdict } from '@unaga/core';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { sceneOf } from '../../screens/exercises';
 import { usePlayer } from '../context';
-import type { Outcome } from '../scene';
+import type { Outcome, SceneEntry } from '../scene';
 import { TrialContext } from './context';
 import { DeadlineBar } from './DeadlineBar';
 import { Hand } from './Hand';
-import { momentOf, type TrialSetup, type TrialState } from './trialState';
+import { momentOf, type TrialState } from './trialState';
 import { useTrial } from './useTrial';
 
 export interface Answer {
@@ -16,7 +15,9 @@ export interface Answer {
   reactionMs: number | null;
 }
 
-interface Props extends TrialSetup {
+interface Props {
+  scene: SceneEntry;
+  trial: Trial;
   demonstrating: boolean;
   onAnswer(answer: Answer): void;
   onOver(): void;
@@ -43,7 +44,7 @@ function outcomeOf(
 
 /** Plays one trial. Give each trial its own key, so that nothing outlives it. */
 export function TrialView({
-  exercise,
+  scene: { exercise, Scene, showsDeadline },
   trial,
   demonstrating,
   onAnswer,
@@ -60,7 +61,6 @@ export function TrialView({
     demonstratedMs,
   } = useTrial({ exercise, trial }, demonstrating);
   const { step, questionIndex, verdicts } = state;
-  const { Scene, showsDeadline } = sceneOf(exercise.id);
   const [views] = useState(() => new Map<string, View>());
 
   const outcome = outcomeOf(state, trial.purpose === 'placement');

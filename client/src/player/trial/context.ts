@@ -1,5 +1,5 @@
 import type { View } from 'react-native';
-import { requiredContext } from '../../components/requiredContext';
+import { requiredContext } from '../../lib/requiredContext';
 import type { Outcome } from '../scene';
 
 interface TrialControls {

@@ -1,6 +1,6 @@
 import { chat } from '../../store/chat';
 import { useAppDispatch } from '../../store/hooks';
-import { newId } from '../../sync/newId';
+import { newId } from '../../lib/newId';
 
 export function useSend() {
   const dispatch = useAppDispatch();

@@ -9,12 +9,12 @@ import {
 import { useCallback } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector, useChildProfile, useRuntime } from '../../store/hooks';
-import type { Rule } from '../../sync/practiceKeeper';
+import type { Rule } from '../../sync/practiceController';
 
 /** The open child's practice, and the way to change it. */
 export function usePractice() {
   const { id, child } = useChildProfile();
-  const { keepers, store } = useRuntime();
+  const { practiceControllers, store } = useRuntime();
   const practice = useAppSelector(
     state => state.practices[id]?.practice ?? newPractice,
   );
@@ -23,12 +23,12 @@ export function usePractice() {
   const age = Math.max(child.age, ageOn(child.birthDate, today));
 
   const apply = useCallback(
-    (rule: Rule) => keepers.get(id)?.apply(rule),
-    [keepers, id],
+    (rule: Rule) => practiceControllers.get(id)?.apply(rule),
+    [practiceControllers, id],
   );
   const sync = useCallback(
-    () => keepers.get(id)?.sync.request(),
-    [keepers, id],
+    () => practiceControllers.get(id)?.sync.request(),
+    [practiceControllers, id],
   );
 
   /** Starts or resumes today's play. False if the day has no time left. */

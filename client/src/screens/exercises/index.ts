@@ -23,7 +23,7 @@ const scenes = keyBy(
     ...flexibilityScenes,
     ...visualMemoryScenes,
   ],
-  scene => scene.exerciseId,
+  scene => scene.exercise.id,
 );
 
 export const sceneOf = (exerciseId: string) => scenes[exerciseId];

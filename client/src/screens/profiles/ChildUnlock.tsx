@@ -19,7 +19,7 @@ export function ChildUnlock({
   onBack(): void;
 }) {
   const { t } = useTranslation();
-  const { switching, keepers } = useRuntime();
+  const { switching, practiceControllers } = useRuntime();
   const lock = usePinLock();
   const { lockFor } = lock;
   const isLocked = lock.untilMs !== null;
@@ -28,14 +28,14 @@ export function ChildUnlock({
   useEffect(() => {
     const showLock = () => switching.lockedForMs(child.id).then(lockFor, noop);
     const askServer = () =>
-      keepers.get(child.id)?.sync.run().then(showLock, noop);
+      practiceControllers.get(child.id)?.sync.run().then(showLock, noop);
     if (isLocked) {
       const timer = setInterval(askServer, LOOK_AGAIN_MS);
       return () => clearInterval(timer);
     }
     void showLock();
     void askServer();
-  }, [switching, keepers, child.id, lockFor, isLocked]);
+  }, [switching, practiceControllers, child.id, lockFor, isLocked]);
 
   return (
     <Page

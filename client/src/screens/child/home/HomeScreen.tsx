@@ -7,7 +7,7 @@ import { Banner } from '../../../components/Banner';
 import { SaveFailedBanner } from '../../../components/SaveFailedBanner';
 import { ScenicPage } from '../../../components/ScenicPage';
 import type { ChildProps } from '../../../navigation/routes';
-import { useReminderPermission } from '../../../reminders/useReminderPermission';
+import { useReminderPermission } from '../../../hooks/useReminderPermission';
 import { useAppSelector, useChildProfile } from '../../../store/hooks';
 import { selectSaveFailed } from '../../../store/storageStatus';
 import { usePractice } from '../usePractice';

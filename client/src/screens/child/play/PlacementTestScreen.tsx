@@ -14,7 +14,7 @@ import {
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import type { ChildProps } from '../../../navigation/routes';
-import { useBackInterceptor } from '../../../navigation/useBackInterceptor';
+import { useBackInterceptor } from '../../../hooks/useBackInterceptor';
 import { ExerciseRun } from '../../../player/ExerciseRun';
 import { PlayerFrame } from '../../../player/PlayerFrame';
 import { ProgressPips } from '../../../player/ProgressPips';
@@ -36,7 +36,7 @@ export function PlacementTestScreen({
   const [paused, setPaused] = useState(false);
 
   const { skillKey, answered, nextLevel } = placementBlock(test, block);
-  const exercise = placementExerciseFor(skillKey, age);
+  const scene = sceneOf(placementExerciseFor(skillKey, age).id);
   const placed = practice.test === null && practice.progress.skills !== null;
 
   useBackInterceptor(playing && !paused, () => setPaused(true));
@@ -76,7 +76,7 @@ export function PlacementTestScreen({
           <ProgressPips done={block} total={skillKeys.length} />
         )
       }
-      instruction={sceneOf(exercise.id).linesAt(nextLevel).lesson}
+      instruction={scene.linesAt(nextLevel).lesson}
       onPause={() => setPaused(true)}
       onResume={() => setPaused(false)}
       onLeave={navigation.goBack}
@@ -89,7 +89,7 @@ export function PlacementTestScreen({
           }
         >
           <ExerciseRun
-            exercise={exercise}
+            scene={scene}
             level={nextLevel}
             purpose="placement"
             isTaught={() => false}

@@ -2,7 +2,6 @@ import {
   answerExercise,
   bandForAge,
   endExercise,
-  exerciseById,
   exerciseClock,
   noteTaught,
   setRunning,
@@ -15,11 +14,11 @@ import {
 } from '@unaga/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useBackInterceptor } from '../../../navigation/useBackInterceptor';
+import { useBackInterceptor } from '../../../hooks/useBackInterceptor';
 import { ExerciseRun } from '../../../player/ExerciseRun';
 import { PlayerFrame } from '../../../player/PlayerFrame';
 import { ProgressPips } from '../../../player/ProgressPips';
-import type { Rule } from '../../../sync/practiceKeeper';
+import type { Rule } from '../../../sync/practiceController';
 import { sceneOf } from '../../exercises';
 import { CrashCard } from './CrashCard';
 import { StarsCard, TitleCard } from './ExerciseCards';
@@ -55,6 +54,7 @@ export function SessionPlayer({
 
   const band = bandForAge(session.age);
   const planned = session.plan[place];
+  const scene = sceneOf(planned.exerciseId);
   const result = session.results.at(place);
   const { level } = skills[planned.skillKey];
 
@@ -104,7 +104,7 @@ export function SessionPlayer({
       band={band}
       paused={!session.running && session.results.length < session.plan.length}
       progress={<ProgressPips done={done} total={session.plan.length} />}
-      instruction={sceneOf(planned.exerciseId).linesAt(level).lesson}
+      instruction={scene.linesAt(level).lesson}
       onPause={pause}
       onResume={() => applyNow(before => setRunning(before, true))}
       onLeave={onLeave}
@@ -117,7 +117,7 @@ export function SessionPlayer({
       {!result && titled && (
         <ErrorBoundary fallback={null} onError={handleCrash}>
           <ExerciseRun
-            exercise={exerciseById(planned.exerciseId)}
+            scene={scene}
             level={level}
             purpose="practice"
             isTaught={lesson => practice.taught.includes(lesson)}

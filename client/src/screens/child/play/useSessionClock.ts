@@ -1,7 +1,7 @@
 import { elapse, idleLimitMs, turnDay } from '@unaga/core';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useDevice } from '../../../device/context';
-import type { Rule } from '../../../sync/practiceKeeper';
+import type { Rule } from '../../../sync/practiceController';
 
 const TICK_MS = 5000;
 

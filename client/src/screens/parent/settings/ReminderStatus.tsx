@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Fill, Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
-import { useReminderPermission } from '../../../reminders/useReminderPermission';
+import { useReminderPermission } from '../../../hooks/useReminderPermission';
 import { reminderData } from '../../../store/reminderData';
 import { space } from '../../../theme';
 

@@ -6,7 +6,7 @@ import type { LocationAccess } from '../device/location';
 import type { Device } from '../device/types';
 import { reportsHere, type ChildSharing } from '../store/sharing';
 import { watch, type Store } from '../store/store';
-import { retrying } from '../sync/retrying';
+import { createRetryingTask } from '../lib/retryingTask';
 import { scheduleReports } from './schedule';
 import { openSwitches } from './switches';
 
@@ -16,7 +16,11 @@ const dependsOnPermission = (state: ChildSharing) =>
   reportsHere(state) || state.access === 'refused';
 
 /** Only `switchOn` starts reporting. What the server says can only end it. */
-export async function keepSharing(device: Device, api: Api, store: Store) {
+export async function startSharingController(
+  device: Device,
+  api: Api,
+  store: Store,
+) {
   const { background, clock, locator } = device;
   const switches = await openSwitches(device.storage, store);
   let schedule: ReturnType<typeof scheduleReports> | null = null;
@@ -42,14 +46,14 @@ export async function keepSharing(device: Device, api: Api, store: Store) {
     return { switchOffs, skewMs: Date.parse(now) - clock.now().getTime() };
   }
 
-  const owedSwitchOffs = retrying(async () => {
+  const owedSwitchOffs = createRetryingTask(async () => {
     for (const id of switches.filterChildIds(({ offOwed }) => offOwed)) {
       await api.sendAs(id, locationApi.switchOff, { id });
       switches.change(id, { offOwed: false, onMap: false });
     }
   });
 
-  const refreshing = retrying(async () => {
+  const refreshing = createRetryingTask(async () => {
     const id = switches.openChild();
     if (id) {
       await readServer(id);

@@ -1,71 +1,72 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { chatApi } from '@unaga/core';
 import type { Api } from '../api/api';
-import type { LiveLine } from '../api/live';
+import type { LiveConnection } from '../api/live';
 import { chat } from '../store/chat';
 import { watch, type Store } from '../store/store';
-import { retrying } from '../sync/retrying';
-import type { ChatArchive, Chatter } from './chatArchive';
+import { createRetryingTask } from '../lib/retryingTask';
+import type { ChatArchive, ChatOwner } from './chatArchive';
 import { deliverOutbox } from './outbox';
 
 const { conditionsChanged } = chat.actions;
 
 /** Keeps one profile's chat in step between the store, the device's storage and the server, until it is closed. */
-export function keepChat(
-  chatter: Chatter,
-  line: LiveLine,
+export function startChatController(
+  owner: ChatOwner,
+  connection: LiveConnection,
   archive: ChatArchive,
   api: Api,
   store: Store,
 ) {
   let closed = false;
-  const current = () => store.getState().chat;
+  const getChat = () => store.getState().chat;
   // An answer may come when the store already holds another profile's chat.
-  const note = (action: UnknownAction) => closed || store.dispatch(action);
+  const dispatchIfOpen = (action: UnknownAction) =>
+    closed || store.dispatch(action);
 
-  const readMark = retrying(async () => {
+  const readMark = createRetryingTask(async () => {
     if (!closed) {
-      await api.sendAs(chatter.id, chatApi.markRead, {
-        input: { seq: current().own.readSeq },
+      await api.sendAs(owner.id, chatApi.markRead, {
+        input: { seq: getChat().own.readSeq },
       });
     }
   });
 
-  const catchUp = retrying(async () => {
+  const catchUp = createRetryingTask(async () => {
     try {
-      if (!current().opened) {
-        note(chat.actions.opened(await archive.read()));
+      if (!getChat().opened) {
+        dispatchIfOpen(chat.actions.opened(await archive.read()));
       }
       if (!closed) {
-        const page = await api.sendAs(chatter.id, chatApi.page, { input: {} });
-        note(chat.actions.caughtUp(page));
-        if (current().own.readSeq > page.readSeq) {
+        const page = await api.sendAs(owner.id, chatApi.page, { input: {} });
+        dispatchIfOpen(chat.actions.caughtUp(page));
+        if (getChat().own.readSeq > page.readSeq) {
           readMark.request();
         }
       }
     } catch (error) {
-      note(conditionsChanged({ loadFailed: true }));
+      dispatchIfOpen(conditionsChanged({ loadFailed: true }));
       throw error;
     }
   });
 
-  const noteOffline = () => note(conditionsChanged({ offline: true }));
-  line.socket
+  const setOffline = () => dispatchIfOpen(conditionsChanged({ offline: true }));
+  connection.socket
     .on('connect', () => {
-      note(conditionsChanged({ offline: false }));
+      dispatchIfOpen(conditionsChanged({ offline: false }));
       catchUp.request();
     })
-    .on('connect_error', noteOffline)
-    .on('disconnect', noteOffline)
+    .on('connect_error', setOffline)
+    .on('disconnect', setOffline)
     .on('members:changed', catchUp.request)
     .on('message:new', message => {
-      note(chat.actions.arrived(message));
-      if (message.seq > (current().thread?.wholeToSeq ?? 0)) {
+      dispatchIfOpen(chat.actions.arrived(message));
+      if (message.seq > (getChat().thread?.wholeToSeq ?? 0)) {
         catchUp.request();
       }
     });
 
-  const running = [
+  const cleanups = [
     catchUp.stop,
     readMark.stop,
     watch(
@@ -79,28 +80,28 @@ export function keepChat(
       state => state.chat.thread,
       thread => thread && archive.saveThread(thread),
     ),
-    deliverOutbox(line, store),
+    deliverOutbox(connection, store),
   ];
   catchUp.request();
 
   return {
     catchUp: catchUp.request,
     markRead(seq: number) {
-      note(chat.actions.read(seq));
+      dispatchIfOpen(chat.actions.read(seq));
       readMark.request();
     },
     async pageBack(before: number) {
-      const page = await api.sendAs(chatter.id, chatApi.page, {
+      const page = await api.sendAs(owner.id, chatApi.page, {
         input: { before },
       });
-      note(chat.actions.pagedBack({ before, page }));
+      dispatchIfOpen(chat.actions.pagedBack({ before, page }));
     },
     close() {
       closed = true;
-      running.forEach(stop => stop());
+      cleanups.forEach(stop => stop());
       store.dispatch(chat.actions.closed());
     },
   };
 }
 
-export type ChatKeeper = ReturnType<typeof keepChat>;
+export type ChatController = ReturnType<typeof startChatController>;

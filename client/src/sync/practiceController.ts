@@ -13,14 +13,14 @@ import type { Device } from '../device/types';
 import { practices } from '../store/practices';
 import { profiles } from '../store/profiles';
 import { openArchive } from './archive';
-import { newId } from './newId';
-import { retrying } from './retrying';
+import { newId } from '../lib/newId';
+import { createRetryingTask } from '../lib/retryingTask';
 import { uploadAll } from './upload';
 
 export type Rule = (practice: Practice, moment: Moment) => Change;
 
 /** Every change to a child's practice passes through here: to the screen, to the device's storage, then to the server. */
-export async function keepPractice(
+export async function openPracticeController(
   childId: string,
   { storage, clock }: Pick<Device, 'storage' | 'clock'>,
   api: Api,
@@ -54,7 +54,7 @@ export async function keepPractice(
     }
   }
 
-  const sync = retrying(async () => {
+  const sync = createRetryingTask(async () => {
     const devicePinHash = await upload();
     if (!closed) {
       await onPinHash(devicePinHash);
@@ -83,15 +83,16 @@ export async function keepPractice(
   return {
     apply,
     sync,
-    /** Unsent practice stays for the child's next sign-in, unless the child no longer exists. */
-    async close(wipe: boolean) {
+    close(isChildRemoved: boolean) {
       closed = true;
       sync.stop();
-      if (wipe) {
-        await archive.wipe();
+      if (isChildRemoved) {
+        archive.discardJournal();
       }
     },
   };
 }
 
-export type PracticeKeeper = Awaited<ReturnType<typeof keepPractice>>;
+export type PracticeController = Awaited<
+  ReturnType<typeof openPracticeController>
+>;

@@ -1,24 +1,29 @@
 import { noop } from 'es-toolkit';
-import { ApiError } from '../api/ApiError';
 
 const FIRST_BACKOFF_MS = 5000;
 const MAX_BACKOFF_MS = 5 * 60_000;
 /** A misconfigured proxy must not suspend syncing for days. */
 const MAX_RETRY_AFTER_MS = 60 * 60_000;
 
+type RetryAfterError = Error & { retryAfterMs: number };
+
+const hasRetryAfter = (error: unknown): error is RetryAfterError =>
+  error instanceof Error &&
+  'retryAfterMs' in error &&
+  Number(error.retryAfterMs) > 0;
+
 /** Runs `task` on request, one run at a time, and retries a failure with exponential backoff. */
-export function retrying(task: () => Promise<void>) {
+export function createRetryingTask(task: () => Promise<void>) {
   let lastRun: Promise<unknown> = Promise.resolve();
   let queuedRun: Promise<void> | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   /** Set until the delay of its Retry-After header has passed. */
-  let retryAfterError: ApiError | null = null;
+  let retryAfterError: RetryAfterError | null = null;
   let stopped = false;
 
   function scheduleRetry(error: unknown) {
-    retryAfterError =
-      error instanceof ApiError && error.retryAfterMs > 0 ? error : null;
+    retryAfterError = hasRetryAfter(error) ? error : null;
     const retryAfterMs = Math.min(
       retryAfterError?.retryAfterMs ?? 0,
       MAX_RETRY_AFTER_MS,

@@ -2,7 +2,7 @@ import type { Delivery } from '@unaga/core';
 import { noop } from 'es-toolkit';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../components/Button';
+import { Button } from './Button';
 import { useDevice } from '../device/context';
 import { useOnForeground } from '../hooks/useOnForeground';
 import { useAppSelector } from '../store/hooks';

@@ -9,7 +9,10 @@ import { watch, type Store } from '../store/store';
 const selectDashboard = familyData.endpoints.dashboard.select();
 
 /** Keeps a guardian's last Dashboard on the device for as long as their profile is there. */
-export async function keepDashboards(store: Store, storage: KeyValueStorage) {
+export async function persistDashboards(
+  store: Store,
+  storage: KeyValueStorage,
+) {
   const { kept } = lastDashboards.actions;
   const dashboards = createCollection(storage, {
     path: ['dashboards'],
