@@ -3,9 +3,17 @@ import { Client, escapeIdentifier } from 'pg';
 
 const MISSING_DATABASE = '3D000';
 
-export const configuredDatabaseUrl = () =>
-  process.env.DATABASE_URL ||
-  `postgres://${encodeURIComponent(userInfo().username)}@localhost:5432/unaga_dev`;
+export function configuredDatabaseUrl() {
+  const connectionString =
+    process.env.DATABASE_URL || 'postgres://localhost:5432/unaga_dev';
+  if (new Client({ connectionString }).user) {
+    return connectionString;
+  }
+  // pg's default user is $USER, which containers often leave unset.
+  const url = new URL(connectionString);
+  url.searchParams.set('user', userInfo().username);
+  return url.href;
+}
 
 /** The address of another database on the same server. */
 export const withDatabase = (url: string, name: string) =>
