@@ -125,3 +125,9 @@ test.each([
     expect(status).toBe(exitCode);
   },
 );
+
+test('the app delegate excludes AsyncStorage’s directory from backups at launch', () => {
+  expect(read('ios/Unaga/AppDelegate.swift')).toMatch(
+    /try\? excludeStorageFromBackups\(\).*\.applicationSupportDirectory.*isExcludedFromBackup = true/s,
+  );
+});
