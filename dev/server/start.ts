@@ -7,6 +7,7 @@ import { startBackend } from './backend';
 import { configuredDatabaseUrl } from './database';
 import { createDevClock } from './devClock';
 import { backendForPreview } from './previewPlugin';
+import { createViteLogger } from './viteLogger';
 
 const clock = createDevClock();
 const backend = await startBackend(
@@ -32,8 +33,7 @@ const preview = await createServer({
       makeReports({ pool: backend.pool, now: clock.now }),
     ),
   ],
-  logLevel: 'warn',
-  clearScreen: false,
+  customLogger: createViteLogger('warn'),
 });
 await preview.listen();
 const address = preview.resolvedUrls?.local[0];

@@ -2,27 +2,12 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { build, createLogger, preview } from 'vite';
+import { build, preview } from 'vite';
+import { createViteLogger } from '../../dev/server/viteLogger';
 
 const configFile = fileURLToPath(
   new URL('../../dev/vite.config.ts', import.meta.url),
 );
-
-/** Omits the WebSocket proxy errors that a closing browser causes. */
-function createFilteredLogger() {
-  const logger = createLogger('error');
-  return {
-    ...logger,
-    error(message, options) {
-      const isSocketReset =
-        message.includes('ws proxy') &&
-        ['ECONNRESET', 'EPIPE'].includes(options?.error?.code);
-      if (!isSocketReset) {
-        logger.error(message, options);
-      }
-    },
-  };
-}
 
 /** Serves a production build of the browser preview on a free port. */
 export async function servePreview(plugins = []) {
@@ -36,7 +21,7 @@ export async function servePreview(plugins = []) {
   const server = await preview({
     ...config,
     preview: { host: '127.0.0.1', port: 0 },
-    customLogger: createFilteredLogger(),
+    customLogger: createViteLogger('error'),
     plugins,
   });
 
