@@ -16,8 +16,19 @@ const project = name => ({
   },
   // These ship as ES modules only.
   transformIgnorePatterns: ['/node_modules/(?!(@noble|node-pg-migrate)/)'],
-  // Looking a global up through Jest's sandbox is slow, and the solvers lean on Math.
-  sandboxInjectedGlobals: ['Math'],
+  // Looking a global up through Jest's sandbox is slow, and the generators use these in their inner loops.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Boolean',
+    'Infinity',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Set',
+    'String',
+    'Uint8Array',
+  ],
 });
 
 export default {
