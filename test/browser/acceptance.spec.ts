@@ -3,12 +3,13 @@ import { birthDateAt, PIN } from '../../backend/test/support/client';
 import { attempt, completedTest } from '../../core/test/support/records';
 import {
   button,
+  createVisibilityCheck,
   enterCode,
   enterPin,
   field,
   pageTime,
-  playOn,
-  pondering,
+  playUntil,
+  createThinkingDelay,
   signInChild,
   startFamily,
   submitChild,
@@ -99,17 +100,17 @@ test('check 5: a 4-year-old’s wordless test, and then an offline session, reac
   await signInChild(child, code);
   await button(child, 'Start test').click();
   const items = new Set();
-  await playOn(child, {
-    until: () => child.getByTestId('radar').isVisible(),
-    knows: ({ trial, exercise }) =>
+  await playUntil(child, {
+    isDone: createVisibilityCheck(child.getByTestId('radar')),
+    isAnswerRight: ({ trial, exercise }) =>
       trial.level <= (exercise.skillKey === 'logic' ? 4 : 2),
-    async watch(sight) {
-      if (!sight || !items.has(sight.trial)) {
+    async onStep(snapshot) {
+      if (!snapshot || !items.has(snapshot.trial)) {
         expect(await writingOn(child)).toBe('');
       }
-      if (sight?.trial.purpose === 'placement') {
-        expect(sight.exercise.pictureOnly).toBe(true);
-        items.add(sight.trial);
+      if (snapshot?.trial.purpose === 'placement') {
+        expect(snapshot.exercise.pictureOnly).toBe(true);
+        items.add(snapshot.trial);
       }
     },
   });
@@ -127,9 +128,9 @@ test('check 5: a 4-year-old’s wordless test, and then an offline session, reac
   await button(child, 'Go home').click();
   await child.context().setOffline(true);
   await button(child, 'Today’s practice').click();
-  await playOn(child, {
-    until: () => button(child, 'That’s all for today').isVisible(),
-    watch: pondering(child, 20_000),
+  await playUntil(child, {
+    isDone: createVisibilityCheck(button(child, 'That’s all for today')),
+    onStep: createThinkingDelay(child, 20_000),
   });
   expect(await writingOn(child)).toBe('');
   await button(child, 'That’s all for today').click();
@@ -173,9 +174,9 @@ test('check 6: a perfect exercise takes level 5 at 0.8 to level 6 at 0.86', asyn
   await holdClock(phone);
   await signInChild(phone, child.code);
   await button(phone, 'Today’s practice').click();
-  await playOn(phone, {
-    until: () => phone.getByText('Up to level').isVisible(),
-    watch: pondering(phone, 20_000),
+  await playUntil(phone, {
+    isDone: createVisibilityCheck(phone.getByText('Up to level')),
+    onStep: createThinkingDelay(phone, 20_000),
   });
 
   await expect(phone.getByText('Up to level 6')).toBeVisible();
@@ -199,9 +200,9 @@ test('check 7: ten minutes, a five-minute pause and five more complete the sessi
 
   async function playExactly(ms) {
     const end = (await pageTime(phone)) + ms;
-    await playOn(phone, {
-      until: async () => (await pageTime(phone)) > end - 30_000,
-      watch: pondering(phone, 15_000),
+    await playUntil(phone, {
+      isDone: async () => (await pageTime(phone)) > end - 30_000,
+      onStep: createThinkingDelay(phone, 15_000),
     });
     await phone.clock.fastForward(end - (await pageTime(phone)));
     await button(phone, 'Pause').click();

@@ -1,6 +1,12 @@
 import { completedTest, session } from '../../core/test/support/records';
-import { button, playOn, pondering, signInChild } from '../support/app';
-import { holdClock, look } from '../support/player';
+import {
+  button,
+  createVisibilityCheck,
+  playUntil,
+  createThinkingDelay,
+  signInChild,
+} from '../support/app';
+import { holdClock, readSnapshot } from '../support/player';
 import { api, expect, test } from '../support/test';
 
 /** A placed seven-year-old in Ulaanbaatar, signed in at a time of day, after some minutes on another device. */
@@ -22,14 +28,11 @@ async function childAt(newPhone, time, minutesElsewhere = 0) {
 }
 
 function playItems(phone, count, purpose = 'practice') {
-  const met = new Set();
-  return playOn(phone, {
-    async until() {
-      const sight = await look(phone);
-      return (
-        sight?.trial.purpose === purpose && met.add(sight.trial).size > count
-      );
-    },
+  const seenTrials = new Set();
+  return playUntil(phone, {
+    isDone: snapshot =>
+      snapshot?.trial.purpose === purpose &&
+      seenTrials.add(snapshot.trial).size > count,
   });
 }
 
@@ -41,7 +44,7 @@ test('a test that is quit, or killed offline, resumes at its next item', async (
   await holdClock(phone);
   await signInChild(phone, child.code);
   await phone.route('**/api/**', route => route.abort());
-  const levelAsked = async () => (await look(phone)).trial.level;
+  const levelAsked = async () => (await readSnapshot(phone)).trial.level;
 
   await button(phone, 'Start test').click();
   await playItems(phone, 1, 'placement');
@@ -61,17 +64,24 @@ test('two devices’ minutes complete the day, and extra rounds stop at 20', asy
   newPhone,
 }) => {
   const { phone } = await childAt(newPhone, '16:00', 14);
-  const atSummary = () =>
-    phone.getByText('Today’s practice is done').isVisible();
+  const atSummary = createVisibilityCheck(
+    phone.getByText('Today’s practice is done'),
+  );
   await button(phone, 'Today’s practice').click();
-  await playOn(phone, { until: atSummary, watch: pondering(phone, 20_000) });
+  await playUntil(phone, {
+    isDone: atSummary,
+    onStep: createThinkingDelay(phone, 20_000),
+  });
   await expect(
     phone.getByText('Something new has come to your steppe.'),
   ).toBeVisible();
 
   while (await button(phone, 'Extra round').isVisible()) {
     await button(phone, 'Extra round').click();
-    await playOn(phone, { until: atSummary, watch: pondering(phone, 20_000) });
+    await playUntil(phone, {
+      isDone: atSummary,
+      onStep: createThinkingDelay(phone, 20_000),
+    });
   }
   await button(phone, 'That’s all for today').click();
   await expect(

@@ -1,11 +1,17 @@
 import { completedTest } from '../../core/test/support/records';
-import { button, playOn, signInChild, writingOn } from '../support/app';
+import {
+  button,
+  createVisibilityCheck,
+  playUntil,
+  signInChild,
+  writingOn,
+} from '../support/app';
 import {
   crashInjectors,
   expectCrashLogged,
   restoreBuiltIns,
 } from '../support/crashes';
-import { holdClock, look } from '../support/player';
+import { holdClock, readSnapshot } from '../support/player';
 import { api, expect, test } from '../support/test';
 
 const findCrashCard = phone =>
@@ -19,8 +25,8 @@ async function openChildHome(newPhone, child) {
 }
 
 async function waitForTrial(phone) {
-  await playOn(phone, { until: async () => (await look(phone)) !== null });
-  return look(phone);
+  await playUntil(phone, { isDone: snapshot => snapshot !== null });
+  return readSnapshot(phone);
 }
 
 for (const [part, injectCrash] of Object.entries(crashInjectors)) {
@@ -35,7 +41,9 @@ for (const [part, injectCrash] of Object.entries(crashInjectors)) {
     const first = await waitForTrial(phone);
 
     await injectCrash(phone);
-    await playOn(phone, { until: () => findCrashCard(phone).isVisible() });
+    await playUntil(phone, {
+      isDone: createVisibilityCheck(findCrashCard(phone)),
+    });
     expect(await writingOn(phone)).toBe('');
     await restoreBuiltIns(phone);
 

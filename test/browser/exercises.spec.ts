@@ -63,11 +63,11 @@ for (const exercise of exercises) {
           `${screen.width}px`,
         );
 
-        const trial = await playTrial(page, right, async sight => {
-          if (sight.tapCount === 0) {
-            expect(layoutFaults(sight, screen)).toEqual([]);
+        const trial = await playTrial(page, right, async snapshot => {
+          if (snapshot.tapCount === 0) {
+            expect(layoutFaults(snapshot, screen)).toEqual([]);
           }
-          if (youngest === 'little' && sight.questionIndex === 0) {
+          if (youngest === 'little' && snapshot.questionIndex === 0) {
             const drawn = await page.evaluate(() => ({
               text: document.body.textContent,
               deadline:

@@ -1,9 +1,9 @@
 import { PEEK_MS } from '@unaga/core/exercises/working-memory/peekOnce';
 import {
-  act,
+  playStep,
   centreOf,
   holdClock,
-  look,
+  readSnapshot,
   openExercise,
 } from '../support/player';
 import { expect, test } from '../support/test';
@@ -13,14 +13,14 @@ test('no touch counts while the targets move to new places', async ({
 }) => {
   await holdClock(page);
   await openExercise(page, { exercise: 'peek_once', level: 5, band: 'middle' });
-  await act(page, await look(page));
-  const { x, y } = centreOf(await look(page), '0');
+  await playStep(page, await readSnapshot(page));
+  const { x, y } = centreOf(await readSnapshot(page), '0');
 
   const counted = [];
   for (const waitMs of [0, PEEK_MS - 100, 100]) {
     await page.clock.fastForward(waitMs);
     await page.touchscreen.tap(x, y);
-    counted.push((await look(page)).tapCount);
+    counted.push((await readSnapshot(page)).tapCount);
   }
   expect(counted).toEqual([1, 1, 2]);
 });

@@ -1,10 +1,10 @@
 import { pace } from '@unaga/core';
 import { button } from '../support/app';
 import {
-  act,
+  playStep,
   centreOf,
   holdClock,
-  look,
+  readSnapshot,
   openExercise,
   playTrial,
 } from '../support/player';
@@ -12,29 +12,29 @@ import { expect, test } from '../support/test';
 
 const scored = page => page.locator('body').getAttribute('data-scored');
 const answerOf = ({ exercise, question }) => exercise.solve(question)[0].target;
-const foilOf = sight =>
-  sight.targets.find(({ name }) => name !== answerOf(sight)).name;
+const foilOf = snapshot =>
+  snapshot.targets.find(({ name }) => name !== answerOf(snapshot)).name;
 
-async function tap(page, sight, target) {
-  const { x, y } = centreOf(sight, target);
+async function tap(page, snapshot, target) {
+  const { x, y } = centreOf(snapshot, target);
   await page.touchscreen.tap(x, y);
 }
 
 async function openSettled(page, query) {
   await holdClock(page);
   await openExercise(page, query);
-  await look(page);
+  await readSnapshot(page);
   await page.clock.fastForward(pace.SETTLE_MS);
-  return look(page);
+  return readSnapshot(page);
 }
 
 async function actUntil(page, reached, right = true) {
-  let sight = await look(page);
-  while (!reached(sight)) {
-    await act(page, sight, right);
-    sight = await look(page);
+  let snapshot = await readSnapshot(page);
+  while (!reached(snapshot)) {
+    await playStep(page, snapshot, right);
+    snapshot = await readSnapshot(page);
   }
-  return sight;
+  return snapshot;
 }
 
 test('a burst of taps scores once, and none reaches the next item', async ({
@@ -53,7 +53,7 @@ test('a burst of taps scores once, and none reaches the next item', async ({
   const next = await actUntil(page, ({ trial }) => trial !== first.trial);
   await tap(page, first, answerOf(first));
 
-  expect(await look(page)).toMatchObject({
+  expect(await readSnapshot(page)).toMatchObject({
     trial: next.trial,
     step: 'asking',
     tapCount: 0,
@@ -65,10 +65,10 @@ test('two fingers count as one touch, and a finger left down answers nothing mor
   page,
 }) => {
   await openSettled(page, { exercise: 'stepping_stones' });
-  const sight = await actUntil(page, ({ phase }) => phase.open);
-  const touchPoints = sight.exercise
-    .solve(sight.question)
-    .map(({ target }, id) => ({ id, ...centreOf(sight, target) }));
+  const snapshot = await actUntil(page, ({ phase }) => phase.open);
+  const touchPoints = snapshot.exercise
+    .solve(snapshot.question)
+    .map(({ target }, id) => ({ id, ...centreOf(snapshot, target) }));
   const screen = await page.context().newCDPSession(page);
 
   await screen.send('Input.dispatchTouchEvent', {
@@ -80,12 +80,15 @@ test('two fingers count as one touch, and a finger left down answers nothing mor
     type: 'touchEnd',
     touchPoints: [],
   });
-  expect(await look(page)).toMatchObject({ step: 'asking', tapCount: 1 });
+  expect(await readSnapshot(page)).toMatchObject({
+    step: 'asking',
+    tapCount: 1,
+  });
 });
 
 test('a tap while the path is being shown is ignored', async ({ page }) => {
-  const sight = await openSettled(page, { exercise: 'stepping_stones' });
-  await tap(page, sight, foilOf(sight));
+  const snapshot = await openSettled(page, { exercise: 'stepping_stones' });
+  await tap(page, snapshot, foilOf(snapshot));
   await playTrial(page, true);
   expect(await scored(page)).toBe('1');
 });
@@ -97,9 +100,9 @@ test('one question’s deadline does not end the next', async ({ page }) => {
     ({ questionIndex, phase }) => questionIndex === 1 && phase?.open,
   );
   await page.clock.fastForward(second.phase.ms - 1);
-  expect((await look(page)).step).toBe('asking');
+  expect((await readSnapshot(page)).step).toBe('asking');
   await page.clock.fastForward(1);
-  expect((await look(page)).step).toBe('judged');
+  expect((await readSnapshot(page)).step).toBe('judged');
 });
 
 test('a lesson is shown, then tried unscored, and the foal helps after three misses', async ({
@@ -110,7 +113,10 @@ test('a lesson is shown, then tried unscored, and the foal helps after three mis
     lesson: 'yes',
   });
   await tap(page, shown, foilOf(shown));
-  expect(await look(page)).toMatchObject({ demonstrating: true, tapCount: 0 });
+  expect(await readSnapshot(page)).toMatchObject({
+    demonstrating: true,
+    tapCount: 0,
+  });
 
   const turns = [];
   for (const right of [
@@ -124,7 +130,7 @@ test('a lesson is shown, then tried unscored, and the foal helps after three mis
     true,
     true,
   ]) {
-    const { demonstrating, trial } = await look(page);
+    const { demonstrating, trial } = await readSnapshot(page);
     turns.push(demonstrating ? 'foal' : trial.purpose);
     await playTrial(page, right);
   }
@@ -166,10 +172,10 @@ test('a pause hides the item, keeps a puzzle as it stands, and deals a memory it
     await openExercise(page, { exercise, level: 5 });
     const before = await actUntil(page, ({ tapCount }) => tapCount === 2);
     await button(page, 'Pause').click();
-    expect(await look(page)).toBeNull();
+    expect(await readSnapshot(page)).toBeNull();
     await button(page, 'Keep going').click();
 
-    const after = await look(page);
+    const after = await readSnapshot(page);
     expect([after.trial === before.trial, after.tapCount]).toEqual([
       kept,
       kept ? 2 : 0,
@@ -187,9 +193,9 @@ test('play pauses after a minute without a touch, or two in a puzzle', async ({
     ['towers', 120_000],
   ]) {
     await openExercise(page, { exercise });
-    await look(page);
+    await readSnapshot(page);
     await page.clock.fastForward(limitMs - 1);
-    expect(await look(page)).not.toBeNull();
+    expect(await readSnapshot(page)).not.toBeNull();
     await page.clock.fastForward(1);
     await expect(button(page, 'Keep going')).toBeVisible();
   }

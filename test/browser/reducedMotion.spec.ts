@@ -1,6 +1,6 @@
 import { getWelcomeButton } from '../support/accounts';
 import { openApp } from '../support/app';
-import { holdClock, look, openExercise } from '../support/player';
+import { holdClock, readSnapshot, openExercise } from '../support/player';
 import { expect, test } from '../support/test';
 
 const SAMPLE_COUNT = 4;
@@ -32,7 +32,7 @@ for (const [reducedMotion, behaviour, expectedFrameCount] of [
     await holdClock(page);
     await openApp(page);
     await getWelcomeButton(page).waitFor();
-    await look(page);
+    await readSnapshot(page);
     await page.clock.runFor(FOAL_IDLE_INTERVAL_MS);
 
     expect(await countDistinctFrames(page.getByRole('main'))).toBe(
@@ -51,8 +51,8 @@ for (const [exercise, movingPhase] of [
     const page = await newPhone({ reducedMotion: 'reduce' });
     await holdClock(page);
     await openExercise(page, { exercise, level: 3, band: 'middle' });
-    await page.clock.fastForward((await look(page)).phase.ms);
-    expect((await look(page)).phase.name).toBe(movingPhase);
+    await page.clock.fastForward((await readSnapshot(page)).phase.ms);
+    expect((await readSnapshot(page)).phase.name).toBe(movingPhase);
 
     expect(await countDistinctFrames(page.getByTestId(/^trial\//))).toBe(
       SAMPLE_COUNT,

@@ -3,9 +3,10 @@ import { PIN } from '../../backend/test/support/client';
 import { completedTest, session } from '../../core/test/support/records';
 import {
   button,
+  createVisibilityCheck,
   enterPin,
-  playOn,
-  pondering,
+  playUntil,
+  createThinkingDelay,
   signInChild,
   signInParent,
 } from '../support/app';
@@ -82,9 +83,9 @@ test('check 8: no reminder arrives after a completed session, and the next day�
 
   const finishButton = button(tablet, 'That’s all for today');
   await button(tablet, 'Today’s practice').click();
-  await playOn(tablet, {
-    until: () => finishButton.isVisible(),
-    watch: pondering(tablet, 20_000),
+  await playUntil(tablet, {
+    isDone: createVisibilityCheck(finishButton),
+    onStep: createThinkingDelay(tablet, 20_000),
   });
   await finishButton.click();
   await advanceClockTo(tablet, '18:30:00');

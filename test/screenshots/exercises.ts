@@ -1,13 +1,18 @@
 import { ANSWER, type Exercise } from '@unaga/core';
-import { act, look, openExercise, type Sight } from '../support/player';
+import {
+  playStep,
+  readSnapshot,
+  openExercise,
+  type TrialSnapshot,
+} from '../support/player';
 import type { Recorder } from './recorder';
 
-const askingAt = (sight: Sight, share: number) =>
-  sight.phase?.name === ANSWER &&
-  sight.tapCount >=
-    Math.floor(sight.exercise.solve(sight.question).length * share);
+const askingAt = (snapshot: TrialSnapshot, share: number) =>
+  snapshot.phase?.name === ANSWER &&
+  snapshot.tapCount >=
+    Math.floor(snapshot.exercise.solve(snapshot.question).length * share);
 
-function longestWatch({ exercise, question }: Sight) {
+function longestWatch({ exercise, question }: TrialSnapshot) {
   const phases = exercise.phases(question);
   const before = phases.slice(
     0,
@@ -21,39 +26,40 @@ const moments = [
   {
     name: 'watching',
     right: true,
-    reached: (sight: Sight) => sight.phase?.name === longestWatch(sight).name,
+    reached: (snapshot: TrialSnapshot) =>
+      snapshot.phase?.name === longestWatch(snapshot).name,
   },
   {
     name: 'asking',
     right: true,
-    reached: (sight: Sight) => askingAt(sight, 0),
+    reached: (snapshot: TrialSnapshot) => askingAt(snapshot, 0),
   },
   {
     name: 'halfway',
     right: true,
-    reached: (sight: Sight) => askingAt(sight, 0.5),
+    reached: (snapshot: TrialSnapshot) => askingAt(snapshot, 0.5),
   },
   {
     name: 'right',
     right: true,
-    reached: (sight: Sight) => sight.step === 'judged',
+    reached: (snapshot: TrialSnapshot) => snapshot.step === 'judged',
   },
   {
     name: null,
     right: true,
-    reached: (sight: Sight) => sight.step === 'asking',
+    reached: (snapshot: TrialSnapshot) => snapshot.step === 'asking',
   },
   {
     name: 'wrong',
     right: false,
-    reached: (sight: Sight) => sight.step === 'judged',
+    reached: (snapshot: TrialSnapshot) => snapshot.step === 'judged',
   },
   {
     name: 'shown',
     right: false,
-    reached: (sight: Sight) =>
-      sight.step === 'showing' &&
-      sight.tapCount === sight.exercise.solve(sight.question).length,
+    reached: (snapshot: TrialSnapshot) =>
+      snapshot.step === 'showing' &&
+      snapshot.tapCount === snapshot.exercise.solve(snapshot.question).length,
   },
 ];
 
@@ -82,18 +88,18 @@ async function captureExercise(
   for (const { name, right, reached } of moments.filter(
     moment => story || moment.name === 'asking',
   )) {
-    let sight = await look(page);
-    for (let steps = 0; !reached(sight); steps++) {
+    let snapshot = await readSnapshot(page);
+    for (let steps = 0; !reached(snapshot); steps++) {
       if (steps > 400) {
         throw new Error(`${exercise.id} never reached "${name}"`);
       }
-      await act(page, sight, right);
-      sight = await look(page);
+      await playStep(page, snapshot, right);
+      snapshot = await readSnapshot(page);
     }
     if (name) {
-      const lasts = sight.phase
-        ? (sight.phase.ms ?? Infinity) * 0.3
-        : sight.exercise.feedbackMs * 0.8;
+      const lasts = snapshot.phase
+        ? (snapshot.phase.ms ?? Infinity) * 0.3
+        : snapshot.exercise.feedbackMs * 0.8;
       await page.clock.runFor(Math.floor(Math.min(lasts, 400)));
       await capture(`${exercise.id} · ${level} · ${name}`);
     }

@@ -3,7 +3,7 @@ import { ownNetwork } from '../../backend/test/support/client';
 import { findAccessibilityViolations } from '../support/axe';
 import { screenSizes } from '../support/chromium';
 import { collectConsoleProblems } from '../support/console';
-import { holdClock, look } from '../support/player';
+import { holdClock, readSnapshot } from '../support/player';
 import { listFocusedRoutes } from './routes';
 import { applyTextScale } from './textScale';
 
@@ -40,7 +40,7 @@ async function waitForLayout(page: Page) {
         ),
     );
     await page.clock.runFor(FRAME_MS);
-    await look(page);
+    await readSnapshot(page);
   }
 }
 

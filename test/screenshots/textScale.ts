@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { look } from '../support/player';
+import { readSnapshot } from '../support/player';
 import { listFibers } from './fibers';
 
 /** Runs in the page. Makes every mounted `useWindowDimensions` return `fontScale`. */
@@ -66,6 +66,6 @@ function scaleTextElements(fibers, textScale: number) {
 /** Emulates the system font scale, which react-native-web ignores, for everything that is currently mounted. */
 export async function applyTextScale(page: Page, textScale: number) {
   await (await listFibers(page)).evaluate(setFontScale, textScale);
-  await look(page);
+  await readSnapshot(page);
   await (await listFibers(page)).evaluate(scaleTextElements, textScale);
 }

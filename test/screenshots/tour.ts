@@ -3,7 +3,7 @@ import { mapKeys } from 'es-toolkit';
 import { PASSWORD, PIN } from '../../backend/test/support/client';
 import { createTranslator } from '../../client/src/i18n';
 import { button, enterPin, fillIn, openApp } from '../support/app';
-import { look } from '../support/player';
+import { readSnapshot } from '../support/player';
 import type { Recorder } from './recorder';
 
 const ANIMATION_MS = 1200;
@@ -32,7 +32,7 @@ export async function startTour(recorder: Recorder) {
 
   /** Captures the screen once its animations have ended, with `scrollTarget` at the top. */
   async function captureScrolled(caption: string, scrollTarget?: Locator) {
-    await look(page);
+    await readSnapshot(page);
     await page.clock.runFor(ANIMATION_MS);
     await recorder.capture(caption, scrollTarget);
   }

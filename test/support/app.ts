@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { PASSWORD, PIN } from '../../backend/test/support/client';
-import { act, look, type Sight } from './player';
+import { playStep, readSnapshot, type TrialSnapshot } from './player';
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -76,45 +76,56 @@ export async function signInChild(page: Page, code: string, pin = PIN) {
   await button(page, 'My profile').waitFor();
 }
 
-interface Playing {
-  until(): Promise<boolean>;
-  knows?(sight: Sight): boolean;
-  watch?(sight: Sight | null): Promise<void>;
+/** Each callback's `snapshot` is null while no trial is on screen. */
+interface PlayOptions {
+  isDone(snapshot: TrialSnapshot | null): boolean | Promise<boolean>;
+  isAnswerRight?(snapshot: TrialSnapshot): boolean;
+  onStep?(snapshot: TrialSnapshot | null): Promise<void>;
 }
 
 /** Plays a test or a session by touch, on a held clock, going straight on from each rest. */
-export async function playOn(
+export async function playUntil(
   page: Page,
-  { until, knows = () => true, watch }: Playing,
+  { isDone, isAnswerRight = () => true, onStep }: PlayOptions,
 ) {
+  const nextButton = button(page, /^(Begin|Next game|Эхлэх|Дараагийнх)$/);
   let stepsWithoutTrial = 0;
-  while (!(await until())) {
-    const sight = await look(page);
-    stepsWithoutTrial = sight ? 0 : stepsWithoutTrial + 1;
+  let snapshot = await readSnapshot(page);
+  while (!(await isDone(snapshot))) {
+    stepsWithoutTrial = snapshot ? 0 : stepsWithoutTrial + 1;
     if (stepsWithoutTrial > 20) {
       throw new Error(
         `Play has stopped at:\n${await page.locator('body').ariaSnapshot()}`,
       );
     }
-    await watch?.(sight);
-    const goOn = button(page, /^(Begin|Next game|Эхлэх|Дараагийнх)$/);
-    if (!sight && (await goOn.isVisible())) {
-      await goOn.click();
+    await onStep?.(snapshot);
+    if (!snapshot && (await nextButton.isVisible())) {
+      await nextButton.click();
     } else {
-      await act(page, sight, sight && knows(sight));
+      await playStep(page, snapshot, snapshot && isAnswerRight(snapshot));
     }
+    snapshot = await readSnapshot(page);
   }
 }
 
-/** A child who thinks this long before each untimed answer fills a session in few touches. */
-export const pondering =
-  (page: Page, ms: number) => async (sight: Sight | null) => {
-    if (
-      sight?.phase &&
-      !sight.demonstrating &&
-      sight.phase.ms === undefined &&
-      sight.tapCount === 0
-    ) {
+/** An `isDone` for an element that appears between trials. It skips the slow locator query during one. */
+export const createVisibilityCheck =
+  (locator: Locator) => async (snapshot: TrialSnapshot | null) =>
+    snapshot === null && locator.isVisible();
+
+/** An `onStep` that fills a session in few steps: `ms` pass before each untimed answer, and after the first answer of a timed, scored trial. */
+export const createThinkingDelay =
+  (page: Page, ms: number) => async (snapshot: TrialSnapshot | null) => {
+    if (!snapshot || snapshot.demonstrating) {
+      return;
+    }
+    const { exercise, trial, question, questionIndex, phase, step, tapCount } =
+      snapshot;
+    const isTimed = exercise.phases(question).at(-1).ms !== undefined;
+    const isDelayDue = isTimed
+      ? trial.purpose === 'practice' && questionIndex === 0 && step === 'judged'
+      : phase && phase.ms === undefined && tapCount === 0;
+    if (isDelayDue) {
       // A touch outside every target resets the idle timeout.
       await page.touchscreen.tap(1, 1);
       await page.clock.fastForward(ms);

@@ -19,7 +19,7 @@ const trialNamed = memoize((name: string) => {
 });
 
 /** Lets React finish its work, then reads which trial is on screen and where its targets are. */
-export async function look(page: Page) {
+export async function readSnapshot(page: Page) {
   const seen = await page.evaluate(async () => {
     const { port1, port2 } = new MessageChannel();
     for (let task = 0; task < 8; task++) {
@@ -65,9 +65,9 @@ export async function look(page: Page) {
   };
 }
 
-export type Sight = NonNullable<Awaited<ReturnType<typeof look>>>;
+export type TrialSnapshot = NonNullable<Awaited<ReturnType<typeof readSnapshot>>>;
 
-export function centreOf({ targets, exercise }: Sight, name: string) {
+export function centreOf({ targets, exercise }: TrialSnapshot, name: string) {
   const target = targets.find(candidate => candidate.name === name);
   if (!target) {
     throw new Error(`${exercise.id} does not draw the target "${name}"`);
@@ -76,12 +76,16 @@ export function centreOf({ targets, exercise }: Sight, name: string) {
 }
 
 /** Does the one next thing that a child would: a touch on the screen, or a wait. */
-export async function act(page: Page, sight: Sight | null, right = true) {
-  if (!sight?.phase || sight.demonstrating) {
+export async function playStep(
+  page: Page,
+  snapshot: TrialSnapshot | null,
+  right = true,
+) {
+  if (!snapshot?.phase || snapshot.demonstrating) {
     await page.clock.fastForward(1000);
     return;
   }
-  const { exercise, trial, question, phase, tapCount } = sight;
+  const { exercise, trial, question, phase, tapCount } = snapshot;
   const taps = right
     ? exercise.solve(question)
     : wrongTaps(exercise, question, createRandom(trial.seed));
@@ -91,7 +95,7 @@ export async function act(page: Page, sight: Sight | null, right = true) {
     const waited =
       tapCount === 0 && exercise.phases(question)[0].name !== phase.name;
     await page.clock.fastForward(waited ? 20 : pace.SETTLE_MS);
-    const { x, y } = centreOf(sight, tap.target);
+    const { x, y } = centreOf(snapshot, tap.target);
     // The session can end while the clock advances, and the tap would then hit the next screen.
     if (await page.getByTestId(/^trial\//).isVisible()) {
       await page.touchscreen.tap(x, y);
@@ -101,23 +105,23 @@ export async function act(page: Page, sight: Sight | null, right = true) {
   }
 }
 
-/** Plays the trial on screen to its end, and returns it. `watch` sees every step on the way. */
+/** Plays the trial on screen to its end, and returns it. `onStep` sees every step on the way. */
 export async function playTrial(
   page: Page,
   right: boolean,
-  watch = async (_: Sight) => {},
+  onStep = async (_: TrialSnapshot) => {},
 ) {
-  let sight = await look(page);
-  const { trial } = sight;
-  for (let steps = 0; sight?.trial === trial; steps++) {
+  let snapshot = await readSnapshot(page);
+  const { trial } = snapshot;
+  for (let steps = 0; snapshot?.trial === trial; steps++) {
     if (steps > 600) {
       throw new Error(
-        `${trial.exerciseId} is stuck at question ${sight.questionIndex}, ${sight.step}`,
+        `${trial.exerciseId} is stuck at question ${snapshot.questionIndex}, ${snapshot.step}`,
       );
     }
-    await watch(sight);
-    await act(page, sight, right);
-    sight = await look(page);
+    await onStep(snapshot);
+    await playStep(page, snapshot, right);
+    snapshot = await readSnapshot(page);
   }
   return trial;
 }

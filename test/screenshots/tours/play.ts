@@ -1,4 +1,9 @@
-import { button, playOn, pondering } from '../../support/app';
+import {
+  button,
+  createVisibilityCheck,
+  playUntil,
+  createThinkingDelay,
+} from '../../support/app';
 import { api } from '../../support/test';
 import type { Tour } from '../tour';
 import { uploadHistory } from './history';
@@ -14,16 +19,17 @@ const createPlacementTour = (age: number) => async (tour: Tour) => {
 
   let blockIntroCount = 0;
   const capturedTurns = new Set();
-  await playOn(page, {
-    until: () => page.getByTestId('radar').isVisible(),
-    knows: ({ trial, exercise }) =>
+  await playUntil(page, {
+    isDone: createVisibilityCheck(page.getByTestId('radar')),
+    isAnswerRight: ({ trial, exercise }) =>
       trial.level <= age * 0.4 + (exercise.id.length % 4),
-    async watch(sight) {
+    async onStep(snapshot) {
       const turn =
-        sight && (sight.demonstrating ? 'demonstration' : sight.trial.purpose);
-      if (!sight && [0, 3].includes(blockIntroCount++)) {
+        snapshot &&
+        (snapshot.demonstrating ? 'demonstration' : snapshot.trial.purpose);
+      if (!snapshot && [0, 3].includes(blockIntroCount++)) {
         await captureScreen('Before a block');
-      } else if (sight?.phase?.open && !capturedTurns.has(turn)) {
+      } else if (snapshot?.phase?.open && !capturedTurns.has(turn)) {
         capturedTurns.add(turn);
         await captureScreen(turn);
       }
@@ -46,18 +52,17 @@ const createSessionTour = (age: number) => async (tour: Tour) => {
   await captureScreen('Title');
   await tour.captureOpened('Paused', 'player.pause', 'player.resume');
 
-  const watch = pondering(page, 40_000);
-  await playOn(page, {
-    watch,
-    until: () =>
-      page
-        .getByRole('img', { name: t('child.stars', { count: 3 }) })
-        .isVisible(),
+  const onStep = createThinkingDelay(page, 40_000);
+  await playUntil(page, {
+    onStep,
+    isDone: createVisibilityCheck(
+      page.getByRole('img', { name: t('child.stars', { count: 3 }) }),
+    ),
   });
   await captureScreen('Stars');
-  await playOn(page, {
-    watch,
-    until: () => button(page, t('child.summary.stop')).isVisible(),
+  await playUntil(page, {
+    onStep,
+    isDone: createVisibilityCheck(button(page, t('child.summary.stop'))),
   });
   await captureScreen('Summary');
   await page.context().setOffline(true);
