@@ -16,7 +16,7 @@ import {
   writingOn,
 } from '../support/app';
 import { holdClock } from '../support/player';
-import { api, expect, test } from '../support/test';
+import { allowStatuses, api, expect, test } from '../support/test';
 
 const lastWeek = () =>
   new Date(Date.now() - 8 * 24 * 60 * MINUTE_MS).toISOString();
@@ -36,6 +36,7 @@ test('check 1: a new family’s Dashboard says "Add your first child"', async ({
 test('check 2: a 2-year-old is refused with "Ages 3–15 only"', async ({
   newPhone,
 }) => {
+  allowStatuses(400);
   const phone = await newPhone();
   await startFamily(phone);
   await submitChild(phone, 'Tiny', birthDateAt(2));
@@ -64,6 +65,7 @@ test('check 3: a new child’s home offers only "Start test"', async ({
 test('check 4: five wrong PINs lock sign-in with a 15-minute countdown', async ({
   newPhone,
 }) => {
+  allowStatuses(401, 423);
   const { child } = await api.family();
   const phone = await newPhone();
   // The phone's clock is an hour out, which must not change the wait.

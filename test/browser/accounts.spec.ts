@@ -8,11 +8,12 @@ import {
   openSettings,
 } from '../support/accounts';
 import { button, enterPin, field, fillIn, signInParent } from '../support/app';
-import { api, expect, test } from '../support/test';
+import { allowStatuses, api, expect, test } from '../support/test';
 
 test('a forgotten password is reset with the code from the mail', async ({
   newPhone,
 }) => {
+  allowStatuses(401);
   const { parent } = await api.family();
   await api.confirmAddress(parent);
   const page = await newPhone();
@@ -42,6 +43,7 @@ test('a forgotten password is reset with the code from the mail', async ({
 test('the Dashboard asks until a mistyped address is corrected and confirmed', async ({
   newPhone,
 }) => {
+  allowStatuses(403);
   const { parent } = await api.family();
   const page = await newPhone();
   const email = newAddress();
@@ -120,6 +122,7 @@ test('changing the password signs out only the other devices', async ({
 test('a guardian deletes their account, and the family remains', async ({
   newPhone,
 }) => {
+  allowStatuses(401);
   const { parent } = await api.family();
   const guardian = await api.addGuardian(parent);
   const page = await newPhone();
@@ -155,6 +158,7 @@ async function shareDeviceWithChild(
 test('a password is reset from the prompt on a shared device', async ({
   newPhone,
 }) => {
+  allowStatuses(401);
   const { parent, child } = await api.family();
   await api.confirmAddress(parent);
   const page = await newPhone();
@@ -173,6 +177,7 @@ test('a password is reset from the prompt on a shared device', async ({
 test('deleting the family erases the child profiles on the same device', async ({
   newPhone,
 }) => {
+  allowStatuses(401);
   const { parent, child } = await api.family();
   const page = await newPhone();
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));

@@ -20,7 +20,7 @@ import {
   signInParent,
   submitChild,
 } from '../support/app';
-import { api, expect, test } from '../support/test';
+import { allowStatuses, api, expect, test } from '../support/test';
 
 async function signUp(page: Page, email: string) {
   await openApp(page);
@@ -32,6 +32,7 @@ async function signUp(page: Page, email: string) {
 test('a guardian is invited, has equal rights, cannot delete the family, and is locked out on removal', async ({
   newPhone,
 }) => {
+  allowStatuses(401);
   const { parent } = await api.family();
   const [ownerPage, guardianPage] = [await newPhone(), await newPhone()];
   const email = newAddress();
@@ -113,6 +114,7 @@ test('a cancelled invitation admits nobody', async ({ newPhone }) => {
 test('an owner hands the family over and leaves, and the new owner deletes it', async ({
   newPhone,
 }) => {
+  allowStatuses(401);
   const { parent } = await api.family();
   const newOwner = await api.addGuardian(parent);
   const [ownerPage, guardianPage] = [await newPhone(), await newPhone()];

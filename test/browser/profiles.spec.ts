@@ -15,7 +15,7 @@ import {
   openPicker,
   switchToChild,
 } from '../support/profiles';
-import { api, expect, test } from '../support/test';
+import { allowStatuses, api, expect, test } from '../support/test';
 import { createTranslator } from '../support/words';
 
 const SISTER_PIN = '1397';
@@ -141,6 +141,7 @@ test('five wrong PINs lock a profile across restarts, until a guardian resets th
 test('a regenerated code disables the PIN unlock of a stored profile', async ({
   newPhone,
 }) => {
+  allowStatuses(401);
   const { parent, child } = await api.family();
   const tablet = await newPhone();
   await signInChild(tablet, child.code);
@@ -156,6 +157,7 @@ test('a regenerated code disables the PIN unlock of a stored profile', async ({
 test('a parent hands the phone to a 3-year-old, and needs the password to get it back', async ({
   newPhone,
 }) => {
+  allowStatuses(403);
   const { parent, child } = await api.family(3);
   const phone = await newPhone();
   const childCard = phone.getByRole('group', { name: child.nickname });

@@ -13,7 +13,7 @@ import {
   signInParent,
 } from '../support/app';
 import { addedDaysAgo } from '../support/history';
-import { api, expect, test } from '../support/test';
+import { allowStatuses, api, expect, test } from '../support/test';
 
 const spelt = (day, form = 'd MMM') => format(parseISO(day), form);
 
@@ -39,6 +39,7 @@ async function openChildDetail(phone, parent) {
 test('check 11: a new code returns the child’s device to sign-in, and the old code is rejected', async ({
   newPhone,
 }) => {
+  allowStatuses(401);
   const { parent, child } = await api.family();
   const [phone, tablet] = [await newPhone(), await newPhone()];
   await signInChild(tablet, child.code);
@@ -186,6 +187,7 @@ test('a child’s settings reach the child’s open device', async ({
 test('a parent edits a child, resets the PIN and removes the child', async ({
   newPhone,
 }) => {
+  allowStatuses(404);
   const { parent, child } = await api.family();
   const phone = await newPhone();
   const signsIn = async pin =>

@@ -76,7 +76,8 @@ export async function createRecorder(
   });
   const shots: Shot[] = [];
   const problems: string[] = [];
-  collectConsoleProblems(page.context(), problems);
+  // The tours provoke every kind of API error, to capture the error states.
+  collectConsoleProblems(page.context(), problems, () => true);
   await holdClock(page);
 
   async function resizePage({ width, height }) {

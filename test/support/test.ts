@@ -14,17 +14,26 @@ export function zoneAtNoon() {
   return `Etc/GMT${hoursAhead > 0 ? '-' : '+'}${Math.abs(hoursAhead)}`;
 }
 
+const allowedStatuses = new Set();
+const isStatusAllowed = status => allowedStatuses.has(status);
+
+/** Declares the error statuses that the current test makes the API return to the app. Any other fails the test. */
+export function allowStatuses(...statuses: number[]) {
+  statuses.forEach(status => allowedStatuses.add(status));
+}
+
 /** Playwright's `test`, which also fails on an uncaught error, a console error or a console warning in any page. */
 export const test = base.extend({
   /** A test that expects a console error removes it from this array and asserts on it. */
   consoleProblems: async ({}, run) => {
     const problems = [];
+    allowedStatuses.clear();
     await run(problems);
     expect(problems, 'browser console').toEqual([]);
   },
 
   context: async ({ context, consoleProblems }, run) => {
-    collectConsoleProblems(context, consoleProblems);
+    collectConsoleProblems(context, consoleProblems, isStatusAllowed);
     await run(context);
   },
 
@@ -39,7 +48,7 @@ export const test = base.extend({
         ...options,
       });
       contexts.push(context);
-      collectConsoleProblems(context, consoleProblems);
+      collectConsoleProblems(context, consoleProblems, isStatusAllowed);
       return context.newPage();
     });
     await Promise.all(contexts.map(context => context.close()));
