@@ -2,7 +2,7 @@ import { clamp, compact, sortBy, zip } from 'es-toolkit';
 import type { SkillLevel } from '../api/practice';
 import { bandForAge } from '../bands';
 import { mondayOf, type Day } from '../days';
-import { exercisesFor } from '../exercises';
+import { exercisesFor, placementExerciseFor } from '../exercises';
 import { skillKeys, type BySkill, type SkillKey } from '../skills';
 
 export const planReasons = [
@@ -46,7 +46,7 @@ const longestAgoFirst = (
     ['day'],
   ).map(({ key }) => key);
 
-function planned(
+function planExercise(
   skills: Skills,
   skillKey: SkillKey,
   age: number,
@@ -54,6 +54,8 @@ function planned(
 ): PlannedExercise {
   const [leastRecent] = sortBy(exercisesFor(skillKey, age), [
     ({ id }) => skills[skillKey].recentExercises.indexOf(id),
+    // Of those never practised, the placement test has already played this one.
+    exercise => exercise === placementExerciseFor(skillKey, age),
   ]);
   return { skillKey, exerciseId: leastRecent.id, reason };
 }
@@ -84,9 +86,14 @@ export function planSession(
   return compact(
     zip(
       strongestFirst.map(key =>
-        planned(skills, key, age, isDue(key) ? 'notThisWeek' : 'longestAgo'),
+        planExercise(
+          skills,
+          key,
+          age,
+          isDue(key) ? 'notThisWeek' : 'longestAgo',
+        ),
       ),
-      weakest.map(key => planned(skills, key, age, 'lowestLevel')),
+      weakest.map(key => planExercise(skills, key, age, 'lowestLevel')),
     ).flat(),
   );
 }
@@ -101,5 +108,5 @@ export function planExtraRound(
     weakestFirst(skills, skillKeys),
     today,
   );
-  return planned(skills, skillKey, age, 'extraRound');
+  return planExercise(skills, skillKey, age, 'extraRound');
 }
