@@ -113,19 +113,14 @@ export const createVisibilityCheck =
   (locator: Locator) => async (snapshot: TrialSnapshot | null) =>
     snapshot === null && locator.isVisible();
 
-/** An `onStep` that fills a session in few steps: `ms` pass before each untimed answer, and after the first answer of a timed, scored trial. */
+/** An `onStep` that fills a session in few steps: `ms` pass after the first answer of each scored trial. */
 export const createThinkingDelay =
   (page: Page, ms: number) => async (snapshot: TrialSnapshot | null) => {
-    if (!snapshot || snapshot.demonstrating) {
-      return;
-    }
-    const { exercise, trial, question, questionIndex, phase, step, tapCount } =
-      snapshot;
-    const isTimed = exercise.phases(question).at(-1).ms !== undefined;
-    const isDelayDue = isTimed
-      ? trial.purpose === 'practice' && questionIndex === 0 && step === 'judged'
-      : phase && phase.ms === undefined && tapCount === 0;
-    if (isDelayDue) {
+    if (
+      snapshot?.trial.purpose === 'practice' &&
+      snapshot.questionIndex === 0 &&
+      snapshot.step === 'judged'
+    ) {
       // A touch outside every target resets the idle timeout.
       await page.touchscreen.tap(1, 1);
       await page.clock.fastForward(ms);
