@@ -15,8 +15,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { FoalPose } from '../components/foal/Foal';
 import type { SpokenLine } from '../i18n';
 import { usePlayer } from './context';
-import { Guide } from './Guide';
+import { Guide } from './guide/Guide';
 import type { SceneEntry } from './scene';
+import type { Cue } from './trial/cue';
 import { TrialView, type Answer } from './trial/TrialView';
 import { useTurnSpeech } from './useTurnSpeech';
 
@@ -71,7 +72,7 @@ export function ExerciseRun({
   onScored,
   onDone,
 }: Props) {
-  const { paused, hush, setIdleLimit } = usePlayer();
+  const { paused, say, hush, setIdleLimit } = usePlayer();
   const { exercise } = scene;
 
   const roundFor = (turn: Turn, seed: number): Round => ({
@@ -91,6 +92,8 @@ export function ExerciseRun({
   );
   const { turn, trial } = round;
   const lines = scene.linesAt(trial.level);
+  const [cue, setCue] = useState<Cue | null>(null);
+  const [flowerCount, setFlowerCount] = useState(0);
 
   function moveOn(following: Turn) {
     hush();
@@ -135,6 +138,12 @@ export function ExerciseRun({
 
   function takeAnswer({ verdicts, reactionMs }: Answer) {
     setRound({ ...round, verdicts });
+    // A test rewards every answer, so that it marks none as wrong.
+    const isRewarded =
+      trial.purpose === 'placement' || verdicts.at(-1) === 'right';
+    if (isRewarded && turn.kind !== 'demonstration') {
+      setFlowerCount(flowerCount + 1);
+    }
     if (turn.kind === 'scored') {
       const decidedBefore = itemResults(trial, verdicts.slice(0, -1)).length;
       onScored({
@@ -148,16 +157,20 @@ export function ExerciseRun({
     <>
       <Guide
         turn={turn.kind}
+        cue={cue}
         pose={poseFor(round, exercise)}
         prompt={lines.prompt}
         skill={exercise.skillKey}
         level={purpose === 'practice' ? trial.level : null}
+        flowerCount={flowerCount}
       />
       <TrialView
         key={trial.seed}
         scene={scene}
         trial={trial}
-        demonstrating={turn.kind === 'demonstration'}
+        turn={turn.kind}
+        onCueChange={setCue}
+        onIdle={() => say(lines.prompt)}
         onAnswer={takeAnswer}
         onOver={() => setOverTrial(trial)}
       />

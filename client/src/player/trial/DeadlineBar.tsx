@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
-import { colors, radius, space } from '../../theme';
+import { colors, radius, shadows } from '../../theme';
 import { usePlayer } from '../context';
 
 const shrinkKeyframes = css.keyframes({
@@ -26,7 +26,8 @@ export const DeadlineBar = memo(ShrinkingBar);
 
 const animatedStyles = css.create({
   bar: {
-    height: 5,
+    height: 6,
+    transformOrigin: 'left',
     borderRadius: radius.round,
     animationName: shrinkKeyframes,
     animationTimingFunction: 'linear',
@@ -37,9 +38,13 @@ const animatedStyles = css.create({
 const styles = StyleSheet.create({
   track: {
     position: 'absolute',
-    top: 0,
-    left: space.large,
-    right: space.large,
+    top: -2,
+    left: '24%',
+    right: '24%',
+    padding: 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
     pointerEvents: 'none',
   },
 });

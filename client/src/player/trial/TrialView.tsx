@@ -1,12 +1,21 @@
-import { ANSWER, type Trial, type Verdict } from '@unaga/core';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { ANSWER, type Trial, type TurnKind, type Verdict } from '@unaga/core';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { usePlayer } from '../context';
 import type { Outcome, SceneEntry } from '../scene';
 import { TrialContext } from './context';
+import { getCue, type Cue } from './cue';
 import { DeadlineBar } from './DeadlineBar';
 import { Hand } from './Hand';
+import { getHintTarget } from './hint';
 import { momentOf, type TrialState } from './trialState';
+import { useNudge } from './useNudge';
 import { useTrial } from './useTrial';
 
 export interface Answer {
@@ -18,7 +27,10 @@ export interface Answer {
 interface Props {
   scene: SceneEntry;
   trial: Trial;
-  demonstrating: boolean;
+  turn: TurnKind;
+  onCueChange(cue: Cue | null): void;
+  /** Called when an untimed question has waited too long for a tap. */
+  onIdle(): void;
   onAnswer(answer: Answer): void;
   onOver(): void;
 }
@@ -46,11 +58,14 @@ function outcomeOf(
 export function TrialView({
   scene: { exercise, Scene, showsDeadline },
   trial,
-  demonstrating,
+  turn,
+  onCueChange,
+  onIdle,
   onAnswer,
   onOver,
 }: Props) {
   const { band, stage, chime } = usePlayer();
+  const demonstrating = turn === 'demonstration';
   const {
     state,
     question,
@@ -72,6 +87,18 @@ export function TrialView({
   const marked =
     outcome === 'shown' || (outcome && !state.expired) ? lastTap : null;
   const listening = step === 'asking' && phase.open === true && !demonstrating;
+  const awaitsAnswer = listening && phase.name === ANSWER;
+
+  const { nudgeCount, handleStrayTouch } = useNudge({
+    inputKey: awaitsAnswer ? `${questionIndex}/${taps.length}` : null,
+    hasDeadline: phase.ms !== undefined,
+    onIdle,
+  });
+  const hintTarget =
+    turn === 'try' && nudgeCount > 0 ? getHintTarget(solution, taps) : null;
+
+  const cue = getCue({ exercise, trial }, state, turn);
+  useLayoutEffect(() => onCueChange(cue), [cue, onCueChange]);
 
   const controls = useMemo(
     () => ({
@@ -80,6 +107,7 @@ export function TrialView({
       marked,
       outcome,
       questionIndex,
+      nudgeCount,
       tap,
       views,
     }),
@@ -92,6 +120,7 @@ export function TrialView({
       marked,
       outcome,
       questionIndex,
+      nudgeCount,
       tap,
       views,
     ],
@@ -118,13 +147,14 @@ export function TrialView({
     ? (demonstrated ?? lastTap)
     : outcome === 'shown'
       ? lastTap
-      : null;
+      : hintTarget;
   const who = demonstrating ? 'foal' : 'child';
 
   return (
     <View
       testID={`trial/${trial.exerciseId}/${trial.level}/${trial.seed}/${trial.purpose}/${who}/${momentOf(state)}/${taps.length}`}
       collapsable={false}
+      onStartShouldSetResponder={handleStrayTouch}
       style={stage}
     >
       {/* Unflattened, or on a phone the scene's raised parts would cover the hand. */}
@@ -143,18 +173,19 @@ export function TrialView({
         </TrialContext>
       </View>
       {band !== 'little' &&
-        listening &&
-        phase.name === ANSWER &&
+        awaitsAnswer &&
         phase.ms !== undefined &&
         showsDeadline && <DeadlineBar key={momentOf(state)} ms={phase.ms} />}
-      {(demonstrating || outcome === 'shown') && (
+      {(demonstrating || outcome === 'shown' || hintTarget !== null) && (
         <Hand
           target={pointedAt}
           views={views}
           delayMs={
             demonstrating ? Math.max(0, demonstratedMs - HAND_LEAD_MS) : 0
           }
-          travelMs={demonstrating ? Math.min(500, demonstratedMs * 0.7) : 160}
+          travelMs={
+            outcome === 'shown' ? 160 : Math.min(500, demonstratedMs * 0.7)
+          }
           pressCount={taps.length}
           holding={
             (outcome !== null || phase.open === true) && solution.length === 0

@@ -10,6 +10,8 @@ interface TrialControls {
   marked: string | null;
   outcome: Outcome | null;
   questionIndex: number;
+  /** The open targets bounce each time this grows. */
+  nudgeCount: number;
   tap(target: string): void;
   /** Where the pointing hand finds each target. */
   views: Map<string, View>;

@@ -37,7 +37,7 @@ export function Target({
   ring = radius.card,
   children,
 }: Props) {
-  const { open, marked, outcome, tap, views } = useTrialControls();
+  const { open, marked, outcome, nudgeCount, tap, views } = useTrialControls();
   const name = String(id);
   const isOpen = open.has(name);
   const mark = marked === name ? outcome : null;
@@ -56,6 +56,14 @@ export function Target({
       );
     }
   }, [mark, scale, shift]);
+
+  useEffect(() => {
+    if (isOpen && nudgeCount > 0) {
+      scale.value = withSequence(
+        ...[1.08, 0.97, 1.08, 1].map(to => withTiming(to, { duration: 200 })),
+      );
+    }
+  }, [isOpen, nudgeCount, scale]);
 
   const reacting = useAnimatedStyle(() => ({
     transform: [{ translateX: shift.value }, { scale: scale.value }],

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
-import { Pop } from '../../../components/Pop';
 import { colors, radius, shadows, space } from '../../../theme';
 
 const WIDTH = 288;
@@ -31,14 +30,13 @@ const Rails = memo(({ scale }: { scale: number }) => (
 ));
 
 interface Props {
-  watching: boolean;
   bells: number;
   given: number;
   scale: number;
 }
 
-/** Shows a pair of eyes while it is time to watch, and then the bells that are still to be given back. */
-export function BellFence({ watching, bells, given, scale }: Props) {
+/** Shows the bells that are still to be given back. */
+export function BellFence({ bells, given, scale }: Props) {
   const { t } = useTranslation();
   const size = 28 * scale;
 
@@ -48,22 +46,16 @@ export function BellFence({ watching, bells, given, scale }: Props) {
       <View
         accessible
         role="img"
-        aria-label={
-          watching
-            ? t('exercises.follow_the_lamb.watch')
-            : t('exercises.follow_the_lamb.bellsLeft', { left: bells - given })
-        }
+        aria-label={t('exercises.follow_the_lamb.bellsLeft', {
+          left: bells - given,
+        })}
         style={styles.sign}
       >
-        {watching ? (
-          <Picture name="eyes" size={size} />
-        ) : (
-          range(bells).map(bell => (
-            <Pop key={bell} style={bell < given && styles.given}>
-              <Picture name="bell" size={size} />
-            </Pop>
-          ))
-        )}
+        {range(bells).map(bell => (
+          <View key={bell} style={bell < given && styles.given}>
+            <Picture name="bell" size={size} />
+          </View>
+        ))}
       </View>
     </View>
   );

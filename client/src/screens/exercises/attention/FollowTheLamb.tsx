@@ -112,9 +112,8 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Flock>) {
     <>
       <Turf {...stage} kind="lush" />
       <BellFence
-        watching={phase !== ANSWER}
         bells={belled.length}
-        given={outcome === 'noted' ? belled.length : given.length}
+        given={outcome === 'noted' ? belled.length : wearing.length}
         scale={scale}
       />
       <Field scale={scale} field={PASTURE}>

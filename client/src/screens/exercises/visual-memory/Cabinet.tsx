@@ -20,7 +20,7 @@ const HALF = INSIDE.width / 2;
 const GATHERED = 9;
 const GOLD = '#FFD97A';
 const lattice =
-  'M30 26l9-9 18 18 18-18 18 18 18-18 9 9M30 26l9 9 18-18 18 18 18-18 18 18 9-9M39 26h.1M57 26h.1M75 26h.1M93 26h.1M111 26h.1';
+  'M0 10l16 16-16 16M0 20l6 6-6 6M16 26h14l9-9 18 18 18-18 18 18 18-18 9 9M30 26l9 9 18-18 18 18 18-18 18 18 9-9M39 26h.1M57 26h.1M75 26h.1M93 26h.1M111 26h.1';
 
 /** A painted cabinet, as it stands at the back of a ger. */
 export const Cabinet = memo(

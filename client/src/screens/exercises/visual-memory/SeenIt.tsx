@@ -17,11 +17,9 @@ import { Target } from '../../../player/views/Target';
 import { colors, radius, space } from '../../../theme';
 import { StageBackdrop } from '../parts/StageBackdrop';
 import { Tally } from '../parts/Tally';
-import { TurnSign } from '../parts/TurnSign';
 import { Album } from './Album';
 import { photoName, PhotoPrint } from './PhotoPrint';
 
-const SIGN = { x: 29, y: 34 };
 /** The album's pages in small, which the child fills again. */
 const PAGES = { x: 175, y: 34 };
 const SPREAD_WIDTH = 292;
@@ -67,7 +65,6 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<SeenIt>) {
     <>
       <Table />
       <Field scale={scale} field={field}>
-        <TurnSign answering={answering} at={SIGN} scale={scale} />
         <Tally count={album.length} at={PAGES} width={242} scale={scale}>
           {(page, side) =>
             (page === openAt || isFound(album[page])) && (

@@ -23,9 +23,7 @@ import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
 import { lineThrough } from '../parts/paths';
 import { createGroundPath, StageBackdrop } from '../parts/StageBackdrop';
-import { TurnSign } from '../parts/TurnSign';
 
-const SIGN = { x: FIELD.width / 2, y: 27 };
 const SKY = { x: FIELD.width / 2, y: 196, side: 288 };
 const GER = { x: 232, y: 364 };
 
@@ -173,7 +171,6 @@ function Scene({ question, phase, taps, stage }: SceneProps<StarPattern>) {
         <View style={squareAt(GER, 48, scale)}>
           <Picture name="ger" size={48 * scale} />
         </View>
-        <TurnSign answering={answering} at={SIGN} scale={scale} />
         {complete && (
           <Constellation stars={lit.map(cell => cells[cell])} scale={scale} />
         )}

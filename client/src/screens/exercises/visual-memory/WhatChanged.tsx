@@ -18,11 +18,9 @@ import { GerInterior } from '../parts/GerInterior';
 import { isExplained } from '../parts/outcomes';
 import { standInRows } from '../parts/rows';
 import { StageBackdrop } from '../parts/StageBackdrop';
-import { TurnSign } from '../parts/TurnSign';
 import { Cabinet, Curtain, INSIDE, SHELF_THICKNESS } from './Cabinet';
 import { tokenName, TokenPicture } from './TokenPicture';
 
-const SIGN = { x: FIELD.width / 2, y: 25 };
 const BUBBLE = { width: 136, height: 60 };
 
 // Raised, so that the things stand on the boards and not across them.
@@ -97,7 +95,6 @@ function Scene({ question, phase, outcome, stage }: SceneProps<WhatChanged>) {
           </Target>
         ))}
         <Curtain open={answering || phase === 'look'} scale={scale} />
-        <TurnSign answering={answering} at={SIGN} scale={scale} />
         {isExplained(outcome) && (
           <Change
             from={before[changed]}

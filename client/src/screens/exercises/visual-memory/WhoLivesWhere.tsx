@@ -19,14 +19,12 @@ import { colors, radius } from '../../../theme';
 import { isExplained } from '../parts/outcomes';
 import { standInRows } from '../parts/rows';
 import { createGroundPath, StageBackdrop } from '../parts/StageBackdrop';
-import { TurnSign } from '../parts/TurnSign';
 import { Burrow, Resident } from './Burrow';
 import { tokenName } from './TokenPicture';
 
 const SLOPE = { x: 12, y: 36, width: 280, height: 258 };
 const CALLER = { x: FIELD.width / 2, y: 345 };
 const CALLER_SIZE = 84;
-const SIGN = { x: 27, y: 27 };
 
 const Hill = memo(({ terraceCount }: { terraceCount: number }) => (
   <StageBackdrop>
@@ -122,7 +120,6 @@ function Scene({
             </Target>
           );
         })}
-        <TurnSign answering={answering} at={SIGN} scale={scale} />
         {answering && caller && (
           <Pop
             key={caller.door}

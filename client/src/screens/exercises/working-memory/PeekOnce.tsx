@@ -17,10 +17,8 @@ import { radius } from '../../../theme';
 import { GerBackdrop } from '../parts/GerBackdrop';
 import { standInRows } from '../parts/rows';
 import { Tally } from '../parts/Tally';
-import { TurnSign } from '../parts/TurnSign';
 import { BerryBox } from './BerryBox';
 
-const SIGN = { x: 30, y: 31 };
 const BERRIES = { x: 175, y: 31 };
 const MAT = { x: 14, y: 80, width: 276, height: 294 };
 /** Leaves room for an open lid above the few boxes of the first levels. */
@@ -74,7 +72,6 @@ function Board({
   return (
     <Field scale={scale}>
       <Rug scale={scale} />
-      <TurnSign answering={answering} at={SIGN} scale={scale} />
       <Tally count={labels.length} at={BERRIES} width={242} scale={scale}>
         {(berry, side) =>
           berry < berries && <Picture name="strawberry" size={side} />

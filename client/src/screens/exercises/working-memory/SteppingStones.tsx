@@ -23,7 +23,6 @@ import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
 import { DottedTrail } from '../parts/DottedTrail';
 import { isExplained } from '../parts/outcomes';
-import { TurnSign } from '../parts/TurnSign';
 import { Frog } from './Frog';
 
 const ripples = [
@@ -36,7 +35,6 @@ const ripples = [
   [0.4, 0.95],
 ];
 const PAD = { x: FIELD.width / 2, y: SHALLOWS - 22 };
-const SIGN = { x: 27, y: SHALLOWS / 2 + 2 };
 
 const River = memo(({ width, height }: Size) => (
   <Svg width={width} height={height + UNDER_HOME_BAR} style={styles.layer}>
@@ -132,7 +130,6 @@ function Scene({
       <River {...stage} />
       <Field scale={scale}>
         <LilyPad scale={scale} />
-        <TurnSign answering={answering} at={SIGN} scale={scale} />
         {isExplained(outcome) && (
           <FieldPanel scale={scale}>
             <DottedTrail points={route} color={colors.card} dotSize={6} />

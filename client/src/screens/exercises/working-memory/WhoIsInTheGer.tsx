@@ -21,10 +21,8 @@ import { fitGrid, Grid } from '../../../player/views/Grid';
 import { Key } from '../../../player/views/Key';
 import { colors, radius, space } from '../../../theme';
 import { Tally } from '../parts/Tally';
-import { TurnSign } from '../parts/TurnSign';
 import { Ground, GuestPicture, pitches, Walker } from './Camp';
 
-const SIGN = { x: 28, y: 28 };
 /** In field units, just below the gers. */
 const MIN_TRAY_TOP = 188;
 const MIN_COLUMNS = 3;
@@ -97,7 +95,6 @@ function Scene({
             scale={scale}
           />
         )}
-        <TurnSign answering={answering} at={SIGN} scale={scale} />
         {outcome === 'right' &&
           band !== 'teen' &&
           smoke.map(({ x, y, size }, puff) => (

@@ -1,0 +1,169 @@
+import type { SkillKey, TurnKind } from '@unaga/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Foal, type FoalPose } from '../../components/foal/Foal';
+import { Text } from '../../components/Text';
+import type { SpokenLine } from '../../i18n';
+import { colors, MAX_CONTENT_WIDTH, radius, shadows, space } from '../../theme';
+import { usePlayer } from '../context';
+import type { Cue } from '../trial/cue';
+import { CueBadge, cueColors } from './CueBadge';
+import { FlowerRow } from './FlowerRow';
+import { preventOrphan } from './preventOrphan';
+
+interface Props {
+  turn: TurnKind;
+  cue: Cue | null;
+  pose: FoalPose;
+  prompt: SpokenLine;
+  skill: SkillKey;
+  /** Null in a test, where a falling level would mark an answer wrong. */
+  level: number | null;
+  /** Drawn only for ages 3–5, whose progress bar does not move within an exercise. */
+  flowerCount: number;
+}
+
+// The strip cannot grow without pushing the exercise off the screen, and the line is also spoken.
+const shrinkToFit = {
+  numberOfLines: 2,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.3,
+};
+
+const NARROW_WIDTH = 380;
+const CAPTION_BADGE_SIZE = 26;
+
+function TextGuide({ turn, cue, prompt, skill, level }: Props) {
+  const { t } = useTranslation();
+  const { guideHeight, stage } = usePlayer();
+  const skillName = t(`skills.${skill}`);
+  const skillCaption =
+    level === null
+      ? skillName
+      : t('player.skillAtLevel', { skill: skillName, level });
+
+  return (
+    <View style={[styles.column, { height: guideHeight }]}>
+      <View style={[styles.caption, cue && [styles.pill, cueColors[cue]]]}>
+        {cue && <CueBadge cue={cue} size={CAPTION_BADGE_SIZE} />}
+        <Text
+          variant={turn === 'scored' ? 'caption' : 'label'}
+          color={turn === 'scored' ? 'quiet' : 'violetDeep'}
+          style={styles.shrinkable}
+          {...shrinkToFit}
+          numberOfLines={1}
+        >
+          {turn === 'scored' ? skillCaption : t(`player.turn.${turn}`)}
+        </Text>
+      </View>
+      <Text
+        testID="prompt"
+        variant={stage.width < NARROW_WIDTH ? 'strong' : 'heading'}
+        centered
+        {...shrinkToFit}
+      >
+        {preventOrphan(t(prompt))}
+      </Text>
+    </View>
+  );
+}
+
+function FoalGuide({ cue, pose, prompt, flowerCount }: Props) {
+  const { t } = useTranslation();
+  const { band, guideHeight, stage } = usePlayer();
+  const bubbleSize = Math.max(guideHeight * 0.6, 60);
+
+  return (
+    <View style={[styles.row, { height: guideHeight }]}>
+      <Foal
+        pose={pose}
+        size={Math.min(guideHeight, 140)}
+        still={pose !== 'cheering'}
+      />
+      {band === 'little' ? (
+        <>
+          <View style={{ width: bubbleSize }}>
+            {cue && (
+              <CueBadge cue={cue} size={bubbleSize} style={styles.bubble} />
+            )}
+          </View>
+          <FlowerRow
+            count={flowerCount}
+            flowerHeight={Math.min(stage.width, MAX_CONTENT_WIDTH) * 0.085}
+          />
+        </>
+      ) : (
+        <>
+          {cue && (
+            <View style={styles.aboveFoal}>
+              <CueBadge cue={cue} size={guideHeight * 0.42} />
+            </View>
+          )}
+          <View
+            style={[styles.bubble, styles.textBubble, cue && cueColors[cue]]}
+          >
+            <Text
+              testID="prompt"
+              variant={stage.width > MAX_CONTENT_WIDTH ? 'heading' : 'strong'}
+              style={[
+                styles.shrinkable,
+                stage.width < NARROW_WIDTH && styles.narrowPrompt,
+              ]}
+              {...shrinkToFit}
+            >
+              {preventOrphan(t(prompt))}
+            </Text>
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+/** Says whose turn it is and what to do: by the foal alone, by the foal and a line, or by a line alone. */
+export function Guide(props: Props) {
+  const { band } = usePlayer();
+  return band === 'teen' ? <TextGuide {...props} /> : <FoalGuide {...props} />;
+}
+
+const styles = StyleSheet.create({
+  column: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.small,
+    paddingBottom: space.tiny,
+  },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    height: 22,
+    gap: space.tiny,
+  },
+  pill: { paddingRight: space.small, borderRadius: radius.round },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    gap: space.tiny,
+    paddingHorizontal: space.small,
+  },
+  bubble: {
+    borderRadius: radius.card,
+    borderBottomLeftRadius: space.tiny,
+    boxShadow: shadows.card,
+  },
+  textBubble: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.small,
+    paddingHorizontal: space.gap,
+    backgroundColor: colors.card,
+  },
+  shrinkable: { flexShrink: 1 },
+  narrowPrompt: { fontSize: 15, lineHeight: 20 },
+  aboveFoal: { position: 'absolute', top: 0, left: space.tiny },
+});

@@ -1,0 +1,77 @@
+import { ANSWER, exerciseById } from '@unaga/core';
+import { preventOrphan } from '../src/player/guide/preventOrphan';
+import { getCue } from '../src/player/trial/cue';
+import { getHintTarget } from '../src/player/trial/hint';
+import { trialStart } from '../src/player/trial/trialState';
+
+function getPhaseCues(exerciseId, turn, purpose, state = {}) {
+  const exercise = exerciseById(exerciseId);
+  const trial = exercise.generate(2, 1, purpose);
+  const { questionIndex } = { ...trialStart, ...state };
+  return exercise
+    .phases(trial.questions[questionIndex])
+    .map((_, phaseIndex) =>
+      getCue(
+        { exercise, trial },
+        { ...trialStart, ...state, phaseIndex },
+        turn,
+      ),
+    );
+}
+
+describe('getCue', () => {
+  test.each([
+    ['follow_the_lamb', 'demonstration', ['watch', 'watch', 'watch']],
+    ['follow_the_lamb', 'try', ['watch', 'watch', 'tap']],
+    ['follow_the_lamb', 'scored', ['watch', 'watch', 'tap']],
+    ['marmot', 'try', ['watch', 'watch', 'tap']],
+    ['marmot', 'scored', [null, null, null]],
+    ['odd_one_out', 'try', ['tap']],
+    ['odd_one_out', 'scored', [null]],
+  ])('follows the phases of %s in a %s turn', (exerciseId, turn, expected) => {
+    const purpose = turn === 'scored' ? 'practice' : 'lesson';
+    expect(getPhaseCues(exerciseId, turn, purpose)).toEqual(expected);
+  });
+
+  test('does not ask for a tap on a no-go question', () => {
+    expect(
+      getPhaseCues('sheep_not_wolf', 'try', 'lesson', { questionIndex: 2 }),
+    ).toEqual(['watch', 'hold']);
+  });
+
+  test('asks the child to watch a correction', () => {
+    const state = { step: 'showing', verdicts: ['wrong'] };
+    expect(getPhaseCues('odd_one_out', 'try', 'lesson', state)).toEqual([
+      'watch',
+    ]);
+  });
+
+  test('does not reveal a verdict in the placement test', () => {
+    const [afterRight, afterWrong] = ['right', 'wrong'].map(verdict =>
+      getPhaseCues('follow_the_lamb', 'scored', 'placement', {
+        step: 'judged',
+        verdicts: [verdict],
+      }),
+    );
+    expect(afterWrong).toEqual(afterRight);
+  });
+});
+
+describe('getHintTarget', () => {
+  const solution = ['a', 'b'].map(target => ({ target, phase: ANSWER }));
+
+  test('continues a partial solution', () => {
+    expect(getHintTarget(solution, ['a'])).toBe('b');
+  });
+
+  test('gives no hint after a tap outside the solution', () => {
+    expect(getHintTarget(solution, ['c'])).toBeNull();
+  });
+});
+
+test.each([
+  ['Аль нь таарах вэ?', 'Аль нь таарах\u00A0вэ?'],
+  ['Эсрэгийг нь дараарай.', 'Эсрэгийг нь дараарай.'],
+])('preventOrphan joins only a short last word: %s', (text, expected) => {
+  expect(preventOrphan(text)).toBe(expected);
+});
