@@ -73,7 +73,7 @@ test('two devices’ minutes complete the day, and extra rounds stop at 20', asy
     onStep: createThinkingDelay(phone, 20_000),
   });
   await expect(
-    phone.getByText('Something new has come to your steppe.'),
+    phone.getByRole('img', { name: 'New on your steppe: Lamb' }),
   ).toBeVisible();
 
   while (await button(phone, 'Extra round').isVisible()) {

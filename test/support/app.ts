@@ -88,7 +88,7 @@ export async function playUntil(
   page: Page,
   { isDone, isAnswerRight = () => true, onStep }: PlayOptions,
 ) {
-  const nextButton = button(page, /^(Begin|Next game|Эхлэх|Дараагийнх)$/);
+  const nextButton = button(page, /^(Begin|Next game|Эхлэх|Тоглох)$/);
   let stepsWithoutTrial = 0;
   let snapshot = await readSnapshot(page);
   while (!(await isDone(snapshot))) {

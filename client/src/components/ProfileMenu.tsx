@@ -35,7 +35,7 @@ export function ProfileMenu({
   return step === 'menu' ? (
     <Dialog title={title} onClose={onClose}>
       <BigKey
-        quiet
+        variant="secondary"
         icon="account-switch"
         label={t('profiles.switch')}
         onPress={() => switching.askFor(null)}

@@ -6,13 +6,12 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { radius, space } from '../theme';
+import { AutoSizer } from './AutoSizer';
 import { Column } from './Column';
 import { Row } from './Row';
 
 interface Props {
   renderScenery(size: Size): ReactNode;
-  /** How much of the screen's height the content would like. The scenery gets the rest, within bounds. */
-  contentHeight: number;
   /** Lies over the sky. */
   bar?: ReactNode;
   /** Stays in view while the rest scrolls, so that a small child always sees the way on. */
@@ -20,24 +19,16 @@ interface Props {
   children: ReactNode;
 }
 
-/** A page whose header is a picture of the steppe. */
-export function ScenicPage({
-  renderScenery,
-  contentHeight,
-  bar,
-  footer,
-  children,
-}: Props) {
-  const { width, height: screenHeight } = useSafeAreaFrame();
-  const { top, bottom } = useSafeAreaInsets();
-  const height =
-    top +
-    Math.round(
-      Math.min(
-        Math.max(screenHeight - top - bottom - contentHeight, 176),
-        screenHeight * 0.54,
-      ),
-    );
+const MIN_SCENERY_HEIGHT = 176;
+
+/** A page whose header is a picture of the steppe, which grows into the height that the content leaves. */
+export function ScenicPage({ renderScenery, bar, footer, children }: Props) {
+  const { height } = useSafeAreaFrame();
+  const { top } = useSafeAreaInsets();
+  const sceneryBounds = {
+    height: top + Math.max(MIN_SCENERY_HEIGHT, Math.round(height * 0.24)),
+    maxHeight: top + Math.max(MIN_SCENERY_HEIGHT, Math.round(height * 0.54)),
+  };
 
   return (
     <>
@@ -46,8 +37,8 @@ export function ScenicPage({
         bounces={false}
         contentContainerStyle={styles.content}
       >
-        <View style={[styles.scenery, { height }]}>
-          {renderScenery({ width, height })}
+        <View style={[styles.scenery, sceneryBounds]}>
+          <AutoSizer>{renderScenery}</AutoSizer>
           <Row style={[styles.bar, { top: top + space.gap }]}>{bar}</Row>
         </View>
         <Column>{children}</Column>
@@ -61,6 +52,8 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   footer: { flexGrow: 0, gap: space.small, paddingTop: space.small },
   scenery: {
+    // Far above the Column's flexGrow, so the Column grows only once this has reached maxHeight.
+    flexGrow: 1000,
     overflow: 'hidden',
     borderBottomLeftRadius: radius.header,
     borderBottomRightRadius: radius.header,

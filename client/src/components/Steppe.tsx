@@ -14,7 +14,7 @@ import {
   Tuft,
 } from './scenery/parts';
 
-/** Buttons sit this far down, so only sky and cloud are drawn there. */
+/** Buttons sit this far down, so only sky is drawn there. */
 export const CLEAR_TOP = 70;
 
 /** Shares of the width, and of the depth of the grass. */
@@ -57,6 +57,7 @@ function Backdrop({
   const rangeFoot = Math.max(horizon, CLEAR_TOP + RANGE.height * rangeScale);
   const rangeWidth = RANGE.width * rangeScale;
   const sunY = Math.max(horizon - 100 * scale, CLEAR_TOP + SUN_RADIUS * scale);
+  const minCloudY = CLEAR_TOP + 14 * scale;
   const gerSize = 54 * scale;
 
   const at = (across: number, down: number) =>
@@ -78,13 +79,13 @@ function Backdrop({
         )}
         <Cloud
           x={width * 0.17}
-          y={horizon * 0.46}
+          y={Math.max(horizon * 0.5, minCloudY + 8 * scale)}
           scale={scale * 0.9}
           palette={palette}
         />
         <Cloud
           x={width * 0.62}
-          y={horizon * 0.28}
+          y={Math.max(horizon * 0.28, minCloudY)}
           scale={scale * 0.65}
           palette={palette}
         />

@@ -1,11 +1,12 @@
-import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { AutoSizer } from '../components/AutoSizer';
 import { Foal, type FoalPose } from '../components/foal/Foal';
 import { Picture } from '../components/Picture';
 import { Pop } from '../components/Pop';
 import { Steppe } from '../components/Steppe';
 import { Text } from '../components/Text';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { colors, MAX_CONTENT_WIDTH, radius, shadows, space } from '../theme';
 import { Campsite } from './Campsite';
 import { usePlayer } from './context';
@@ -20,9 +21,9 @@ interface Props {
   children?: ReactNode;
 }
 
-/** With an emblem, text, two keys and margins, at the default font scale. */
-const MAX_CARD_HEIGHT = 390;
-const MIN_FOAL_SIZE = 80;
+/** With less height above the card, as under large text, the foal is left out. */
+const MIN_FOAL_SIZE = 64;
+const MIN_BANNER_HEIGHT = 120;
 
 /** As fractions of the foal's size. */
 const sparkles = [
@@ -51,8 +52,11 @@ function SparklingFoal({ pose, size }: { pose: FoalPose; size: number }) {
 
 /** The card shown between exercises and during a pause. */
 export function Interlude({ pose, emblem, title, note, children }: Props) {
-  const { band, stage, guideHeight } = usePlayer();
-  const cardWidth = Math.min(stage.width - 2 * space.side, MAX_CONTENT_WIDTH);
+  const { band, stage } = usePlayer();
+  const isLargeText = useIsLargeText();
+  const margin = stage.width < 360 ? space.small : space.inset;
+  const cardWidth = Math.min(stage.width - 2 * margin, MAX_CONTENT_WIDTH);
+  const pageStyle = [styles.page, { paddingBottom: margin }];
   const text = (
     <View>
       <Text role="heading" variant="title" centered>
@@ -67,11 +71,14 @@ export function Interlude({ pose, emblem, title, note, children }: Props) {
   );
 
   if (band === 'teen') {
-    const banner = { width: cardWidth, height: stage.height * 0.34 };
+    const bannerHeight = isLargeText
+      ? MIN_BANNER_HEIGHT
+      : Math.max(MIN_BANNER_HEIGHT, stage.height * 0.32);
+    const banner = { width: cardWidth, height: bannerHeight };
     return (
       <ScrollView
         tabIndex={0}
-        contentContainerStyle={[styles.page, styles.centered]}
+        contentContainerStyle={[pageStyle, styles.centered]}
       >
         <View
           role="group"
@@ -99,16 +106,21 @@ export function Interlude({ pose, emblem, title, note, children }: Props) {
   }
 
   const isEmblemOnly = band === 'little' && !children;
-  const spaceAboveKeys = stage.height + guideHeight - MAX_CARD_HEIGHT;
-  const foalSize = children
-    ? clamp(spaceAboveKeys, MIN_FOAL_SIZE, stage.height * 0.34)
-    : Math.min(stage.height * 0.44, stage.width * 0.64);
+  const maxFoalSize = Math.min(stage.height * 0.44, stage.width * 0.64);
 
   return (
     <View style={styles.screen}>
       <Campsite {...stage} />
-      <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
-        <SparklingFoal pose={pose} size={foalSize} />
+      <ScrollView tabIndex={0} contentContainerStyle={pageStyle}>
+        <View style={[styles.foalSlot, { maxHeight: maxFoalSize }]}>
+          <AutoSizer>
+            {({ height }) =>
+              height >= MIN_FOAL_SIZE && (
+                <SparklingFoal pose={pose} size={height} />
+              )
+            }
+          </AutoSizer>
+        </View>
         <View
           role="group"
           aria-label={title}
@@ -133,11 +145,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingHorizontal: space.side,
-    paddingBottom: space.side,
   },
   centered: { alignItems: 'center', justifyContent: 'center' },
-  foal: { marginBottom: space.gap },
+  foalSlot: { flexGrow: 1, alignSelf: 'stretch', marginBottom: space.gap },
+  foal: { alignSelf: 'center' },
   card: {
     borderRadius: radius.tray,
     backgroundColor: colors.card,
@@ -148,5 +159,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.tray,
     borderTopRightRadius: radius.tray,
   },
-  content: { gap: space.gap, padding: space.side },
+  content: { gap: space.gap, padding: space.inset },
 });

@@ -29,14 +29,14 @@ export function PausePanel({ muted, onMute, onResume, onLeave }: Props) {
       />
       {band === 'teen' && (
         <BigKey
-          quiet
+          variant="secondary"
           icon={muted ? 'volume-high' : 'volume-off'}
           label={t(muted ? 'player.unmute' : 'player.mute')}
           onPress={() => onMute(!muted)}
         />
       )}
       <BigKey
-        quiet
+        variant="secondary"
         icon="home"
         label={t('player.leave')}
         wordless={wordless}

@@ -22,6 +22,8 @@ const plannedExercise = z.object({
 
 const exerciseResult = z.object({
   stars: z.int(),
+  correct: z.number().default(0),
+  total: z.number().default(0),
   levelBefore: z.int(),
   levelAfter: z.int(),
   personalBest: z.boolean(),

@@ -133,6 +133,8 @@ export function endExercise(practice: Practice, { newId }: Moment) {
     ...session.results,
     {
       stars: starsFor(session.tally),
+      correct: session.tally.correct,
+      total: session.tally.total,
       levelBefore: before.level,
       levelAfter: after.level,
       personalBest: after.level > before.bestLevel,

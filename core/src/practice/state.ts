@@ -7,6 +7,8 @@ import type { Tally } from './tally';
 
 export interface ExerciseResult {
   stars: number;
+  correct: number;
+  total: number;
   levelBefore: number;
   levelAfter: number;
   personalBest: boolean;

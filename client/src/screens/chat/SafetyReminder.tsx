@@ -36,7 +36,7 @@ export function SafetyReminder({ spoken, onAgree, onClose }: Props) {
         </AdaptiveRow>
       ))}
       <BigKey
-        quiet
+        variant="secondary"
         icon="send"
         label={t('chat.safety.agree')}
         onPress={onAgree}

@@ -41,9 +41,6 @@ export function PickerScreen({ navigation }: WelcomeProps<'Picker'>) {
 
   return (
     <ScenicPage
-      contentHeight={
-        150 + Math.ceil(held.length / columns) * (tileWidth + space.gap)
-      }
       renderScenery={size => <FoalOnSteppe {...size} pose="waiting" />}
       bar={
         <>

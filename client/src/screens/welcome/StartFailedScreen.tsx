@@ -10,7 +10,6 @@ export function StartFailedScreen({ onRetry }: { onRetry(): void }) {
 
   return (
     <ScenicPage
-      contentHeight={300}
       renderScenery={size => <FoalOnSteppe {...size} pose="thinking" />}
     >
       <Text role="heading" variant="title" centered>

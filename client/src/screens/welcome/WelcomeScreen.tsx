@@ -20,7 +20,6 @@ export function WelcomeScreen({ navigation }: WelcomeProps<'Welcome'>) {
 
   return (
     <ScenicPage
-      contentHeight={384}
       renderScenery={size => <FoalOnSteppe {...size} pose="waiting" />}
       bar={
         <>

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { Medallion } from '../../../components/Medallion';
-import { Picture } from '../../../components/Picture';
 import { ProfileMenu } from '../../../components/ProfileMenu';
-import { Fill, Row } from '../../../components/Row';
+import { Fill } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { useChildProfile } from '../../../store/hooks';
-import { colors, radius, shadows, space } from '../../../theme';
+import { radius, shadows } from '../../../theme';
+import { StatPill } from '../StatPill';
 
 export function HomeBar({ streak }: { streak: number }) {
   const { t } = useTranslation();
@@ -38,18 +38,11 @@ export function HomeBar({ streak }: { streak: number }) {
         </Text>
       </Fill>
       {streak > 0 && (
-        <Row
-          accessible
-          role="img"
-          aria-label={t('child.streakLabel', { count: streak })}
-          gap="tiny"
-          style={[styles.raised, styles.streak]}
-        >
-          <Picture name="fire" size={24} />
-          <Text variant="heading" maxFontSizeMultiplier={1.3}>
-            {streak}
-          </Text>
-        </Row>
+        <StatPill
+          pictures={['fire']}
+          value={streak}
+          label={t('child.streakLabel', { count: streak })}
+        />
       )}
       {menuOpen && (
         <ProfileMenu
@@ -66,9 +59,4 @@ export function HomeBar({ streak }: { streak: number }) {
 const styles = StyleSheet.create({
   raised: { borderRadius: radius.round, boxShadow: shadows.card },
   pressed: { transform: [{ scale: 0.94 }] },
-  streak: {
-    paddingVertical: space.small,
-    paddingHorizontal: space.gap,
-    backgroundColor: colors.card,
-  },
 });

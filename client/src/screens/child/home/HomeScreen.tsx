@@ -16,8 +16,6 @@ import { OwnSteppe } from './OwnSteppe';
 import { PracticeDay } from './PracticeDay';
 import { TestInvitation } from './TestInvitation';
 
-const practiceContentHeights = { little: 490, middle: 490, teen: 640 };
-
 function Home({ navigation }: ChildProps<'Home'>) {
   const { t } = useTranslation();
   const { id } = useChildProfile();
@@ -43,7 +41,6 @@ function Home({ navigation }: ChildProps<'Home'>) {
 
   return (
     <ScenicPage
-      contentHeight={skills ? practiceContentHeights[band] : 330}
       renderScenery={size => (
         <OwnSteppe {...size} band={band} completedDays={streak.completedDays} />
       )}

@@ -1,4 +1,4 @@
-import type { PlannedExercise } from '@unaga/core';
+import type { BySkill, PlannedExercise, SkillLevel } from '@unaga/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -11,15 +11,25 @@ import { SkillTile } from '../SkillTile';
 interface Props {
   plan: PlannedExercise[];
   playedCount: number;
-  /** One row per exercise, with its name, instead of a grid of icons. */
+  skills: BySkill<SkillLevel>;
+  /** One row per exercise, with its name and level, instead of a grid of icons. */
   showsNames: boolean;
 }
 
 const NAMED_TILE_SIZE = 28;
+const MAX_GRID_TILE_SIZE = 64;
+const GRID_COLUMN_COUNT = 4;
+/** The page's margins, the card's padding and the minutes ring. */
+const WIDTH_BESIDE_GRID = 170;
 
-export function PlanTiles({ plan, playedCount, showsNames }: Props) {
+export function PlanTiles({ plan, playedCount, skills, showsNames }: Props) {
   const { t } = useTranslation();
-  const gridTileSize = useSafeAreaFrame().width < 360 ? 32 : 46;
+  const gridTileSize = Math.min(
+    Math.floor(
+      (useSafeAreaFrame().width - WIDTH_BESIDE_GRID) / GRID_COLUMN_COUNT,
+    ) - space.tiny,
+    MAX_GRID_TILE_SIZE,
+  );
 
   return (
     <View
@@ -49,11 +59,16 @@ export function PlanTiles({ plan, playedCount, showsNames }: Props) {
               badge={isPlayed ? 'check-bold' : null}
             />
             {showsNames && (
-              <Fill>
-                <Text variant="caption" color={isPlayed ? 'quiet' : 'text'}>
-                  {name}
+              <>
+                <Fill>
+                  <Text variant="caption" color={isPlayed ? 'quiet' : 'text'}>
+                    {name}
+                  </Text>
+                </Fill>
+                <Text variant="label" color="childDeep">
+                  {skills[skillKey].level}
                 </Text>
-              </Fill>
+              </>
             )}
           </View>
         );

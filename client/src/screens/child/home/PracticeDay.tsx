@@ -7,15 +7,12 @@ import {
   type SkillLevel,
 } from '@unaga/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { BigKey } from '../../../components/BigKey';
 import { Card } from '../../../components/Card';
-import { Medallion } from '../../../components/Medallion';
-import { Fill } from '../../../components/Row';
 import { SkillList } from '../../../components/SkillList';
 import { Text } from '../../../components/Text';
 import { useChildProfile } from '../../../store/hooks';
-import { space } from '../../../theme';
+import { GiftCard } from '../GiftCard';
 import { usePractice } from '../usePractice';
 import { FamilyTiles } from './FamilyTiles';
 import { PlanTiles } from './PlanTiles';
@@ -52,6 +49,7 @@ export function PracticeDay({
             session?.plan ?? (completed ? [] : planSession(skills, age, today))
           }
           playedCount={session?.results.length ?? 0}
+          skills={skills}
           showsNames={band === 'teen'}
         />
       </TodayCard>
@@ -60,7 +58,7 @@ export function PracticeDay({
       )}
       {offersExtraRound(practice, today) && (
         <BigKey
-          quiet
+          variant="secondary"
           icon="play-circle"
           label={t('child.extraRound')}
           onPress={start}
@@ -68,15 +66,13 @@ export function PracticeDay({
       )}
       <FamilyTiles />
       {gift && (
-        <Card accessible style={styles.gift}>
-          <Medallion picture={gift.picture} size={52} fill="tileGreen" />
-          <Fill>
-            <Text variant="strong">{t('child.home.nextGift')}</Text>
-            <Text variant="caption" color="quiet">
-              {t('child.home.daysToGift', { count: gift.days - completedDays })}
-            </Text>
-          </Fill>
-        </Card>
+        <GiftCard
+          picture={gift.picture}
+          title={t('child.home.nextGift')}
+          note={t('child.home.daysToGift', {
+            count: gift.days - completedDays,
+          })}
+        />
       )}
       {band === 'teen' && (
         <Card>
@@ -94,12 +90,3 @@ export function PracticeDay({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  gift: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.gap,
-    padding: space.gap,
-  },
-});

@@ -3,68 +3,84 @@ import { useTranslation } from 'react-i18next';
 import { BigKey } from '../../../components/BigKey';
 import { Medallion } from '../../../components/Medallion';
 import { Pop } from '../../../components/Pop';
+import { Row } from '../../../components/Row';
 import { usePlayer } from '../../../player/context';
 import { Interlude } from '../../../player/Interlude';
 import { useAnnouncement } from '../../../player/useAnnouncement';
-import { skillPictures } from '../../../theme';
+import { SkillTile } from '../SkillTile';
+import type { BlockIntroKind } from './blockIntroKind';
 
 interface Props {
+  kind: BlockIntroKind;
   block: number;
   skill: SkillKey;
+  exerciseName: string;
   onStart(): void;
   onRest(): void;
 }
 
-const BLOCKS_BEFORE_REST = 3;
+const poses = { begin: 'waiting', next: 'cheering', rest: 'resting' } as const;
 
-/** Names the next skill and offers a rest. Under 6, the foal suggests one after every third block. */
-export function BlockIntro({ block, skill, onStart, onRest }: Props) {
+/** Names the next block of the placement test, and offers a rest once one has been played. */
+export function BlockIntro({
+  kind,
+  block,
+  skill,
+  exerciseName,
+  onStart,
+  onRest,
+}: Props) {
   const { t } = useTranslation();
   const { band } = usePlayer();
-  const first = block === 0;
   const wordless = band === 'little';
-  const sleepy = wordless && !first && block % BLOCKS_BEFORE_REST === 0;
-
-  useAnnouncement(
-    sleepy
-      ? 'child.say.restNow'
-      : `child.say.${first ? 'testBegins' : 'blockDone'}.${band}`,
-    !first,
-  );
+  const emblemSize = band === 'middle' ? 64 : 96;
+  const lines = {
+    begin: `child.say.testBegins.${band}`,
+    next: `child.say.blockDone.${band}`,
+    rest: 'child.say.restNow',
+  } as const;
+  useAnnouncement(lines[kind], kind !== 'begin');
 
   return (
     <Interlude
-      pose={sleepy ? 'resting' : first ? 'waiting' : 'cheering'}
+      pose={poses[kind]}
       emblem={
         <Pop>
-          <Medallion
-            picture={sleepy ? 'crescent-moon' : skillPictures[skill]}
-            size={wordless ? 96 : 64}
-            fill={sleepy ? 'violet' : 'tileYellow'}
-          />
+          {kind === 'rest' ? (
+            <Medallion
+              picture="crescent-moon"
+              size={emblemSize}
+              fill="violet"
+            />
+          ) : (
+            <SkillTile skill={skill} size={emblemSize} />
+          )}
         </Pop>
       }
-      title={t(`skills.${skill}`)}
-      note={t(first ? 'child.test.firstNote' : 'child.test.part', {
+      // The skills' names are technical terms, which an early reader does not know.
+      title={band === 'teen' ? t(`skills.${skill}`) : exerciseName}
+      note={t(block === 0 ? 'child.test.firstNote' : 'child.test.part', {
         part: block + 1,
       })}
     >
-      <BigKey
-        quiet={sleepy}
-        icon="play"
-        label={t(first ? 'child.test.begin' : 'child.test.goOn')}
-        wordless={wordless}
-        onPress={onStart}
-      />
-      {!first && (
+      <Row gap="small">
+        {kind !== 'begin' && (
+          <BigKey
+            variant={kind === 'rest' ? 'rowPrimary' : 'rowSecondary'}
+            icon="home"
+            label={t('child.test.rest')}
+            wordless={wordless}
+            onPress={onRest}
+          />
+        )}
         <BigKey
-          quiet={!sleepy}
-          icon="home"
-          label={t('child.test.rest')}
+          variant={kind === 'rest' ? 'rowSecondary' : 'rowPrimary'}
+          icon="play"
+          label={t(kind === 'begin' ? 'child.test.begin' : 'child.test.goOn')}
           wordless={wordless}
-          onPress={onRest}
+          onPress={onStart}
         />
-      )}
+      </Row>
     </Interlude>
   );
 }

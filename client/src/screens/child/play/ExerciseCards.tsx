@@ -1,14 +1,14 @@
 import { pace, type ExerciseResult, type PlannedExercise } from '@unaga/core';
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { Medallion } from '../../../components/Medallion';
 import { Pop } from '../../../components/Pop';
 import { Stars } from '../../../components/Stars';
 import { useTimeout } from '../../../hooks/useTimeout';
 import { usePlayer } from '../../../player/context';
 import { Interlude } from '../../../player/Interlude';
 import { useAnnouncement } from '../../../player/useAnnouncement';
-import { skillPictures } from '../../../theme';
 import { sceneOf } from '../../exercises';
+import { SkillTile } from '../SkillTile';
 
 export function TitleCard({
   planned,
@@ -26,7 +26,7 @@ export function TitleCard({
       pose="pointing"
       emblem={
         <Pop>
-          <Medallion picture={skillPictures[planned.skillKey]} size={112} />
+          <SkillTile skill={planned.skillKey} size={96} />
         </Pop>
       }
       title={t(sceneOf(planned.exerciseId).name)}
@@ -44,11 +44,16 @@ export function StarsCard({
 }) {
   const { t } = useTranslation();
   const { band, paused } = usePlayer();
-  const { stars, levelBefore, levelAfter, personalBest } = result;
+  const { stars, levelBefore, levelAfter, personalBest, correct, total } =
+    result;
   const praise =
     `child.say.${stars === 3 ? 'praise' : 'encouragement'}.${band}` as const;
   const rise =
     personalBest && band === 'teen' ? 'child.personalBest' : 'child.levelUp';
+  const noteLines = compact([
+    band === 'teen' && total > 0 && t('child.score', { correct, total }),
+    levelAfter > levelBefore && t(rise, { level: levelAfter }),
+  ]);
   useAnnouncement(praise, true);
   useTimeout(onDone, paused ? null : pace.STARS_MS);
 
@@ -57,9 +62,7 @@ export function StarsCard({
       pose="cheering"
       emblem={<Stars count={stars} size={72} />}
       title={t(praise)}
-      note={
-        levelAfter > levelBefore ? t(rise, { level: levelAfter }) : undefined
-      }
+      note={noteLines.length > 0 ? noteLines.join('\n') : undefined}
     />
   );
 }

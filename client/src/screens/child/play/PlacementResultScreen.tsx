@@ -1,11 +1,10 @@
-import { clamp } from 'es-toolkit';
+import { LEVEL_MAX } from '@unaga/core';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { BigKey } from '../../../components/BigKey';
 import { Card } from '../../../components/Card';
 import { FoalOnSteppe } from '../../../components/FoalOnSteppe';
-import { Pop } from '../../../components/Pop';
 import { Radar } from '../../../components/Radar';
 import { Fill } from '../../../components/Row';
 import { ScenicPage } from '../../../components/ScenicPage';
@@ -13,11 +12,13 @@ import { SkillList } from '../../../components/SkillList';
 import { Stars } from '../../../components/Stars';
 import { Text } from '../../../components/Text';
 import type { ChildProps } from '../../../navigation/routes';
+import { space } from '../../../theme';
 import { usePractice } from '../usePractice';
 import { useCelebration } from './useCelebration';
 
-/** The scenery, title, skill list and footer, which a reader should see without scrolling. */
-const HEIGHT_WITHOUT_RADAR = 640;
+/** Leaves room for the title and the skill list. */
+const READER_RADAR_SIZE = 200;
+const MAX_RADAR_SIZE = 400;
 
 export function PlacementResultScreen({
   navigation,
@@ -29,13 +30,13 @@ export function PlacementResultScreen({
   const reads = band !== 'little';
   const radarSize = Math.min(
     width - 72,
-    clamp(reads ? height - HEIGHT_WITHOUT_RADAR : height * 0.38, 210, 400),
+    reads ? Math.max(READER_RADAR_SIZE, width * 0.4) : height * 0.4,
+    MAX_RADAR_SIZE,
   );
   useCelebration(`child.say.testDone.${band}`, band);
 
   return (
     <ScenicPage
-      contentHeight={radarSize + (reads ? 470 : 200)}
       renderScenery={size => (
         <FoalOnSteppe {...size} pose="cheering" dusk={band === 'teen'} />
       )}
@@ -53,24 +54,28 @@ export function PlacementResultScreen({
         />
       }
     >
-      {reads && (
-        <View>
-          <Text role="heading" variant="heading" centered>
-            {t('child.result.title')}
-          </Text>
-          <Text variant="caption" color="quiet" centered>
-            {t('child.result.note')}
-          </Text>
-        </View>
-      )}
       {skills && (
-        <Card>
-          <Pop delayMs={300}>
-            <Radar skills={skills} size={radarSize} />
-          </Pop>
-          {reads && <SkillList skills={skills} />}
+        <Card style={styles.card}>
+          {reads && (
+            <Text role="heading" variant="heading" centered>
+              {t('child.result.title')}
+            </Text>
+          )}
+          <Radar skills={skills} size={radarSize} />
+          {reads && (
+            <>
+              <SkillList skills={skills} />
+              <Text variant="caption" color="quiet" centered>
+                {t('child.result.note', { maxLevel: LEVEL_MAX })}
+              </Text>
+            </>
+          )}
         </Card>
       )}
     </ScenicPage>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: space.small, padding: space.gap },
+});

@@ -13,6 +13,7 @@ import {
 } from '@unaga/core';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
 import type { ChildProps } from '../../../navigation/routes';
 import { useBackInterceptor } from '../../../hooks/useBackInterceptor';
 import { ExerciseRun } from '../../../player/ExerciseRun';
@@ -21,17 +22,20 @@ import { ProgressPips } from '../../../player/ProgressPips';
 import { sceneOf } from '../../exercises';
 import { usePractice } from '../usePractice';
 import { BlockIntro } from './BlockIntro';
+import { getBlockIntroKind } from './blockIntroKind';
 import { CrashCard } from './CrashCard';
 import { useSoundChoice } from './useSoundChoice';
 
 export function PlacementTestScreen({
   navigation,
 }: ChildProps<'PlacementTest'>) {
+  const { t } = useTranslation();
   const { practice, apply, age: ageToday } = usePractice();
   const [age] = useState(practice.test?.record.age ?? ageToday);
   const test = practice.test?.record ?? { age, answers: [] };
+  const [entryBlock] = useState(currentBlock(test));
   // The saved test moves on at the answer; the screen follows once the answer's feedback is over.
-  const [block, setBlock] = useState(currentBlock(test));
+  const [block, setBlock] = useState(entryBlock);
   const [playing, setPlaying] = useState(false);
   const [paused, setPaused] = useState(false);
 
@@ -103,7 +107,9 @@ export function PlacementTestScreen({
         </ErrorBoundary>
       ) : (
         <BlockIntro
+          kind={getBlockIntroKind(bandForAge(age), entryBlock, block)}
           block={block}
+          exerciseName={t(scene.name)}
           skill={skillKey}
           onStart={() => setPlaying(true)}
           onRest={navigation.goBack}

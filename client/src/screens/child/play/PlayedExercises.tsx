@@ -1,70 +1,107 @@
-import type { Session } from '@unaga/core';
+import type {
+  AgeBand,
+  ExerciseResult,
+  PlannedExercise,
+  Session,
+} from '@unaga/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../../components/Card';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Fill, Row } from '../../../components/Row';
 import { Stars } from '../../../components/Stars';
 import { Text } from '../../../components/Text';
 import { space } from '../../../theme';
+import { sceneOf } from '../../exercises';
 import { SkillTile } from '../SkillTile';
+
+interface ResultProps {
+  planned: PlannedExercise;
+  result: ExerciseResult;
+  band: AgeBand;
+}
+
+function ResultTile({ planned, result, band }: ResultProps) {
+  const { t } = useTranslation();
+  const tileSize = useSafeAreaFrame().height < 700 ? 38 : 56;
+  const { stars, levelBefore, levelAfter } = result;
+  const isLevelUp = levelAfter > levelBefore;
+  const label = [
+    t(sceneOf(planned.exerciseId).name),
+    t('child.stars', { count: stars }),
+    ...(isLevelUp ? [t('child.levelUp', { level: levelAfter })] : []),
+  ].join(', ');
+
+  return (
+    <View accessible role="img" aria-label={label} style={styles.tile}>
+      <SkillTile
+        skill={planned.skillKey}
+        size={tileSize}
+        badge={isLevelUp ? 'arrow-up-bold' : null}
+        badgeText={band === 'little' ? undefined : String(levelAfter)}
+      />
+      <Stars count={stars} size={Math.round(tileSize * 0.4)} />
+    </View>
+  );
+}
+
+function ResultRow({ planned, result }: ResultProps) {
+  const { t } = useTranslation();
+  const { stars, levelBefore, levelAfter } = result;
+  const isLevelUp = levelAfter > levelBefore;
+
+  return (
+    <Row style={styles.row}>
+      <SkillTile
+        skill={planned.skillKey}
+        size={34}
+        badge={isLevelUp ? 'arrow-up-bold' : null}
+      />
+      <Fill>
+        <Text variant="label" maxFontSizeMultiplier={1.6}>
+          {t(sceneOf(planned.exerciseId).name)}
+        </Text>
+        {isLevelUp && (
+          <Text variant="caption" color="right">
+            {t('child.levelUp', { level: levelAfter })}
+          </Text>
+        )}
+      </Fill>
+      <Stars count={stars} size={18} />
+    </Row>
+  );
+}
 
 /** Each exercise with its stars and any step up. A step down is never pointed out. */
 export function PlayedExercises({
   session,
-  reads,
+  band,
 }: {
   session: Session;
-  reads: boolean;
+  band: AgeBand;
 }) {
-  const { t } = useTranslation();
+  const Result = band === 'teen' ? ResultRow : ResultTile;
 
   return (
-    <Card style={reads ? styles.list : styles.tiles}>
-      {session.results.map(({ stars, levelBefore, levelAfter }, place) => {
-        const { skillKey } = session.plan[place];
-        const rose = levelAfter > levelBefore;
-        const tile = (
-          <SkillTile
-            skill={skillKey}
-            size={reads ? 34 : 48}
-            badge={rose ? 'arrow-up-bold' : null}
-          />
-        );
-
-        return reads ? (
-          <Row key={place}>
-            {tile}
-            <Fill>
-              <Text variant="strong" maxFontSizeMultiplier={1.6}>
-                {t(`skills.${skillKey}`)}
-              </Text>
-              {rose && (
-                <Text variant="caption" color="right">
-                  {t('child.levelUp', { level: levelAfter })}
-                </Text>
-              )}
-            </Fill>
-            <Stars count={stars} size={22} />
-          </Row>
-        ) : (
-          <View key={place} style={styles.tile}>
-            {tile}
-            <Stars count={stars} size={18} />
-          </View>
-        );
-      })}
-    </Card>
+    <View style={styles.results}>
+      {session.results.map((result, index) => (
+        <Result
+          key={index}
+          planned={session.plan[index]}
+          result={result}
+          band={band}
+        />
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.tiny, paddingVertical: space.gap },
-  tiles: {
+  results: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: 0,
     rowGap: space.small,
   },
   tile: { width: '25%', alignItems: 'center' },
+  row: { width: '100%' },
 });

@@ -36,7 +36,6 @@ export function SessionScreen({ navigation }: ChildProps<'Session'>) {
   }
   return (
     <ScenicPage
-      contentHeight={260}
       renderScenery={size => <FoalOnSteppe {...size} pose="resting" dusk />}
       footer={
         <BigKey

@@ -10,140 +10,108 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BigKey } from '../../../components/BigKey';
 import { Card } from '../../../components/Card';
-import { Picture } from '../../../components/Picture';
-import { Pop } from '../../../components/Pop';
 import { Fill, Row } from '../../../components/Row';
 import { ScenicPage } from '../../../components/ScenicPage';
-import { StatTile, StatTiles } from '../../../components/StatTile';
 import { Text } from '../../../components/Text';
 import type { ChildProps } from '../../../navigation/routes';
-import { colors, radius, space } from '../../../theme';
+import { space } from '../../../theme';
+import { GiftCard } from '../GiftCard';
 import { OwnSteppe } from '../home/OwnSteppe';
+import { StatPill } from '../StatPill';
 import { usePractice } from '../usePractice';
 import { PlayedExercises } from './PlayedExercises';
 import { useCelebration } from './useCelebration';
 
-const MOST_FLAMES = 7;
-const RESULT_ROW_HEIGHT = 48;
+const MAX_FLAME_COUNT = 7;
 
 export function SummaryScreen({ navigation }: ChildProps<'Summary'>) {
   const { t } = useTranslation();
   const { practice, today, age, play } = usePractice();
   const { session, progress } = practice;
   const band = bandForAge(session?.age ?? age);
-  const reads = band !== 'little';
+  const wordless = band === 'little';
   const streak = streakOn(progress.streak, today);
+  const flameCount = wordless ? Math.min(streak, MAX_FLAME_COUNT) : 1;
+  const minutes = Math.floor(dayTotal(progress.sessions, today).seconds / 60);
   const gift = giftEarnedAt(progress.streak.completedDays);
   useCelebration(`child.say.sessionDone.${band}`, band);
 
   return (
     <ScenicPage
-      contentHeight={
-        reads ? 370 + RESULT_ROW_HEIGHT * (session?.results.length ?? 0) : 430
-      }
       renderScenery={size => (
         <OwnSteppe
           {...size}
           band={band}
           pose="cheering"
           completedDays={progress.streak.completedDays}
+          newGift={gift}
         />
       )}
       bar={
-        !reads && (
-          <Row
-            accessible
-            role="img"
-            aria-label={t('child.streakLabel', { count: streak })}
-            gap="tiny"
-            style={styles.flames}
-          >
-            {range(Math.min(streak, MOST_FLAMES)).map(day => (
-              <Picture key={day} name="fire" size={28} />
-            ))}
-          </Row>
-        )
+        <>
+          {!wordless && (
+            <StatPill
+              pictures={['stopwatch']}
+              value={t('child.summary.minutes', { minutes })}
+              label={`${t('common.minutesToday')}: ${minutes}`}
+            />
+          )}
+          <Fill />
+          <StatPill
+            pictures={range(flameCount).map(() => 'fire')}
+            value={wordless ? undefined : streak}
+            label={t('child.streakLabel', { count: streak })}
+          />
+        </>
       }
       footer={
         <Row gap="small">
           {offersExtraRound(practice, today) && (
             <BigKey
-              quiet
-              inRow
+              variant="rowSecondary"
               icon="play-circle"
               label={t('child.extraRound')}
-              wordless={!reads}
+              wordless={wordless}
               onPress={() => play() && navigation.replace('Session')}
             />
           )}
           <BigKey
-            inRow
+            variant="rowPrimary"
             icon="home"
             label={t('child.summary.stop')}
-            wordless={!reads}
+            wordless={wordless}
             onPress={navigation.goBack}
           />
         </Row>
       }
     >
-      {reads && (
-        <>
-          <Text role="heading" variant="heading" centered>
-            {t('child.summary.title')}
-          </Text>
-          <StatTiles>
-            <StatTile
-              picture="fire"
-              fill="tileYellow"
-              value={t('common.days', { count: streak })}
-              caption={t('common.streak')}
-            />
-            <StatTile
-              picture="stopwatch"
-              fill="tileGreen"
-              value={String(
-                Math.floor(dayTotal(progress.sessions, today).seconds / 60),
-              )}
-              caption={t('common.minutesToday')}
-            />
-          </StatTiles>
-        </>
-      )}
-      {gift && (
-        <Card
-          accessible
-          role="img"
-          aria-label={t('child.summary.gift')}
-          style={styles.gift}
-        >
-          <Picture name="wrapped-gift" size={36} />
-          <Pop delayMs={700}>
-            <Picture name={gift.picture} size={48} />
-          </Pop>
-          {reads ? (
-            <Fill>
-              <Text variant="strong">{t('child.summary.gift')}</Text>
-            </Fill>
-          ) : (
-            <Picture name="sparkles" size={36} />
+      {session && (
+        <Card style={styles.results}>
+          {!wordless && (
+            <Text
+              role="heading"
+              variant="strong"
+              centered
+              maxFontSizeMultiplier={1.6}
+            >
+              {t('child.summary.title')}
+            </Text>
           )}
+          <PlayedExercises session={session} band={band} />
         </Card>
       )}
-      {session && <PlayedExercises session={session} reads={reads} />}
+      {gift && (
+        <GiftCard
+          picture={gift.picture}
+          title={t('child.summary.gift')}
+          note={t(`pictures.${gift.picture}`)}
+          wordless={wordless}
+        />
+      )}
     </ScenicPage>
   );
 }
 
 const styles = StyleSheet.create({
-  flames: {
-    padding: space.small,
-    borderRadius: radius.round,
-    backgroundColor: colors.card,
-  },
-  gift: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingVertical: space.small,
-  },
+  results: { gap: space.small, padding: space.gap },
 });

@@ -44,7 +44,6 @@ export function SharingScreen({ navigation }: ChildProps<'Sharing'>) {
 
   return (
     <ScenicPage
-      contentHeight={560}
       renderScenery={size => (
         <SharingScene
           {...size}
@@ -100,7 +99,7 @@ export function SharingScreen({ navigation }: ChildProps<'Sharing'>) {
       </Card>
       {status === 'refused' && (
         <BigKey
-          quiet
+          variant="secondary"
           icon="cog"
           label={t('location.openSettings')}
           onPress={() => locator.openSettings()}
@@ -111,7 +110,7 @@ export function SharingScreen({ navigation }: ChildProps<'Sharing'>) {
           <Text variant="strong">{t('location.always.title')}</Text>
           <Text color="quiet">{t('location.always.disclosure')}</Text>
           <BigKey
-            quiet
+            variant="secondary"
             icon="cellphone-marker"
             label={t('location.always.ask')}
             onPress={askForAlways}
