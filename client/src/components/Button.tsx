@@ -7,6 +7,7 @@ import { Text } from './Text';
 const tones = {
   main: { fill: colors.parent, ink: 'onDark' },
   soft: { fill: colors.parentTint, ink: 'parentDeep' },
+  danger: { fill: colors.card, ink: 'error' },
   link: { fill: 'transparent', ink: 'parentDeep' },
   plain: { fill: 'transparent', ink: 'text' },
 } as const;
@@ -40,6 +41,7 @@ export function Button({
       style={({ pressed }) => [
         styles.button,
         isLink && styles.link,
+        tone === 'danger' && styles.danger,
         isLargeText && styles.narrowPadding,
         { backgroundColor: fill },
         (pressed || busy) && styles.pressed,
@@ -79,6 +81,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH,
     paddingHorizontal: space.small,
   },
+  danger: { borderWidth: 2, borderColor: colors.error },
   narrowPadding: { paddingHorizontal: space.small },
   pressed: { opacity: 0.7 },
   label: { flexShrink: 1 },

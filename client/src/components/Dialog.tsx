@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { colors, radius, space } from '../theme';
@@ -12,11 +12,18 @@ import { Text } from './Text';
 
 interface Props {
   title: string;
+  /** Set to false when `children` include a cancel button, which leaves `title` the full width. */
+  hasCloseButton?: boolean;
   onClose(): void;
   children: ReactNode;
 }
 
-export function Dialog({ title, onClose, children }: Props) {
+export function Dialog({
+  title,
+  hasCloseButton = true,
+  onClose,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
@@ -32,9 +39,9 @@ export function Dialog({ title, onClose, children }: Props) {
     >
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        style={styles.veil}
+        style={styles.backdrop}
         contentContainerStyle={[
-          styles.centre,
+          styles.content,
           {
             paddingTop: top + margin,
             paddingBottom: bottom + margin,
@@ -42,30 +49,38 @@ export function Dialog({ title, onClose, children }: Props) {
           },
         ]}
       >
-        <Card style={styles.card}>
+        <Card style={[styles.card, isLargeText && styles.narrowPadding]}>
           <Row style={isLargeText && styles.stackedHeader}>
             <View style={isLargeText ? styles.stackedTitle : styles.title}>
               <Text role="heading" variant="heading">
                 {title}
               </Text>
             </View>
-            <RoundButton
-              icon="close"
-              label={t('common.close')}
-              fill="page"
-              onPress={onClose}
-            />
+            {hasCloseButton && (
+              <RoundButton
+                icon="close"
+                label={t('common.close')}
+                fill="page"
+                onPress={onClose}
+              />
+            )}
           </Row>
           {children}
         </Card>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
       </ScrollView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  veil: { backgroundColor: colors.veil },
-  centre: {
+  backdrop: { backgroundColor: colors.veil },
+  content: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
@@ -78,9 +93,11 @@ const styles = StyleSheet.create({
   },
   stackedTitle: { alignSelf: 'stretch' },
   card: {
+    zIndex: 1,
     width: '100%',
     maxWidth: 400,
     padding: space.side,
     borderRadius: radius.header,
   },
+  narrowPadding: { paddingHorizontal: space.gap },
 });

@@ -39,5 +39,10 @@ export function Pending({ query, height }: Props) {
 }
 
 const styles = StyleSheet.create({
-  place: { alignItems: 'center', justifyContent: 'center', gap: space.small },
+  place: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.small,
+    padding: space.small,
+  },
 });

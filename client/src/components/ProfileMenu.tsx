@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { LanguageToggle } from './LanguageToggle';
 import { Fill, Row } from './Row';
+import { SignOutDialog } from './SignOutDialog';
 import { Text } from './Text';
 
 interface Props {
@@ -24,13 +25,8 @@ export function ProfileMenu({
   onClose,
 }: Props) {
   const { t } = useTranslation();
-  const { signOut, switching } = useRuntime();
-  const [step, setStep] = useState<'menu' | 'confirming' | 'leaving'>('menu');
-
-  function leave() {
-    setStep('leaving');
-    void signOut(profileId);
-  }
+  const { switching } = useRuntime();
+  const [step, setStep] = useState<'menu' | 'confirming'>('menu');
 
   return step === 'menu' ? (
     <Dialog title={title} onClose={onClose}>
@@ -55,15 +51,10 @@ export function ProfileMenu({
       />
     </Dialog>
   ) : (
-    <Dialog title={t('common.signOutQuestion')} onClose={onClose}>
-      <Text>{signOutWarning}</Text>
-      <Button label={t('common.staySignedIn')} onPress={onClose} />
-      <Button
-        tone="plain"
-        label={t('common.signOut')}
-        busy={step === 'leaving'}
-        onPress={leave}
-      />
-    </Dialog>
+    <SignOutDialog
+      profileId={profileId}
+      warning={signOutWarning}
+      onClose={onClose}
+    />
   );
 }

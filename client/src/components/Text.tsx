@@ -7,11 +7,15 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
+/** Inserts a zero-width space, so that a long email address wraps before its `@` and not at an arbitrary letter. */
+const addEmailBreak = (text: string) => text.replace('@', '\u200B@');
+
 export function Text({
   variant = 'body',
   color = 'text',
   centered = false,
   style,
+  children,
   ...rest
 }: Props) {
   return (
@@ -24,7 +28,11 @@ export function Text({
         style,
       ]}
       {...rest}
-    />
+    >
+      {typeof children === 'string' && !rest.selectable
+        ? addEmailBreak(children)
+        : children}
+    </NativeText>
   );
 }
 

@@ -8,9 +8,9 @@ import { Input } from './Input';
 import { Labelled } from './Labelled';
 
 const parts = [
-  { name: 'year', digits: 4 },
-  { name: 'month', digits: 2 },
-  { name: 'day', digits: 2 },
+  { name: 'year', digits: 4, max: 9999 },
+  { name: 'month', digits: 2, max: 12 },
+  { name: 'day', digits: 2, max: 31 },
 ] as const;
 
 /** A box each for year, month and day: quicker than a calendar for a date years back, and never ambiguous. */
@@ -35,10 +35,13 @@ export function DateField({
         .map((part, partIndex) => (partIndex === index ? digits : part))
         .join('-'),
     );
-    if (
+    const isAppending = digits.length > values[index].length;
+    // No digit can follow a month of 2 to 9.
+    const isComplete =
       digits.length === parts[index].digits ||
-      (digits !== '' && digits !== text)
-    ) {
+      (isAppending && Number(digits) * 10 > parts[index].max);
+    const hasSeparator = digits !== '' && digits !== text;
+    if (isComplete || hasSeparator) {
       inputs.current[index + 1]?.focus();
     }
   }

@@ -25,6 +25,7 @@ interface Props<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
   submission: ReturnType<typeof useSubmit>;
   submitLabel: string;
+  isDestructive?: boolean;
   /** Secondary actions, rendered below the card. */
   footer?: ReactNode;
   children: ReactNode;
@@ -39,6 +40,7 @@ export function FormPage<Input extends FieldValues, Output>({
   form,
   submission: { submit, busy, fault },
   submitLabel,
+  isDestructive = false,
   footer,
   children,
 }: Props<Input, Output>) {
@@ -60,7 +62,12 @@ export function FormPage<Input extends FieldValues, Output>({
         </View>
         <FormProvider {...form}>{children}</FormProvider>
         {fault && <Banner text={fault} />}
-        <Button label={submitLabel} busy={busy} onPress={submit} />
+        <Button
+          tone={isDestructive ? 'danger' : 'main'}
+          label={submitLabel}
+          busy={busy}
+          onPress={submit}
+        />
       </Card>
       {footer}
     </Page>

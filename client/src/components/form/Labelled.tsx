@@ -21,7 +21,9 @@ export function Labelled({ label, hint, error, children }: Props) {
     <View style={styles.field}>
       {label && <Text variant="strong">{label}</Text>}
       {children}
-      {error && <AlertText>{errorText(t, error.message)}</AlertText>}
+      {error && (
+        <AlertText variant="label">{errorText(t, error.message)}</AlertText>
+      )}
       {!error && hint && (
         <Text variant="caption" color="quiet">
           {hint}

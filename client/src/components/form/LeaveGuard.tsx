@@ -3,30 +3,33 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useBackInterceptor } from '../../hooks/useBackInterceptor';
-import { Button } from '../Button';
-import { Dialog } from '../Dialog';
-import { Text } from '../Text';
+import { ConfirmDialog } from '../ConfirmDialog';
 
 /** Asks before going back would lose what was typed in the surrounding form. */
 export function LeaveGuard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState();
-  const [held, setHeld] = useState<NavigationAction | null>(null);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
 
-  useBackInterceptor(isDirty && !isSubmitting && !isSubmitSuccessful, setHeld);
+  useBackInterceptor(
+    isDirty && !isSubmitting && !isSubmitSuccessful,
+    setBlockedAction,
+  );
 
   return (
-    held && (
-      <Dialog title={t('common.leaveQuestion')} onClose={() => setHeld(null)}>
-        <Text>{t('common.leaveWarning')}</Text>
-        <Button label={t('common.keepTyping')} onPress={() => setHeld(null)} />
-        <Button
-          tone="plain"
-          label={t('common.leave')}
-          onPress={() => navigation.dispatch(held)}
-        />
-      </Dialog>
+    blockedAction && (
+      <ConfirmDialog
+        isDestructive
+        title={t('common.leaveQuestion')}
+        text={t('common.leaveWarning')}
+        confirmLabel={t('common.leave')}
+        cancelLabel={t('common.keepTyping')}
+        onConfirm={async () => navigation.dispatch(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
     )
   );
 }

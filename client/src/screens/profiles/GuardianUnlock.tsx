@@ -6,7 +6,7 @@ import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { TextField } from '../../components/form/TextField';
+import { PasswordField } from '../../components/form/credentials';
 import { useSubmit } from '../../components/form/useSubmit';
 import { Medallion } from '../../components/Medallion';
 import { Page } from '../../components/Page';
@@ -44,11 +44,8 @@ export function GuardianUnlock({ guardian, onBack, onForgotPassword }: Props) {
           >
             <Text color="quiet">{t('profiles.passwordLead')}</Text>
           </AdaptiveRow>
-          <TextField
-            secret
-            name="password"
-            label={t('welcome.password')}
-            autoCapitalize="none"
+          <PasswordField
+            autoFocus
             // A password that the phone fills in would let the child through.
             autoComplete="off"
             importantForAutofill="no"

@@ -1,17 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
+import { SignOutDialog } from '../../../components/SignOutDialog';
 import { useParentNavigation } from '../../../navigation/routes';
-import { useGuardianProfile, useRuntime } from '../../../store/hooks';
+import { useGuardianProfile } from '../../../store/hooks';
 import { getUnconfirmedEmail } from './ConfirmEmailBanner';
 import { getSignOutWarningKey } from './signOutWarning';
 
 export function AccountSection() {
   const { t } = useTranslation();
   const navigation = useParentNavigation();
-  const { signOut } = useRuntime();
   const { id, guardian } = useGuardianProfile();
   const [isDialogOpen, setDialogOpen] = useState(false);
   const email = getUnconfirmedEmail(guardian);
@@ -49,11 +48,9 @@ export function AccountSection() {
         onPress={() => setDialogOpen(true)}
       />
       {isDialogOpen && (
-        <ConfirmDialog
-          title={t('common.signOutQuestion')}
-          text={t(getSignOutWarningKey(guardian))}
-          confirmLabel={t('common.signOut')}
-          onConfirm={() => signOut(id)}
+        <SignOutDialog
+          profileId={id}
+          warning={t(getSignOutWarningKey(guardian))}
           onClose={() => setDialogOpen(false)}
         />
       )}

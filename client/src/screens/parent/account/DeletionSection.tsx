@@ -8,6 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
 import { Text } from '../../../components/Text';
 import { useParentNavigation } from '../../../navigation/routes';
+import { accountData } from '../../../store/accountData';
 import { useGuardianProfile, useRuntime } from '../../../store/hooks';
 import { useSignOutAfterDeparture } from './useSignOutAfterDeparture';
 
@@ -21,9 +22,13 @@ export function DeletionSection() {
     null,
   );
   const isOwner = guardian.role === 'owner';
+  const { data } = accountData.useGuardiansQuery(undefined, { skip: !isOwner });
+  const isOnlyGuardian = data?.guardians.length === 1;
   const closeDialog = () => setDialog(null);
 
-  function openScreen(screen: 'Guardians' | 'DeleteFamily' | 'DeleteAccount') {
+  function openScreen(
+    screen: 'Guardians' | 'Invite' | 'DeleteFamily' | 'DeleteAccount',
+  ) {
     closeDialog();
     navigation.navigate(screen);
   }
@@ -63,6 +68,7 @@ export function DeletionSection() {
 
       {dialog === 'leave' && (
         <ConfirmDialog
+          isDestructive
           title={t('account.leave.question')}
           text={`${t('account.leave.warning')} ${t('guardians.newCodes')}`}
           confirmLabel={t('account.leave.title')}
@@ -75,13 +81,26 @@ export function DeletionSection() {
           title={t('account.transferRequired.title')}
           onClose={closeDialog}
         >
-          <Text>{t('account.transferRequired.text')}</Text>
+          <Text>
+            {t(
+              isOnlyGuardian
+                ? 'account.transferRequired.onlyGuardian'
+                : 'account.transferRequired.text',
+            )}
+          </Text>
+          {isOnlyGuardian ? (
+            <Button
+              label={t('guardians.invite.title')}
+              onPress={() => openScreen('Invite')}
+            />
+          ) : (
+            <Button
+              label={t('account.transferRequired.choose')}
+              onPress={() => openScreen('Guardians')}
+            />
+          )}
           <Button
-            label={t('account.transferRequired.choose')}
-            onPress={() => openScreen('Guardians')}
-          />
-          <Button
-            tone="soft"
+            tone="danger"
             label={t('account.deleteFamily.title')}
             onPress={() => openScreen('DeleteFamily')}
           />

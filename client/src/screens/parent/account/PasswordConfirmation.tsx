@@ -38,6 +38,7 @@ export function PasswordConfirmation({
       picture={picture}
       description={t(`account.${operation}.lead`)}
       subject={subject}
+      isDestructive={operation !== 'transferOwnership'}
       form={form}
       submission={submission}
       submitLabel={t(`account.${operation}.action`)}

@@ -60,6 +60,7 @@ export function ManageChild({ child }: { child: Child }) {
       </ListSection>
       {asking && (
         <ConfirmDialog
+          isDestructive={asking === 'remove'}
           title={t(`progress.manage.${asking}.question`)}
           text={t(`progress.manage.${asking}.warning`, { name: nickname })}
           confirmLabel={t(`progress.manage.${asking}.confirm`)}

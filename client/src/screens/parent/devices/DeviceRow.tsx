@@ -19,27 +19,29 @@ export function DeviceRow({ device }: { device: SignedInDevice }) {
   ]).join(' · ');
 
   return (
-    <ListRow
-      icon={child ? undefined : 'cellphone'}
-      picture={child?.avatar}
-      title={name}
-      detail={
-        current
-          ? t('guardians.devices.current')
-          : t('guardians.devices.lastUsed', {
-              date: formatDate(i18n, new Date(lastUsedAt), 'shortMoment'),
-            })
-      }
-    >
-      {!current && (
-        <RoundButton
-          icon="logout"
-          label={t('guardians.devices.signOut', { name })}
-          fill="parentTint"
-          color="parentDeep"
-          onPress={() => setDialogOpen(true)}
-        />
-      )}
+    <>
+      <ListRow
+        icon={child ? undefined : 'cellphone'}
+        picture={child?.avatar}
+        title={name}
+        detail={
+          current
+            ? t('guardians.devices.current')
+            : t('guardians.devices.lastUsed', {
+                date: formatDate(i18n, new Date(lastUsedAt), 'shortMoment'),
+              })
+        }
+      >
+        {!current && (
+          <RoundButton
+            icon="logout"
+            label={t('guardians.devices.signOut', { name })}
+            fill="parentTint"
+            color="parentDeep"
+            onPress={() => setDialogOpen(true)}
+          />
+        )}
+      </ListRow>
       {isDialogOpen && (
         <ConfirmDialog
           title={name}
@@ -53,6 +55,6 @@ export function DeviceRow({ device }: { device: SignedInDevice }) {
           onClose={() => setDialogOpen(false)}
         />
       )}
-    </ListRow>
+    </>
   );
 }

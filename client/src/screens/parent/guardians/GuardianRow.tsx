@@ -57,6 +57,7 @@ export function GuardianRow({ guardian }: { guardian: ListedGuardian }) {
       )}
       {dialog === 'remove' && (
         <ConfirmDialog
+          isDestructive
           title={t('guardians.remove.question')}
           text={`${t('guardians.remove.warning', { name })} ${t('guardians.newCodes')}`}
           confirmLabel={t('guardians.remove.confirm')}
