@@ -34,6 +34,7 @@ function SchematicMap({
 
   return (
     <View
+      testID="map"
       style={StyleSheet.absoluteFill}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >

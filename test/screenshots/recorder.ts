@@ -5,6 +5,7 @@ import { screenSizes } from '../support/chromium';
 import { collectConsoleProblems } from '../support/console';
 import { holdClock, readSnapshot } from '../support/player';
 import { listFocusedRoutes } from './routes';
+import { findTextLayoutProblems } from './textLayout';
 import { applyTextScale } from './textScale';
 
 /** A resize needs one pass for the window, one for `onLayout`, and one for the animated styles that follow. */
@@ -62,7 +63,7 @@ const scrollToTop = (locator: Locator) =>
     element.scrollIntoView();
   });
 
-/** Opens a page with a paused clock. Each `capture` records it at every size and checks it with axe. */
+/** Opens a page with a paused clock. Each `capture` records it at every size and checks its accessibility and text layout. */
 export async function createRecorder(
   browser: Browser,
   { locale, sizes, textScale, fullPage }: RecorderOptions,
@@ -110,11 +111,14 @@ export async function createRecorder(
 
   async function capture(caption: string, scrollTarget?: Locator) {
     const imagesBySize = {};
-    // Ends on the smallest size, which is the hardest case for axe and for the next tap.
+    // Ends on the smallest size, which is the hardest case for the checks and for the next tap.
     for (const size of sizes.toReversed()) {
       imagesBySize[size] = await takeScreenshot(size, scrollTarget);
     }
-    const violations = await findAccessibilityViolations(page);
+    const violations = [
+      ...(await findAccessibilityViolations(page)),
+      ...(await findTextLayoutProblems(page)),
+    ];
     problems.push(...violations.map(violation => `${caption}: ${violation}`));
     shots.push({
       caption,

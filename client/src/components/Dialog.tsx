@@ -40,39 +40,43 @@ export function Dialog({
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.backdrop}
-        contentContainerStyle={[
-          styles.content,
-          {
-            paddingTop: top + margin,
-            paddingBottom: bottom + margin,
-            paddingHorizontal: margin,
-          },
-        ]}
+        contentContainerStyle={styles.scrollContent}
       >
-        <Card style={[styles.card, isLargeText && styles.narrowPadding]}>
-          <Row style={isLargeText && styles.stackedHeader}>
-            <View style={isLargeText ? styles.stackedTitle : styles.title}>
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-            </View>
-            {hasCloseButton && (
-              <RoundButton
-                icon="close"
-                label={t('common.close')}
-                fill="page"
-                onPress={onClose}
-              />
-            )}
-          </Row>
-          {children}
-        </Card>
         <Pressable
           accessible={false}
           tabIndex={-1}
           onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
+          style={[
+            styles.content,
+            {
+              paddingTop: top + margin,
+              paddingBottom: bottom + margin,
+              paddingHorizontal: margin,
+            },
+          ]}
+        >
+          {/* Keeps a press on the card from reaching the backdrop. */}
+          <Pressable accessible={false} tabIndex={-1} style={styles.frame}>
+            <Card style={[styles.card, isLargeText && styles.narrowPadding]}>
+              <Row style={isLargeText && styles.stackedHeader}>
+                <View style={isLargeText ? styles.stackedTitle : styles.title}>
+                  <Text role="heading" variant="heading">
+                    {title}
+                  </Text>
+                </View>
+                {hasCloseButton && (
+                  <RoundButton
+                    icon="close"
+                    label={t('common.close')}
+                    fill="page"
+                    onPress={onClose}
+                  />
+                )}
+              </Row>
+              {children}
+            </Card>
+          </Pressable>
+        </Pressable>
       </ScrollView>
     </Modal>
   );
@@ -80,6 +84,7 @@ export function Dialog({
 
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: colors.veil },
+  scrollContent: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     alignItems: 'center',
@@ -92,10 +97,8 @@ const styles = StyleSheet.create({
     gap: 0,
   },
   stackedTitle: { alignSelf: 'stretch' },
+  frame: { width: '100%', maxWidth: 400 },
   card: {
-    zIndex: 1,
-    width: '100%',
-    maxWidth: 400,
     padding: space.side,
     borderRadius: radius.header,
   },

@@ -14,11 +14,12 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { useIsLargeText } from '../hooks/useIsLargeText';
-import { colors, MAX_CONTENT_WIDTH, MIN_TOUCH, radius, space } from '../theme';
+import { useIsTablet } from '../hooks/useIsTablet';
+import { colors, layoutWidths, radius, space } from '../theme';
 import { Column } from './Column';
+import { PageScenery } from './PageScenery';
 import { RoundButton } from './RoundButton';
 import { Fill, Row } from './Row';
-import { Steppe } from './Steppe';
 import { Text } from './Text';
 
 /** Screens shorter than this get a compact header. */
@@ -75,7 +76,7 @@ export function PageFrame({
               onPress={onBack}
             />
           )}
-          <Fill style={styles.titles}>
+          <Fill>
             {kicker && (
               <Text variant="caption" color={ink} maxFontSizeMultiplier={1.3}>
                 {kicker}
@@ -83,7 +84,7 @@ export function PageFrame({
             )}
             <Text
               role="heading"
-              variant={isCompact || title.length > 14 ? 'heading' : 'title'}
+              variant={isCompact || onBack ? 'heading' : 'title'}
               color={ink}
               numberOfLines={2}
               adjustsFontSizeToFit
@@ -100,17 +101,23 @@ export function PageFrame({
   );
 }
 
+interface PageProps extends Props, Pick<ScrollViewProps, 'refreshControl'> {
+  /** Selects the content width on a tablet. */
+  layout?: keyof typeof layoutWidths;
+  scrollRef?: Ref<ScrollView>;
+}
+
 /** The frame around a column that scrolls. */
 export function Page({
+  layout = 'narrow',
   refreshControl,
   scrollRef,
   children,
   ...frame
-}: Props &
-  Pick<ScrollViewProps, 'refreshControl'> & { scrollRef?: Ref<ScrollView> }) {
-  const { width, height } = useSafeAreaFrame();
-  // A child's short forms would leave most of a tablet blank.
-  const hasScenery = frame.owner === 'child' && width > MAX_CONTENT_WIDTH;
+}: PageProps) {
+  const { height } = useSafeAreaFrame();
+  // A form alone would leave most of a tablet blank.
+  const hasScenery = useIsTablet() && layout === 'narrow';
 
   return (
     <PageFrame {...frame}>
@@ -121,12 +128,15 @@ export function Page({
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       >
-        <Column>{children}</Column>
-        {hasScenery && (
-          <View style={styles.scenery}>
-            <Steppe width={width} height={height * 0.34} />
-          </View>
-        )}
+        <Column
+          style={[
+            { maxWidth: layoutWidths[layout] },
+            hasScenery && [styles.aboveScenery, { minHeight: height * 0.58 }],
+          ]}
+        >
+          {children}
+        </Column>
+        {hasScenery && <PageScenery />}
       </ScrollView>
     </PageFrame>
   );
@@ -144,16 +154,12 @@ const styles = StyleSheet.create({
   },
   bar: {
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    paddingVertical: space.inset,
+    maxWidth: layoutWidths.wide,
+    minHeight: 80,
+    paddingVertical: space.small,
     paddingHorizontal: space.side,
   },
-  compactBar: { paddingVertical: space.small },
-  scenery: {
-    overflow: 'hidden',
-    borderTopLeftRadius: radius.header,
-    borderTopRightRadius: radius.header,
-  },
-  titles: { minHeight: MIN_TOUCH, justifyContent: 'center' },
+  compactBar: { minHeight: 64 },
+  aboveScenery: { flexGrow: 0, paddingTop: space.large },
   content: { flexGrow: 1, paddingTop: radius.header },
 });

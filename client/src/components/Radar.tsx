@@ -1,4 +1,4 @@
-import { skillKeys, type BySkill } from '@unaga/core';
+import { LEVEL_MAX, skillKeys, type BySkill } from '@unaga/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Polygon } from 'react-native-svg';
@@ -9,14 +9,22 @@ export type SkillStandings = BySkill<{ level: number; startLevel: number }>;
 
 const RINGS = [1, 0.8, 0.6, 0.4, 0.2];
 
-/** The level of the outer ring: just past the highest, so that a small child's shape fills the chart too. */
-export const outerLevel = (skills: SkillStandings) =>
-  5 *
-  Math.ceil(
-    Math.max(
-      ...skillKeys.flatMap(key => [skills[key].level, skills[key].startLevel]),
-    ) / 5,
+export const radarStrokes = {
+  level: { stroke: colors.childDeep, strokeWidth: 2.5 },
+  startLevel: {
+    stroke: colors.quiet,
+    strokeWidth: 1.5,
+    strokeDasharray: '4 4',
+  },
+};
+
+/** The next multiple of 5 above the highest level, so that low levels fill the chart but never look like the maximum. */
+export function getOuterLevel(skills: SkillStandings) {
+  const highestLevel = Math.max(
+    ...skillKeys.flatMap(key => [skills[key].level, skills[key].startLevel]),
   );
+  return Math.min(5 * Math.ceil((highestLevel + 1) / 5), LEVEL_MAX);
+}
 
 export const hasMoved = (skills: SkillStandings) =>
   skillKeys.some(key => skills[key].level !== skills[key].startLevel);
@@ -32,7 +40,7 @@ export function Radar({
   const pictureSize = Math.round(size * 0.115);
   const middle = size / 2;
   const reach = middle - pictureSize - 6;
-  const outer = outerLevel(skills);
+  const outer = getOuterLevel(skills);
 
   function at(axis: number, length: number) {
     const angle = (2 * Math.PI * axis) / skillKeys.length;
@@ -83,17 +91,14 @@ export function Radar({
           points={shape('level').join(' ')}
           fill={colors.child}
           fillOpacity={0.4}
-          stroke={colors.childDeep}
-          strokeWidth={2.5}
+          {...radarStrokes.level}
           strokeLinejoin="round"
         />
         {hasMoved(skills) && (
           <Polygon
             points={shape('startLevel').join(' ')}
             fill="none"
-            stroke={colors.quiet}
-            strokeWidth={1.5}
-            strokeDasharray="4 4"
+            {...radarStrokes.startLevel}
           />
         )}
         {shape('level').map(([x, y], axis) => (

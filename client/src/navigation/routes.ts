@@ -8,7 +8,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { Child, Day, ListedGuardian, Locale } from '@unaga/core';
+import type { Child, Day, ListedGuardian, Locale, SkillKey } from '@unaga/core';
 import type { Credit } from '../screens/parent/about/credits';
 
 export type WelcomeRoutes = {
@@ -47,7 +47,7 @@ export type ParentRoutes = {
   Privacy: undefined;
   Tabs: NavigatorScreenParams<ParentTabRoutes> | undefined;
   AddChild: undefined;
-  ChildDetail: { childId: string };
+  ChildDetail: { childId: string; skill?: SkillKey };
   EditChild: { childId: string };
   ResetPin: { childId: string };
   ChildSettings: { childId: string };
@@ -55,7 +55,7 @@ export type ParentRoutes = {
   AboutLevels: undefined;
   About: undefined;
   License: { credit: Credit };
-  ShareCode: { child: Pick<Child, 'nickname' | 'avatar' | 'code'> };
+  ShareCode: { child: Pick<Child, 'id' | 'nickname' | 'avatar' | 'code'> };
 };
 
 export type ChildRoutes = {

@@ -60,6 +60,12 @@ export const space = {
 export const MIN_TOUCH = 48;
 /** Keeps a column readable on a tablet. */
 export const MAX_CONTENT_WIDTH = 680;
+/** The maximum content width of each page layout: `narrow` for a form, `regular` for text and `wide` for two columns. */
+export const layoutWidths = {
+  narrow: 540,
+  regular: MAX_CONTENT_WIDTH,
+  wide: 1080,
+} as const;
 
 export const shadows = { card: '0 2px 10px rgba(45, 55, 72, 0.10)' } as const;
 

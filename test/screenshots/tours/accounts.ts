@@ -18,7 +18,9 @@ async function captureRecoveryScreens(tour: Tour) {
   await pressButton('common.back');
   await tour.selectRadio('welcome.signIn.tab');
   await fillFields({ 'welcome.email': `forgetful.${tour.locale}@example.com` });
-  await captureScreen('Sign-in');
+  await fillFields({ 'welcome.password': PASSWORD });
+  await pressButton('welcome.signIn.action');
+  await tour.captureScrolled('Sign-in, refused', tour.page.getByRole('alert'));
   await pressButton('account.forgot.link');
   await captureScreen('Forgotten password');
   await pressButton('account.code.send');
@@ -112,7 +114,33 @@ async function captureOwnerScreens(tour: Tour) {
   await pressButton('account.deleteAccount.title');
   await captureScreen('Transfer required');
   await tour.captureOpened('Delete the family', 'account.deleteFamily.title');
-  await tour.captureScrolled('Settings, bottom', tour.getText('common.notice'));
+  await tour.captureScrolled(
+    'Settings, bottom',
+    tour.getText('account.deleteFamily.title'),
+  );
+}
+
+async function captureOnlyGuardianScreens(tour: Tour) {
+  await tour.signInParent((await api.family()).parent);
+  await tour.openTab('parent.tabs.settings');
+  await tour.captureOpened('No child devices', 'guardians.devices.title');
+  await tour.pressButton('account.deleteAccount.title');
+  await tour.captureScreen(
+    'The only guardian',
+    'account.transferRequired.onlyGuardian',
+  );
+}
+
+async function captureInvitedGuardianScreens(tour: Tour) {
+  const { parent } = await api.family();
+  await tour.signInParent(await api.addGuardian(parent, 'Аав'));
+  await tour.openTab('parent.tabs.settings');
+  await tour.captureScrolled(
+    'Settings, not the owner',
+    tour.getText('account.leave.title'),
+  );
+  await tour.pressButton('account.leave.title');
+  await tour.captureScreen('Leave the family');
 }
 
 async function captureEmails({ page, locale, sizes, shots }: Tour) {
@@ -147,4 +175,8 @@ export const accountTours = [
   captureNewAccountScreens,
   captureEmails,
 ];
-export const guardianTours = [captureOwnerScreens];
+export const guardianTours = [
+  captureOwnerScreens,
+  captureOnlyGuardianScreens,
+  captureInvitedGuardianScreens,
+];

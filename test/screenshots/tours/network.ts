@@ -25,12 +25,15 @@ const createQueryStateTour =
     await captureScreen(`Chat, ${state}`);
     await openTab('location.map.tab');
     await captureScreen(`Map, ${state}`);
+    // Restarts the Dashboard's query, which Settings shares, before it times out.
+    await page.reload();
     await openTab('parent.tabs.settings');
     await captureScreen(`Settings, ${state}`);
     await captureOpened(`Guardians, ${state}`, 'guardians.title');
     await captureOpened(`Devices, ${state}`, 'guardians.devices.title');
 
     await page.unrouteAll();
+    await page.route('**/api/**/reports*', handleQuery);
     await page.reload();
     const childHeading = page.getByRole('heading', { name: child.nickname });
     await childHeading.waitFor();

@@ -23,8 +23,9 @@ async function captureOnboarding(tour: Tour) {
     'parent.setup.name': 'Our family',
     'parent.setup.displayName': 'Mum',
   });
+  await pressButton('parent.setup.create');
+  await tour.captureScrolled('Family setup, an error', page.getByRole('alert'));
   await page.getByRole('checkbox').click();
-  await captureScreen('Family setup');
   await pressButton('parent.setup.create');
   await captureScreen('Add child', 'parent.addChild.nickname');
   await pressButton('parent.addChild.later');
@@ -49,10 +50,11 @@ async function captureOnboarding(tour: Tour) {
   );
   await fillFields({ 'parent.addChild.pinAgain': PIN });
   await pressButton('parent.addChild.save');
+  await captureScreen('Child code', 'parent.code.howTo');
   await pressButton('parent.code.showQr');
-  await captureScreen('Child code');
+  await tour.captureScrolled('QR code', page.getByTestId('child-code'));
   await pressButton('common.done');
-  await captureScreen('Dashboard', 'parent.dashboard.untested');
+  await captureScreen('Dashboard', 'parent.placement.title');
   await pressButton('parent.account');
   await captureScreen('Account menu');
   await pressButton('common.signOut');
@@ -72,5 +74,17 @@ async function captureChildSignIn(tour: Tour) {
   await captureScreen('Locked', 'welcome.lockedTitle');
 }
 
+async function captureRevokedChildSignIn(tour: Tour) {
+  const { parent, child } = await api.family(7, { locale: tour.locale });
+  await tour.signInChild(child);
+  await tour.page.clock.resume();
+  const { code } = await parent.must(`POST /children/${child.id}/code`);
+  await tour.captureScreen('Signed out by a new code', 'welcome.child');
+  await tour.page.context().setOffline(true);
+  await tour.enterChildCode(code);
+  await enterPin(tour.page, PIN);
+  await tour.captureScreen('PIN, offline', 'errors.unreachable');
+}
+
 export const onboardingTours = [captureOnboarding];
-export const childSignInTours = [captureChildSignIn];
+export const childSignInTours = [captureChildSignIn, captureRevokedChildSignIn];

@@ -30,6 +30,10 @@ async function captureProgress(tour: Tour) {
     'A child’s card',
     page.getByRole('group', { name: 'Тэмүүлэн', exact: true }),
   );
+  await tour.captureScrolled(
+    'Skills and links',
+    tour.getText('parent.dashboard.radarNow'),
+  );
   await pressButton('progress.open');
   await captureScreen('Before the test', 'progress.report.none');
   await pressButton('common.back');
@@ -38,8 +42,7 @@ async function captureProgress(tour: Tour) {
     tour.getText('common.notice'),
   );
 
-  await page.getByRole('heading', { name: 'Тэмүүлэн' }).click();
-  await selectRadio('skills.logic');
+  await pressButton('skills.planning');
   await page.getByTestId('level-chart').tap();
   await captureScreen('Child detail');
   await captureSection('Together', 'progress.together');
@@ -61,6 +64,11 @@ async function captureProgress(tour: Tour) {
     'progress.manage.newCode.action',
     'common.cancel',
   );
+  await captureOpened(
+    'Remove the child',
+    'progress.manage.remove.action',
+    'common.cancel',
+  );
   await captureOpened('New PIN', 'progress.manage.resetPin');
   await captureOpened('Edit', 'progress.manage.edit');
   await captureOpened('Daily practice', 'progress.settings.title');
@@ -71,7 +79,15 @@ async function captureProgress(tour: Tour) {
   await page.context().setOffline(true);
   await selectRadio('progress.chart.periods.year');
   await captureScreen('Offline', 'progress.notLoaded');
+  await pressButton('progress.manage.edit');
+  await pressButton('progress.save');
+  await tour.captureScrolled('A form, offline', page.getByRole('alert'));
   await pressButton('common.back');
+  await pressButton('common.back');
+  await tour.captureScrolled(
+    'Dashboard, offline',
+    tour.getText('common.stale'),
+  );
   await tour.openTab('parent.tabs.settings');
   await captureScreen('Settings');
 }

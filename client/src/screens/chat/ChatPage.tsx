@@ -3,10 +3,10 @@ import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyState } from '../../components/EmptyState';
 import { Foal } from '../../components/foal/Foal';
 import { PageFrame } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
-import { Text } from '../../components/Text';
 import { useAppSelector, useRuntime } from '../../store/hooks';
 import { colors, MAX_CONTENT_WIDTH, radius, shadows, space } from '../../theme';
 import { ChatNotice } from './ChatNotice';
@@ -30,7 +30,7 @@ function NoMessages({ reader }: Pick<Props, 'reader'>) {
 
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
-      {arrived && <Foal pose="waiting" size={140} />}
+      {arrived && reader === 'little' && <Foal pose="waiting" size={140} />}
       {!arrived && (
         <QueryState
           of={{
@@ -41,14 +41,11 @@ function NoMessages({ reader }: Pick<Props, 'reader'>) {
         />
       )}
       {arrived && reader !== 'little' && (
-        <>
-          <Text role="heading" variant="heading" centered>
-            {t('chat.empty')}
-          </Text>
-          <Text color="quiet" centered>
-            {t('chat.closed')}
-          </Text>
-        </>
+        <EmptyState
+          pose="waiting"
+          title={t('chat.empty')}
+          text={t('chat.closed')}
+        />
       )}
     </ScrollView>
   );

@@ -17,6 +17,7 @@ import {
 } from '../../store/hooks';
 import { childFields, ChildFields } from './childForms/ChildFields';
 import { pinFields, PinFields } from './childForms/PinFields';
+import { useChildren } from './useChildren';
 
 const schema = childFields.and(pinFields);
 
@@ -26,12 +27,17 @@ export function AddChildScreen({ navigation }: ParentProps<'AddChild'>) {
   const { id } = useGuardianProfile();
   const { clock } = useDevice();
   const dispatch = useAppDispatch();
+  // A child who cannot read finds their profile by its avatar.
+  const siblingAvatars = useChildren().data?.children.map(
+    ({ avatar }) => avatar,
+  );
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
       nickname: '',
       birthDate: '',
-      avatar: avatars[0],
+      avatar:
+        avatars.find(avatar => !siblingAvatars?.includes(avatar)) ?? avatars[0],
       pin: '',
       pinAgain: '',
     },
@@ -40,7 +46,7 @@ export function AddChildScreen({ navigation }: ParentProps<'AddChild'>) {
   const { submit, busy, fault } = useSubmit(
     form,
     async ({ nickname, birthDate, avatar, pin }) => {
-      const { code } = await api.sendAs(id, childrenApi.add, {
+      const child = await api.sendAs(id, childrenApi.add, {
         input: {
           nickname,
           birthDate,
@@ -51,7 +57,7 @@ export function AddChildScreen({ navigation }: ParentProps<'AddChild'>) {
         },
       });
       dispatch(familyData.util.invalidateTags(['children']));
-      navigation.replace('ShareCode', { child: { nickname, avatar, code } });
+      navigation.replace('ShareCode', { child });
     },
   );
 

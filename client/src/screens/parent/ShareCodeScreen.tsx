@@ -11,6 +11,7 @@ import { showToast } from '../../components/Toasts';
 import { useDevice } from '../../device/context';
 import type { ParentProps } from '../../navigation/routes';
 import { colors, radius, space } from '../../theme';
+import { HandOverButton } from '../profiles/HandOverButton';
 
 export function ShareCodeScreen({
   navigation,
@@ -32,6 +33,7 @@ export function ShareCodeScreen({
       owner="parent"
       kicker={t('welcome.code')}
       title={child.nickname}
+      onBack={navigation.goBack}
       actions={<Medallion picture={child.avatar} size={48} fill="card" />}
     >
       <Card>
@@ -49,14 +51,19 @@ export function ShareCodeScreen({
           </Text>
         </View>
         {showsQr && (
-          <View
-            accessible
-            role="img"
-            aria-label={t('parent.code.qr')}
-            style={styles.qr}
-          >
-            <QRCode value={child.code} size={180} color={colors.text} />
-          </View>
+          <>
+            <View
+              accessible
+              role="img"
+              aria-label={t('parent.code.qr')}
+              style={styles.qr}
+            >
+              <QRCode value={child.code} size={180} color={colors.text} />
+            </View>
+            <Text variant="caption" color="quiet" centered>
+              {t('parent.code.qrHint')}
+            </Text>
+          </>
         )}
         <Button
           tone="soft"
@@ -70,6 +77,10 @@ export function ShareCodeScreen({
           label={t(showsQr ? 'parent.code.hideQr' : 'parent.code.showQr')}
           onPress={() => setShowsQr(!showsQr)}
         />
+      </Card>
+      <Card>
+        <Text>{t('parent.code.noDevice')}</Text>
+        <HandOverButton tone="soft" child={child} />
       </Card>
       <Button label={t('common.done')} onPress={navigation.goBack} />
     </Page>

@@ -12,7 +12,12 @@ export function LicenseScreen({ navigation, route }: ParentProps<'License'>) {
   const { name, paragraphs } = getLicense(credit);
 
   return (
-    <Page owner="parent" title={credit.work} onBack={navigation.goBack}>
+    <Page
+      owner="parent"
+      layout="regular"
+      title={credit.work}
+      onBack={navigation.goBack}
+    >
       <Card>
         <Text role="heading" variant="heading">
           {name}

@@ -19,7 +19,12 @@ export function PrivacyScreen() {
   const navigation = useNavigation();
 
   return (
-    <Page owner="parent" title={t('privacy.title')} onBack={navigation.goBack}>
+    <Page
+      owner="parent"
+      layout="regular"
+      title={t('privacy.title')}
+      onBack={navigation.goBack}
+    >
       {topics.map(({ key, ...medallionProps }) => (
         <TopicCard
           key={key}

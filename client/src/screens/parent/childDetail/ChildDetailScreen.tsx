@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../components/Banner';
+import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
 import { RoundButton } from '../../../components/RoundButton';
+import { TwoColumns } from '../../../components/TwoColumns';
 import type { ParentProps } from '../../../navigation/routes';
 import { aboutChild } from '../aboutChild';
+import { PlacementPrompt } from '../PlacementPrompt';
 import { ReportList } from '../reports/ReportList';
 import { useChildren } from '../useChildren';
 import { ManageChild } from './ManageChild';
@@ -14,13 +16,14 @@ import { SkillProgress } from './SkillProgress';
 import { TodaysPlan } from './TodaysPlan';
 
 export const ChildDetailScreen = aboutChild<ParentProps<'ChildDetail'>>(
-  function ChildDetail({ child, navigation }) {
+  function ChildDetail({ child, navigation, route }) {
     const { t } = useTranslation();
     const family = useChildren();
 
     return (
       <Page
         owner="parent"
+        layout="wide"
         kicker={t('common.age', { count: child.age })}
         title={child.nickname}
         onBack={navigation.goBack}
@@ -39,15 +42,27 @@ export const ChildDetailScreen = aboutChild<ParentProps<'ChildDetail'>>(
         <QueryState of={family} />
         {child.skills ? (
           <>
-            <SkillProgress child={child} skills={child.skills} />
-            <TodaysPlan childId={child.id} />
-            <PracticeCalendar childId={child.id} today={child.today.date} />
+            <SkillProgress
+              child={child}
+              skills={child.skills}
+              initialSkill={route.params.skill}
+            />
+            <TwoColumns
+              first={<TodaysPlan childId={child.id} />}
+              second={
+                <PracticeCalendar childId={child.id} today={child.today.date} />
+              }
+            />
           </>
         ) : (
-          <Banner icon="flag-outline" text={t('parent.dashboard.untested')} />
+          <Card>
+            <PlacementPrompt child={child} />
+          </Card>
         )}
-        <ReportList childId={child.id} />
-        <ManageChild child={child} />
+        <TwoColumns
+          first={<ReportList childId={child.id} />}
+          second={<ManageChild child={child} />}
+        />
         <Notice />
       </Page>
     );

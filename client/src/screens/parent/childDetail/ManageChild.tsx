@@ -11,12 +11,12 @@ import { useChildActions } from '../useChildren';
 export function ManageChild({ child }: { child: Child }) {
   const { t } = useTranslation();
   const navigation = useParentNavigation();
-  const { id: childId, nickname, avatar } = child;
+  const { id: childId, nickname } = child;
   const { regenerateCode, remove } = useChildActions(childId);
   const [asking, setAsking] = useState<'newCode' | 'remove' | null>(null);
 
   const showCode = ({ code }: { code: string }) =>
-    navigation.navigate('ShareCode', { child: { nickname, avatar, code } });
+    navigation.navigate('ShareCode', { child: { ...child, code } });
   const actions = { newCode: () => regenerateCode().then(showCode), remove };
 
   return (

@@ -1,44 +1,65 @@
-import { skillKeys, type SkillKey } from '@unaga/core';
+import { skillKeys, type BySkill, type SkillKey } from '@unaga/core';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Chip } from '../../../components/Chip';
 import { useColumnMargin } from '../../../components/Column';
-import { MAX_CONTENT_WIDTH, skillPictures, space } from '../../../theme';
+import { useIsTablet } from '../../../hooks/useIsTablet';
+import { skillPictures, space } from '../../../theme';
 
 interface Props {
   selected: SkillKey;
   onSelect(skill: SkillKey): void;
 }
 
-/** Scrolls from edge to edge on a phone. On a tablet it wraps, because the column's edges would clip it in mid-screen. */
+/** On a phone it scrolls from edge to edge and centres `selected`. On a tablet it wraps. */
 export function SkillPicker({ selected, onSelect }: Props) {
   const { t } = useTranslation();
   const margin = useColumnMargin();
-  const isWide = useSafeAreaFrame().width > MAX_CONTENT_WIDTH;
+  const isTablet = useIsTablet();
+  const { width } = useSafeAreaFrame();
+  const scrollRef = useRef<ScrollView>(null);
+  const [chipCenters, setChipCenters] = useState<Partial<BySkill<number>>>({});
+  const selectedCenter = chipCenters[selected] ?? 0;
+  const scrollOffset = Math.max(margin + selectedCenter - width / 2, 0);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
 
   const chips = (
     <View
       role="radiogroup"
       aria-label={t('progress.chart.skill')}
-      style={[styles.chips, isWide && styles.wrapped]}
+      style={[styles.chips, isTablet && styles.wrapped]}
     >
       {skillKeys.map(key => (
-        <Chip
+        <View
           key={key}
-          picture={skillPictures[key]}
-          text={t(`skills.${key}`)}
-          chosen={key === selected}
-          onPress={() => onSelect(key)}
-        />
+          onLayout={({ nativeEvent: { layout } }) =>
+            setChipCenters(centers => ({
+              ...centers,
+              [key]: layout.x + layout.width / 2,
+            }))
+          }
+        >
+          <Chip
+            picture={skillPictures[key]}
+            text={t(`skills.${key}`)}
+            chosen={key === selected}
+            onPress={() => onSelect(key)}
+          />
+        </View>
       ))}
     </View>
   );
 
-  return isWide ? (
+  return isTablet ? (
     chips
   ) : (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={[styles.scrollView, { marginHorizontal: -margin }]}

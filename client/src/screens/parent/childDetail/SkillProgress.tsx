@@ -1,5 +1,4 @@
 import {
-  bandForAge,
   chartPeriods,
   skillKeys,
   type ChartPeriod,
@@ -8,19 +7,17 @@ import {
 } from '@unaga/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AdaptiveRow } from '../../../components/AdaptiveRow';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Pending } from '../../../components/Pending';
-import { Picture } from '../../../components/Picture';
 import type { SkillStandings } from '../../../components/Radar';
 import { RoundButton } from '../../../components/RoundButton';
 import { Fill, Row } from '../../../components/Row';
 import { Segments } from '../../../components/Segments';
 import { Text } from '../../../components/Text';
 import { useLevelsQuery } from '../../../store/progress';
-import { colors, radius, space } from '../../../theme';
 import { LevelChange } from '../LevelChange';
+import { TogetherIdea } from '../TogetherIdea';
 import { CHART_HEIGHT, LevelChart } from './LevelChart';
 import { LevelList } from './LevelList';
 import { SkillPicker } from './SkillPicker';
@@ -28,15 +25,21 @@ import { SkillPicker } from './SkillPicker';
 interface Props {
   child: Child;
   skills: SkillStandings;
+  initialSkill?: SkillKey;
 }
 
-export function SkillProgress({ child, skills }: Props) {
+export function SkillProgress({
+  child,
+  skills,
+  initialSkill = skillKeys[0],
+}: Props) {
   const { t } = useTranslation();
-  const [skill, setSkill] = useState<SkillKey>(skillKeys[0]);
+  const [skill, setSkill] = useState(initialSkill);
   const [period, setPeriod] = useState<ChartPeriod>('month');
   const [asText, setAsText] = useState(false);
   const query = useLevelsQuery({ id: child.id, period });
   const history = query.currentData?.history;
+  const levels = history?.skills[skill].daily ?? [];
   const Levels = asText ? LevelList : LevelChart;
 
   return (
@@ -52,7 +55,7 @@ export function SkillProgress({ child, skills }: Props) {
               <Text role="heading" variant="heading">
                 {t('progress.level', { level: skills[skill].level })}
               </Text>
-              {history && <LevelChange by={history.skills[skill].change} />}
+              {history && <LevelChange by={levels[levels.length - 1] - levels[0]} />}
             </Row>
           </Fill>
           <RoundButton
@@ -68,7 +71,7 @@ export function SkillProgress({ child, skills }: Props) {
           <Levels
             key={history.from}
             from={history.from}
-            levels={history.skills[skill].daily}
+            levels={levels}
           />
         ) : (
           <Pending query={query} height={CHART_HEIGHT} />
@@ -83,25 +86,12 @@ export function SkillProgress({ child, skills }: Props) {
           onChoose={setPeriod}
         />
         <Text>{t(`skillGuide.${skill}.about`)}</Text>
-        <View style={styles.idea}>
-          <AdaptiveRow leading={<Picture name="ger" size={28} />}>
-            <Text role="heading" variant="strong" maxFontSizeMultiplier={1.8}>
-              {t('progress.together')}
-            </Text>
-          </AdaptiveRow>
-          <Text>{t(`skillGuide.${skill}.${bandForAge(child.age)}`)}</Text>
-        </View>
       </Card>
+      <TogetherIdea skill={skill} age={child.age} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   level: { flexWrap: 'wrap' },
-  idea: {
-    gap: space.tiny,
-    padding: space.gap,
-    borderRadius: radius.small,
-    backgroundColor: colors.tileYellow,
-  },
 });

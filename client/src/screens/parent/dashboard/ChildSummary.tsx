@@ -1,57 +1,52 @@
-import type { ChildCard } from '@unaga/core';
+import type { ChildCard, SkillKey } from '@unaga/core';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { CardActions } from '../../../components/CardActions';
 import { Medallion } from '../../../components/Medallion';
-import { hasMoved, outerLevel, Radar } from '../../../components/Radar';
 import { RoundButton } from '../../../components/RoundButton';
 import { Fill, Row } from '../../../components/Row';
 import { SkillList } from '../../../components/SkillList';
-import { StatTile, StatTiles } from '../../../components/StatTile';
 import { Text } from '../../../components/Text';
+import { TwoColumns } from '../../../components/TwoColumns';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
-import { formatAgo, formatDate, formatDay } from '../../../i18n/dates';
-import { space } from '../../../theme';
+import { formatAgo, formatDate } from '../../../i18n/dates';
+import { useParentNavigation } from '../../../navigation/routes';
+import { HandOverButton } from '../../profiles/HandOverButton';
+import { PlacementPrompt } from '../PlacementPrompt';
+import { ChildLinks } from './ChildLinks';
+import { SkillRadar } from './SkillRadar';
+import { TodayStats } from './TodayStats';
 
 interface Props {
   child: ChildCard;
   now: Date;
-  onOpen(): void;
-  onShowCode(): void;
-  onHandOver(): void;
 }
 
-export function ChildSummary({
-  child,
-  now,
-  onOpen,
-  onShowCode,
-  onHandOver,
-}: Props) {
+export function ChildSummary({ child, now }: Props) {
   const { t, i18n } = useTranslation();
-  const { width, height } = useSafeAreaFrame();
+  const navigation = useParentNavigation();
   const isLargeText = useIsLargeText();
-  const { skills, today, syncedAt } = child;
+  const { id: childId, skills, syncedAt } = child;
   const lockedUntil = child.lockedUntil && new Date(child.lockedUntil);
-  const seen = syncedAt
+  const syncStatus = syncedAt
     ? t('parent.dashboard.synced', {
         ago: formatAgo(i18n, new Date(syncedAt), now),
       })
     : t('parent.dashboard.notSignedIn');
+  const openDetail = (skill?: SkillKey) =>
+    navigation.navigate('ChildDetail', { childId, skill });
 
   return (
     // A screen reader reads the card part by part, and opens it by its arrow.
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPress={onOpen}
+      onPress={() => openDetail()}
       style={({ pressed }) => pressed && styles.pressed}
     >
-      <Card role="group" aria-label={child.nickname} style={styles.card}>
+      <Card role="group" aria-label={child.nickname}>
         <Row>
           {!isLargeText && <Medallion picture={child.avatar} size={48} />}
           <Fill>
@@ -61,88 +56,55 @@ export function ChildSummary({
             <Text
               variant="caption"
               color="quiet"
-            >{`${t('common.age', { count: child.age })} · ${seen}`}</Text>
+            >{`${t('common.age', { count: child.age })} · ${syncStatus}`}</Text>
           </Fill>
           <RoundButton
             icon="chevron-right"
             label={t('progress.open')}
             fill="page"
-            onPress={onOpen}
+            onPress={() => openDetail()}
           />
         </Row>
         {lockedUntil && lockedUntil > now && (
-          <Banner
-            icon="lock-outline"
-            text={t('parent.dashboard.locked', {
-              time: formatDate(i18n, lockedUntil, 'time'),
-            })}
-          />
-        )}
-        {skills ? (
-          <StatTiles>
-            <StatTile
-              picture="fire"
-              fill="tileYellow"
-              value={t('common.days', { count: child.streak })}
-              caption={t('common.streak')}
+          <View>
+            <Banner
+              icon="lock-outline"
+              text={t('parent.dashboard.locked', {
+                time: formatDate(i18n, lockedUntil, 'time'),
+              })}
             />
-            <StatTile
-              picture={today.completed ? 'star' : 'stopwatch'}
-              fill="tileGreen"
-              value={`${Math.floor(today.activeSeconds / 60)} / ${today.targetMin}`}
-              caption={
-                new Date(today.endsAt) > now
-                  ? t('common.minutesToday')
-                  : t('progress.minutesOn', {
-                      date: formatDay(i18n, today.date, 'dayShort'),
-                    })
-              }
-            />
-          </StatTiles>
-        ) : (
-          <Text variant="caption" color="quiet">
-            {t('parent.dashboard.untested')}
-          </Text>
-        )}
-        {skills && (
-          <>
-            <Radar
-              skills={skills}
-              size={Math.min(width - 80, height * 0.38, 340)}
-            />
-            <Text variant="caption" color="quiet" centered>
-              {t(
-                hasMoved(skills)
-                  ? 'parent.dashboard.radarKeyMoved'
-                  : 'parent.dashboard.radarKey',
-                { level: outerLevel(skills) },
-              )}
-            </Text>
-            <SkillList skills={skills} />
-          </>
-        )}
-        <CardActions>
-          <Button
-            tone="link"
-            icon="cellphone-play"
-            label={t('profiles.handOver.action')}
-            onPress={onHandOver}
-          />
-          {!syncedAt && (
             <Button
               tone="link"
-              icon="key-variant"
-              label={t('parent.dashboard.showCode')}
-              onPress={onShowCode}
+              icon="lock-open-outline"
+              label={t('parent.dashboard.unlock')}
+              onPress={() => navigation.navigate('ResetPin', { childId })}
             />
-          )}
-        </CardActions>
+          </View>
+        )}
+        {skills ? (
+          <>
+            <TwoColumns
+              first={<TodayStats child={child} now={now} />}
+              second={<HandOverButton tone="soft" child={child} />}
+            />
+            <TwoColumns
+              first={<SkillRadar skills={skills} />}
+              second={
+                <>
+                  <SkillList skills={skills} onSelect={openDetail} />
+                  <ChildLinks child={child} />
+                </>
+              }
+            />
+          </>
+        ) : (
+          <PlacementPrompt child={child} />
+        )}
       </Card>
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.gap, paddingBottom: 0 },
   pressed: { opacity: 0.85, transform: [{ scale: 0.99 }] },
 });

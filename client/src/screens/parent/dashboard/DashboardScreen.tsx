@@ -1,26 +1,26 @@
-import { MINUTE_MS, type ChildCard } from '@unaga/core';
+import { MINUTE_MS } from '@unaga/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Foal } from '../../../components/foal/Foal';
+import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
 import { SaveFailedBanner } from '../../../components/SaveFailedBanner';
-import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { formatDate } from '../../../i18n/dates';
 import type { ParentTabProps } from '../../../navigation/routes';
 import { useGuardianProfile } from '../../../store/hooks';
 import { radius } from '../../../theme';
-import { HandOverDialog } from '../../profiles/HandOverDialog';
 import { ConfirmEmailBanner } from '../account/ConfirmEmailBanner';
 import { AccountButton } from '../AccountButton';
 import { UnreadAlerts } from '../devices/UnreadAlerts';
 import { useChildren } from '../useChildren';
 import { ChildSummary } from './ChildSummary';
+import { FamilyOverview } from './FamilyOverview';
+import { hasDayEnded } from './TodayStats';
 
 export function DashboardScreen({ navigation }: ParentTabProps<'Dashboard'>) {
   const { t, i18n } = useTranslation();
@@ -29,13 +29,10 @@ export function DashboardScreen({ navigation }: ParentTabProps<'Dashboard'>) {
   const query = useChildren();
   const { data, refetch } = query;
   const [pulled, setPulled] = useState(false);
-  const [handOverChild, setHandOverChild] = useState<ChildCard | null>(null);
   const addChild = () => navigation.navigate('AddChild');
 
   // Nothing is sent at a child's midnight, yet the minutes and the streak change.
-  const dayHasTurned = data?.children.some(
-    ({ today }) => new Date(today.endsAt) <= now,
-  );
+  const dayHasTurned = data?.children.some(child => hasDayEnded(child, now));
   useEffect(() => {
     if (dayHasTurned) {
       void refetch();
@@ -51,6 +48,7 @@ export function DashboardScreen({ navigation }: ParentTabProps<'Dashboard'>) {
   return (
     <Page
       owner="parent"
+      layout={data?.children.every(({ skills }) => !skills) ? 'narrow' : 'wide'}
       kicker={formatDate(i18n, now, 'weekday')}
       title={family?.name ?? ''}
       actions={<AccountButton />}
@@ -69,15 +67,11 @@ export function DashboardScreen({ navigation }: ParentTabProps<'Dashboard'>) {
       <UnreadAlerts />
       {data?.children.length === 0 && (
         <Card>
-          <View style={styles.middle}>
-            <Foal pose="waiting" size={112} />
-          </View>
-          <Text role="heading" variant="heading" centered>
-            {t('parent.dashboard.empty')}
-          </Text>
-          <Text color="quiet" centered>
-            {t('parent.dashboard.emptyLine')}
-          </Text>
+          <EmptyState
+            pose="waiting"
+            title={t('parent.dashboard.empty')}
+            text={t('parent.dashboard.emptyLine')}
+          />
           <Button
             icon="plus"
             label={t('parent.addChild.title')}
@@ -85,24 +79,12 @@ export function DashboardScreen({ navigation }: ParentTabProps<'Dashboard'>) {
           />
         </Card>
       )}
-      {data?.children.map(child => (
-        <ChildSummary
-          key={child.id}
-          child={child}
-          now={now}
-          onOpen={() =>
-            navigation.navigate('ChildDetail', { childId: child.id })
-          }
-          onShowCode={() => navigation.navigate('ShareCode', { child })}
-          onHandOver={() => setHandOverChild(child)}
-        />
-      ))}
-      {handOverChild && (
-        <HandOverDialog
-          child={handOverChild}
-          onClose={() => setHandOverChild(null)}
-        />
+      {data && data.children.length > 1 && !dayHasTurned && (
+        <FamilyOverview cards={data.children} />
       )}
+      {data?.children.map(child => (
+        <ChildSummary key={child.id} child={child} now={now} />
+      ))}
       {data && data.children.length > 0 && (
         <Button
           tone="link"
@@ -115,7 +97,3 @@ export function DashboardScreen({ navigation }: ParentTabProps<'Dashboard'>) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  middle: { alignSelf: 'center' },
-});

@@ -11,6 +11,7 @@ import { Page } from '../../../components/Page';
 import { QueryState } from '../../../components/QueryState';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../device/context';
+import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useNow } from '../../../hooks/useNow';
 import { useTimeout } from '../../../hooks/useTimeout';
 import { familyData } from '../../../store/familyData';
@@ -36,6 +37,7 @@ export function MapScreen() {
   const { t } = useTranslation();
   const { MapView } = useDevice();
   const { height } = useSafeAreaFrame();
+  const isTablet = useIsTablet();
   const now = useNow(MINUTE_MS);
   const focused = useIsFocused();
   const query = useWhereaboutsQuery(undefined, {
@@ -66,6 +68,7 @@ export function MapScreen() {
     <Page
       scrollRef={scrollRef}
       owner="parent"
+      layout={mapped ? 'wide' : 'regular'}
       title={t('location.map.title')}
       kicker={
         sharing.length > 0
@@ -78,7 +81,9 @@ export function MapScreen() {
     >
       <QueryState of={query} />
       {mapped && (
-        <View style={[styles.map, { height: height * 0.44 }]}>
+        <View
+          style={[styles.map, { height: height * (isTablet ? 0.56 : 0.44) }]}
+        >
           <FamilyMap
             MapView={MapView}
             sharing={sharing}

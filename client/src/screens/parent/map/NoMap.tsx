@@ -15,7 +15,7 @@ interface Props {
 
 /** Takes the map's place when there is none to draw, or nobody to put on it. */
 export function NoMap({ pose, title, text }: Props) {
-  const { width } = useSafeAreaFrame();
+  const { width, height } = useSafeAreaFrame();
   const margin = useColumnMargin();
 
   return (
@@ -23,7 +23,7 @@ export function NoMap({ pose, title, text }: Props) {
       <View style={styles.scene}>
         <FoalOnSteppe
           width={Math.min(width, MAX_CONTENT_WIDTH) - 2 * margin}
-          height={180}
+          height={Math.max(height * 0.28, 180)}
           pose={pose}
         />
       </View>

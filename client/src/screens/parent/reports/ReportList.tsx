@@ -4,12 +4,11 @@ import { ListRow } from '../../../components/ListRow';
 import { ListSection } from '../../../components/ListSection';
 import { Pending } from '../../../components/Pending';
 import { formatWeek } from '../../../i18n/dates';
-import { useParentNavigation } from '../../../navigation/routes';
+import { ReportRow } from './ReportRow';
 import { useReports } from './useReports';
 
 export function ReportList({ childId }: { childId: string }) {
   const { t, i18n } = useTranslation();
-  const navigation = useParentNavigation();
   const { query, reports } = useReports(childId);
 
   return (
@@ -22,19 +21,11 @@ export function ReportList({ childId }: { childId: string }) {
           detail={t('progress.report.noneLine')}
         />
       )}
-      {reports?.map(({ weekStart, minutes, sessions, days }) => (
-        <ListRow
-          key={weekStart}
-          picture={days.length > 0 ? 'bar-chart' : 'crescent-moon'}
-          title={formatWeek(i18n, weekStart)}
-          detail={
-            days.length > 0
-              ? `${t('progress.minutes', { count: minutes })} · ${t('progress.sessions', { count: sessions })}`
-              : t('progress.report.empty')
-          }
-          onPress={() =>
-            navigation.navigate('WeeklyReport', { childId, weekStart })
-          }
+      {reports?.map(report => (
+        <ReportRow
+          key={report.weekStart}
+          title={formatWeek(i18n, report.weekStart)}
+          report={report}
         />
       ))}
       {query.hasNextPage && (

@@ -1,9 +1,9 @@
-import { skillKeys, type WeeklyReport } from '@unaga/core';
+import { DAY_MS, skillKeys, type Day, type WeeklyReport } from '@unaga/core';
 import { orderBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { Foal } from '../../../components/foal/Foal';
+import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { Picture } from '../../../components/Picture';
@@ -16,8 +16,15 @@ import type { ParentProps } from '../../../navigation/routes';
 import { skillPictures, space } from '../../../theme';
 import { aboutChild } from '../aboutChild';
 import { LevelChange } from '../LevelChange';
+import { TogetherIdea } from '../TogetherIdea';
 import { useReports } from './useReports';
 import { WeekBars } from './WeekBars';
+
+/** Cycles through the skills, so that ten consecutive reports suggest ten different activities. */
+function getSkillOfWeek(weekStart: Day) {
+  const weekIndex = Math.floor(Date.parse(weekStart) / (7 * DAY_MS));
+  return skillKeys[weekIndex % skillKeys.length];
+}
 
 export const WeeklyReportScreen = aboutChild<ParentProps<'WeeklyReport'>>(
   function Report({ child, navigation, route }) {
@@ -35,14 +42,12 @@ export const WeeklyReportScreen = aboutChild<ParentProps<'WeeklyReport'>>(
       >
         <QueryState of={query} />
         {report?.days.length === 0 && (
-          <Card style={styles.rest}>
-            <Foal pose="resting" size={150} />
-            <Text role="heading" variant="heading" centered>
-              {t('progress.report.empty')}
-            </Text>
-            <Text color="quiet" centered>
-              {t('progress.report.emptyLine')}
-            </Text>
+          <Card>
+            <EmptyState
+              pose="resting"
+              title={t('progress.report.empty')}
+              text={t('progress.report.emptyLine')}
+            />
           </Card>
         )}
         {report && report.days.length > 0 && (
@@ -50,6 +55,9 @@ export const WeeklyReportScreen = aboutChild<ParentProps<'WeeklyReport'>>(
             <TimeSpent report={report} />
             <LevelChanges report={report} />
           </>
+        )}
+        {report && (
+          <TogetherIdea skill={getSkillOfWeek(weekStart)} age={child.age} />
         )}
         <Notice />
       </Page>
@@ -126,6 +134,5 @@ function LevelChanges({ report }: { report: WeeklyReport }) {
 }
 
 const styles = StyleSheet.create({
-  rest: { alignItems: 'center' },
   changes: { gap: space.small },
 });

@@ -22,6 +22,7 @@ export function AboutLevelsScreen({ navigation }: ParentProps<'AboutLevels'>) {
   return (
     <Page
       owner="parent"
+      layout="regular"
       title={t('progress.levels.title')}
       onBack={navigation.goBack}
     >

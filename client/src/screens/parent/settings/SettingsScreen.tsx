@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
+import { TwoColumns } from '../../../components/TwoColumns';
 import { AccountSection } from '../account/AccountSection';
 import { DeletionSection } from '../account/DeletionSection';
 import { FamilySection } from '../guardians/FamilySection';
@@ -11,12 +12,22 @@ export function SettingsScreen() {
   const { t } = useTranslation();
 
   return (
-    <Page owner="parent" title={t('parent.tabs.settings')}>
-      <ChildrenSection />
-      <FamilySection />
-      <AccountSection />
-      <AppSection />
-      <DeletionSection />
+    <Page owner="parent" layout="wide" title={t('parent.tabs.settings')}>
+      <TwoColumns
+        first={
+          <>
+            <ChildrenSection />
+            <FamilySection />
+          </>
+        }
+        second={
+          <>
+            <AccountSection />
+            <AppSection />
+            <DeletionSection />
+          </>
+        }
+      />
       <Notice />
     </Page>
   );
