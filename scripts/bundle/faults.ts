@@ -1,4 +1,6 @@
 import path from 'node:path';
+import credited from '../../client/assets/libraries.json';
+import { getPackageName, listPackageDirectories } from '../licenses/packages';
 
 const MAX_BYTES = 6_600_000;
 
@@ -15,6 +17,11 @@ function isForDevelopment(file: string) {
 /** Why a bundle may not ship. `sources` are relative to the repository's root. */
 export function bundleFaults(bytes: number, sources: string[]) {
   const faults = sources.filter(isForDevelopment).map(file => `holds ${file}`);
+  for (const name of listPackageDirectories(sources).map(getPackageName)) {
+    if (!credited.libraries.some(library => library.name === name)) {
+      faults.push(`lacks the licence of ${name}: run npm run licenses`);
+    }
+  }
   if (bytes > MAX_BYTES) {
     faults.push(`is over ${megabytes(MAX_BYTES)}`);
   }

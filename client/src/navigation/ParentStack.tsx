@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AboutScreen } from '../screens/parent/about/AboutScreen';
+import { LibrariesScreen } from '../screens/parent/about/LibrariesScreen';
 import { LicenseScreen } from '../screens/parent/about/LicenseScreen';
 import { AccountScreen } from '../screens/parent/account/AccountScreen';
 import { ChangeEmailScreen } from '../screens/parent/account/ChangeEmailScreen';
@@ -66,6 +67,7 @@ export function ParentStack() {
       <Stack.Screen name="WeeklyReport" component={WeeklyReportScreen} />
       <Stack.Screen name="AboutLevels" component={AboutLevelsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Libraries" component={LibrariesScreen} />
       <Stack.Screen name="License" component={LicenseScreen} />
     </Stack.Navigator>
   );

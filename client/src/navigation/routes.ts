@@ -9,7 +9,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { Child, Day, ListedGuardian, Locale, SkillKey } from '@unaga/core';
-import type { Credit } from '../screens/parent/about/credits';
+import type { LicenseNotice } from '../screens/parent/about/credits';
 
 export type WelcomeRoutes = {
   Picker: undefined;
@@ -54,7 +54,8 @@ export type ParentRoutes = {
   WeeklyReport: { childId: string; weekStart: Day };
   AboutLevels: undefined;
   About: undefined;
-  License: { credit: Credit };
+  Libraries: undefined;
+  License: LicenseNotice;
   ShareCode: { child: Pick<Child, 'id' | 'nickname' | 'avatar' | 'code'> };
 };
 

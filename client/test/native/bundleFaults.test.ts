@@ -5,7 +5,7 @@ test("the app's own source and any library's folders may ship", () => {
     bundleFaults(6_600_000, [
       'client/src/device/types.ts',
       'core/src/practice/test.ts',
-      'node_modules/library/dev/index.js',
+      'node_modules/axios/dev/index.js',
     ]),
   ).toEqual([]);
 });
@@ -16,6 +16,14 @@ test.each(['dev/logins.ts', 'test/bench/main.ts', 'client/test/doubles.ts'])(
     expect(bundleFaults(1, [file])).toEqual([`holds ${file}`]);
   },
 );
+
+test('a library without a licence notice may not', () => {
+  expect(
+    bundleFaults(1, [
+      'node_modules/axios/node_modules/@scope/name/lib/index.js',
+    ]),
+  ).toEqual(['lacks the licence of @scope/name: run npm run licenses']);
+});
 
 test('a bundle over the limit may not', () => {
   expect(bundleFaults(6_600_001, [])).toEqual(['is over 6.60 MB']);

@@ -47,6 +47,14 @@ async function captureNewAccountScreens(tour: Tour) {
   await tour.page.getByRole('button', { name: 'Fluent Emoji' }).click();
   await captureScreen('A licence');
   await pressButton('common.back');
+  await pressButton('about.libraries');
+  const libraryRow = tour.page.getByRole('button', { name: 'axios' });
+  await libraryRow.waitFor();
+  await captureScreen('Libraries');
+  await libraryRow.click();
+  await captureScreen('A library’s licence');
+  await pressButton('common.back');
+  await pressButton('common.back');
   await pressButton('common.back');
   await pressButton('welcome.email');
   await captureScreen('Confirm the address');

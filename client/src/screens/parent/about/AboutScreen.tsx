@@ -29,9 +29,19 @@ export function AboutScreen({ navigation }: ParentProps<'About'>) {
             key={credit.work}
             title={credit.work}
             detail={`${credit.holder}\n${getLicense(credit).name}`}
-            onPress={() => navigation.navigate('License', { credit })}
+            onPress={() =>
+              navigation.navigate('License', {
+                work: credit.work,
+                holder: credit.holder,
+                ...getLicense(credit),
+              })
+            }
           />
         ))}
+        <ListRow
+          title={t('about.libraries')}
+          onPress={() => navigation.navigate('Libraries')}
+        />
       </ListSection>
       <Text variant="caption" color="quiet" centered>
         {t('about.ownWork')}

@@ -2,7 +2,16 @@ import licenses from '../../../../assets/licenses/licenses.json';
 
 type LicenseId = keyof typeof licenses;
 
-export interface Credit {
+/** The content of the licence screen. */
+export interface LicenseNotice {
+  work: string;
+  /** Omitted when `paragraphs` name the copyright holder. */
+  holder?: string;
+  name: string;
+  paragraphs: string[];
+}
+
+interface Credit {
   work: string;
   holder: string;
   licenseId: LicenseId;
