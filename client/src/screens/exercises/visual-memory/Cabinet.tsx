@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
+  useDerivedValue,
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { G, Path, Rect } from 'react-native-svg';
@@ -79,17 +80,16 @@ interface CurtainProps {
 }
 
 function Drape({ open, scale, side }: CurtainProps & { side: number }) {
-  const shift = open ? side * (HALF - GATHERED) * scale : 0;
+  const openOffset = side * (HALF - GATHERED) * scale;
+  // The curtain sets how long the shelves are seen, so it moves under reduced motion too.
+  const openness = useDerivedValue(() =>
+    withTiming(Number(open), {
+      duration: CURTAIN_MS,
+      reduceMotion: ReduceMotion.Never,
+    }),
+  );
   const drawn = useAnimatedStyle(() => ({
-    transform: [
-      {
-        // The curtain sets how long the shelves are seen, so it moves under reduced motion too.
-        translateX: withTiming(shift, {
-          duration: CURTAIN_MS,
-          reduceMotion: ReduceMotion.Never,
-        }),
-      },
-    ],
+    transform: [{ translateX: openness.value * openOffset }],
   }));
 
   return (

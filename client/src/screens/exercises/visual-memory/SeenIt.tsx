@@ -21,7 +21,7 @@ import { Album } from './Album';
 import { photoName, PhotoPrint } from './PhotoPrint';
 
 /** The album's pages in small, which the child fills again. */
-const PAGES = { x: 175, y: 34 };
+const PAGES = { x: FIELD.width / 2, y: 34 };
 const SPREAD_WIDTH = 292;
 const HEADER_HEIGHT = 70;
 const tilts = [-2.5, 1.5, 2.5, -1, 0.5];
@@ -65,7 +65,7 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<SeenIt>) {
     <>
       <Table />
       <Field scale={scale} field={field}>
-        <Tally count={album.length} at={PAGES} width={242} scale={scale}>
+        <Tally count={album.length} at={PAGES} width={272} scale={scale}>
           {(page, side) =>
             (page === openAt || isFound(album[page])) && (
               <PhotoPrint photo={photos[album[page]]} size={side} />

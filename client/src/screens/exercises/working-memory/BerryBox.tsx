@@ -15,19 +15,19 @@ import { squareAt } from '../../../player/views/Field';
 import { colors } from '../../../theme';
 import { SnakeDrawing } from './SnakeDrawing';
 
-const LABEL = { x: 50, y: 61 };
+const LABEL = { x: 50, y: 62 };
 
 const Front = memo(({ label, size }: { label: BoxLabel; size: number }) => (
   <View>
     <Svg width={size} height={size} viewBox="0 0 100 100">
-      <Path d="M11 24h78v63a9 9 0 0 1-9 9H20a9 9 0 0 1-9-9z" fill="#4C9BDC" />
-      <Path d="M11 24h78v5H11z" fill="#1B3F73" />
-      <Rect x={18} y={33} width={64} height={56} rx={9} fill={colors.card} />
+      <Path d="M5 22h90v68a9 9 0 0 1-9 9H14a9 9 0 0 1-9-9z" fill="#4C9BDC" />
+      <Path d="M5 22h90v4H5z" fill="#1B3F73" />
+      <Rect x={9} y={29} width={82} height={66} rx={7} fill={colors.card} />
       {typeof label !== 'string' && <SnakeDrawing snake={label} at={LABEL} />}
     </Svg>
     {typeof label === 'string' && (
-      <View style={squareAt(LABEL, 52, size / 100)}>
-        <Picture name={label} size={size * 0.52} />
+      <View style={squareAt(LABEL, 62, size / 100)}>
+        <Picture name={label} size={size * 0.62} />
       </View>
     )}
   </View>
@@ -35,8 +35,8 @@ const Front = memo(({ label, size }: { label: BoxLabel; size: number }) => (
 
 const Lid = memo(({ size }: { size: number }) => (
   <Svg width={size} height={size * 0.28} viewBox="0 0 100 28">
-    <Path d="M7 27v-8Q7 7 21 7h58q14 0 14 12v8z" fill="#2F73BF" />
-    <Path d="M22 7h6v20h-6zM72 7h6v20h-6zM50 11l6 6-6 6-6-6z" fill="#FFD97A" />
+    <Path d="M3 25v-6Q3 7 17 7h66q14 0 14 12v6z" fill="#2F73BF" />
+    <Path d="M20 7h6v18h-6zM74 7h6v18h-6zM50 10l5 5-5 5-5-5z" fill="#FFD97A" />
   </Svg>
 ));
 

@@ -19,8 +19,8 @@ import { standInRows } from '../parts/rows';
 import { Tally } from '../parts/Tally';
 import { BerryBox } from './BerryBox';
 
-const BERRIES = { x: 175, y: 31 };
-const MAT = { x: 14, y: 80, width: 276, height: 294 };
+const BERRIES = { x: FIELD.width / 2, y: 31 };
+const MAT = { x: 12, y: 80, width: 280, height: 294 };
 /** Leaves room for an open lid above the few boxes of the first levels. */
 const LARGEST_BOX = 122;
 const HEAP = { x: FIELD.width / 2, y: MAT.y + MAT.height / 2 };
@@ -72,7 +72,7 @@ function Board({
   return (
     <Field scale={scale}>
       <Rug scale={scale} />
-      <Tally count={labels.length} at={BERRIES} width={242} scale={scale}>
+      <Tally count={labels.length} at={BERRIES} width={272} scale={scale}>
         {(berry, side) =>
           berry < berries && <Picture name="strawberry" size={side} />
         }

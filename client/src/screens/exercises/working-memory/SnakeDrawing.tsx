@@ -7,7 +7,7 @@ import {
 import { Circle, G, Path } from 'react-native-svg';
 import { colors } from '../../../theme';
 
-const STEP = { x: 22, y: 19 };
+const STEP = { x: 30, y: 23 };
 /** How much of a stroke a bend takes up. */
 const BEND = 0.4;
 const SKIN = '#23864A';
@@ -31,14 +31,14 @@ export function SnakeDrawing({ snake, at }: { snake: Snake; at: Point }) {
 
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-      <Path d={body} stroke={SKIN} strokeWidth={7} />
+      <Path d={body} stroke={SKIN} strokeWidth={8} />
       <Path
         d={body}
         stroke={colors.sun}
         strokeWidth={2.6}
         strokeDasharray="0.1 8"
       />
-      <Circle cx={head.x} cy={head.y} r={7} fill={SKIN} />
+      <Circle cx={head.x} cy={head.y} r={8} fill={SKIN} />
       <Path
         d={`M${head.x - 2.8} ${head.y - 1}h.1m5.5 0h.1`}
         stroke={colors.card}
