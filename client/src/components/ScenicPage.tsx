@@ -5,13 +5,15 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import { radius, space } from '../theme';
+import { MAX_CONTENT_WIDTH, radius, space } from '../theme';
 import { AutoSizer } from './AutoSizer';
 import { Column } from './Column';
 import { Row } from './Row';
 
 interface Props {
   renderScenery(size: Size): ReactNode;
+  /** Fixes the scenery at this fraction of the screen's height, so that a control keeps its position when the content changes. */
+  sceneryFraction?: number;
   /** Lies over the sky. */
   bar?: ReactNode;
   /** Stays in view while the rest scrolls, so that a small child always sees the way on. */
@@ -22,12 +24,21 @@ interface Props {
 const MIN_SCENERY_HEIGHT = 176;
 
 /** A page whose header is a picture of the steppe, which grows into the height that the content leaves. */
-export function ScenicPage({ renderScenery, bar, footer, children }: Props) {
-  const { height } = useSafeAreaFrame();
+export function ScenicPage({
+  renderScenery,
+  sceneryFraction,
+  bar,
+  footer,
+  children,
+}: Props) {
+  const { width, height } = useSafeAreaFrame();
   const { top } = useSafeAreaInsets();
+  const toSceneryHeight = (fraction: number) =>
+    top + Math.max(MIN_SCENERY_HEIGHT, Math.round(height * fraction));
+  const maxFraction = width > MAX_CONTENT_WIDTH ? 0.64 : 0.54;
   const sceneryBounds = {
-    height: top + Math.max(MIN_SCENERY_HEIGHT, Math.round(height * 0.24)),
-    maxHeight: top + Math.max(MIN_SCENERY_HEIGHT, Math.round(height * 0.54)),
+    height: toSceneryHeight(sceneryFraction ?? 0.24),
+    maxHeight: toSceneryHeight(sceneryFraction ?? maxFraction),
   };
 
   return (

@@ -4,8 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { Picture } from './Picture';
 import { Pop } from './Pop';
 
-/** Shows only the stars that were earned, never empty ones. */
-export function Stars({ count, size }: { count: number; size: number }) {
+const MAX_STAR_COUNT = 3;
+
+interface Props {
+  count: number;
+  size: number;
+  /** Adds a faint star for each one not earned. Not for a child under 10. */
+  showsUnearned?: boolean;
+}
+
+export function Stars({ count, size, showsUnearned = false }: Props) {
   const { t } = useTranslation();
 
   return (
@@ -20,10 +28,17 @@ export function Stars({ count, size }: { count: number; size: number }) {
           <Picture name="star" size={size} />
         </Pop>
       ))}
+      {showsUnearned &&
+        range(count, MAX_STAR_COUNT).map(star => (
+          <View key={star} style={styles.unearned}>
+            <Picture name="star" size={size} />
+          </View>
+        ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center' },
+  unearned: { opacity: 0.25 },
 });

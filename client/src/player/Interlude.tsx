@@ -106,7 +106,7 @@ export function Interlude({ pose, emblem, title, note, children }: Props) {
   }
 
   const isEmblemOnly = band === 'little' && !children;
-  const maxFoalSize = Math.min(stage.height * 0.44, stage.width * 0.64);
+  const maxFoalSize = Math.min(stage.height * 0.38, stage.width * 0.6);
 
   return (
     <View style={styles.screen}>

@@ -1,11 +1,10 @@
-import { type AgeBand, type SteppeGift, steppeGifts } from '@unaga/core';
+import { type AgeBand, steppeGifts } from '@unaga/core';
 import { sortBy } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import type { FoalPose } from '../../../components/foal/Foal';
 import { TappableFoal } from '../../../components/foal/TappableFoal';
 import { Picture } from '../../../components/Picture';
-import { Pop } from '../../../components/Pop';
 import { moods } from '../../../components/scenery/moods';
 import { Tuft } from '../../../components/scenery/parts';
 import { CLEAR_TOP, Steppe } from '../../../components/Steppe';
@@ -20,16 +19,12 @@ const tufts = [
   { across: 0.95, down: 0.56 },
 ];
 
-const SPARKLES_SIZE = 28;
-
 interface Props {
   width: number;
   height: number;
   completedDays: number;
   band: AgeBand;
   pose?: FoalPose;
-  /** Highlighted with sparkles. */
-  newGift?: SteppeGift | null;
 }
 
 /** The foal among everything that the child's completed days have earned. */
@@ -39,10 +34,11 @@ export function OwnSteppe({
   completedDays,
   band,
   pose = 'waiting',
-  newGift,
 }: Props) {
   const mood = band === 'teen' ? 'dusk' : 'day';
-  const scale = Math.min(width / 390, height / 250);
+  // Until there are gifts to fit across its width, a tall scene is drawn larger.
+  const sceneWidth = completedDays === 0 ? 260 : 390;
+  const scale = Math.min(width / sceneWidth, height / 250);
   const ground = Math.min(height * 0.48, 160 * scale);
   const horizon = height - ground;
   const foal = foalPlace(band);
@@ -112,25 +108,12 @@ export function OwnSteppe({
       <View style={[styles.placed, cornerOf(foal)]}>
         <TappableFoal pose={pose} size={foal.size * scale} />
       </View>
-      {newGift && (
-        <Pop
-          delayMs={500}
-          style={[
-            styles.placed,
-            styles.sparkles,
-            cornerOf(giftPlaces[newGift.picture]),
-          ]}
-        >
-          <Picture name="sparkles" size={SPARKLES_SIZE} />
-        </Pop>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   scene: { overflow: 'hidden' },
-  sparkles: { margin: -SPARKLES_SIZE / 2 },
   mirrored: { transform: [{ scaleX: -1 }] },
   placed: { position: 'absolute' },
 });

@@ -1,75 +1,47 @@
-import type { BySkill, PlannedExercise, SkillLevel } from '@unaga/core';
+import type { PlannedExercise } from '@unaga/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { Fill } from '../../../components/Row';
-import { Text } from '../../../components/Text';
 import { space } from '../../../theme';
-import { sceneOf } from '../../exercises';
 import { SkillTile } from '../SkillTile';
 
 interface Props {
   plan: PlannedExercise[];
   playedCount: number;
-  skills: BySkill<SkillLevel>;
-  /** One row per exercise, with its name and level, instead of a grid of icons. */
-  showsNames: boolean;
 }
 
-const NAMED_TILE_SIZE = 28;
-const MAX_GRID_TILE_SIZE = 64;
-const GRID_COLUMN_COUNT = 4;
-/** The page's margins, the card's padding and the minutes ring. */
-const WIDTH_BESIDE_GRID = 170;
+const MAX_TILE_SIZE = 64;
+const COLUMN_COUNT = 4;
+/** The page's margins, the card's padding, the minutes ring and the gaps between tiles. */
+const WIDTH_WITHOUT_TILES = 186;
 
-export function PlanTiles({ plan, playedCount, skills, showsNames }: Props) {
+/** The day's plan as a grid of skill pictures. */
+export function PlanTiles({ plan, playedCount }: Props) {
   const { t } = useTranslation();
-  const gridTileSize = Math.min(
-    Math.floor(
-      (useSafeAreaFrame().width - WIDTH_BESIDE_GRID) / GRID_COLUMN_COUNT,
-    ) - space.tiny,
-    MAX_GRID_TILE_SIZE,
+  const { width } = useSafeAreaFrame();
+  const tileSize = Math.min(
+    Math.floor((width - WIDTH_WITHOUT_TILES) / COLUMN_COUNT),
+    MAX_TILE_SIZE,
   );
 
   return (
-    <View
-      role="list"
-      aria-label={t('child.home.plan')}
-      style={showsNames ? styles.list : styles.grid}
-    >
-      {plan.map(({ skillKey, exerciseId }, index) => {
+    <View role="list" aria-label={t('child.home.plan')} style={styles.grid}>
+      {plan.map(({ skillKey }, index) => {
         const isPlayed = index < playedCount;
-        const name = t(
-          showsNames ? sceneOf(exerciseId).name : `skills.${skillKey}`,
-        );
+        const skill = t(`skills.${skillKey}`);
 
         return (
           <View
             key={index}
             accessible
             role="listitem"
-            aria-label={
-              isPlayed ? t('child.home.played', { skill: name }) : name
-            }
-            style={styles.item}
+            aria-label={isPlayed ? t('child.home.played', { skill }) : skill}
           >
             <SkillTile
               skill={skillKey}
-              size={showsNames ? NAMED_TILE_SIZE : gridTileSize}
+              size={tileSize}
               badge={isPlayed ? 'check-bold' : null}
             />
-            {showsNames && (
-              <>
-                <Fill>
-                  <Text variant="caption" color={isPlayed ? 'quiet' : 'text'}>
-                    {name}
-                  </Text>
-                </Fill>
-                <Text variant="label" color="childDeep">
-                  {skills[skillKey].level}
-                </Text>
-              </>
-            )}
           </View>
         );
       })}
@@ -78,7 +50,5 @@ export function PlanTiles({ plan, playedCount, skills, showsNames }: Props) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.tiny },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
-  item: { flexDirection: 'row', alignItems: 'center', gap: space.small },
 });

@@ -15,6 +15,7 @@ import { useChildProfile } from '../../../store/hooks';
 import { GiftCard } from '../GiftCard';
 import { usePractice } from '../usePractice';
 import { FamilyTiles } from './FamilyTiles';
+import { PlanList } from './PlanList';
 import { PlanTiles } from './PlanTiles';
 import { TodayCard } from './TodayCard';
 
@@ -33,6 +34,9 @@ export function PracticeDay({
     today,
   );
   const session = practice.session?.date === today ? practice.session : null;
+  const plan =
+    session?.plan ?? (completed ? [] : planSession(skills, age, today));
+  const playedCount = session?.results.length ?? 0;
   const { completedDays } = practice.progress.streak;
   const gift = nextSteppeGift(completedDays);
   const start = () => play() && onPlay();
@@ -44,14 +48,11 @@ export function PracticeDay({
         targetMin={targetMin ?? child.dailyTargetMin}
         completed={completed}
       >
-        <PlanTiles
-          plan={
-            session?.plan ?? (completed ? [] : planSession(skills, age, today))
-          }
-          playedCount={session?.results.length ?? 0}
-          skills={skills}
-          showsNames={band === 'teen'}
-        />
+        {band === 'teen' ? (
+          <PlanList plan={plan} playedCount={playedCount} skills={skills} />
+        ) : (
+          <PlanTiles plan={plan} playedCount={playedCount} />
+        )}
       </TodayCard>
       {!completed && (
         <BigKey icon="play" label={t('child.home.practise')} onPress={start} />

@@ -11,14 +11,15 @@ import { usePractice } from '../usePractice';
 
 export function TestInvitation({ onStart }: { onStart(): void }) {
   const { t } = useTranslation();
-  const { test } = usePractice().practice;
+  const { practice, band } = usePractice();
+  const { test } = practice;
   const { width, height } = useSafeAreaFrame();
   const isLargeScreen = width >= 375 && height >= 740;
   const blocksDone = test ? currentBlock(test.record) : 0;
 
   return (
     <>
-      <Card style={isLargeScreen && styles.largeCard}>
+      <Card style={isLargeScreen ? styles.largeCard : styles.card}>
         <Text
           variant={isLargeScreen ? 'heading' : 'strong'}
           centered
@@ -41,6 +42,16 @@ export function TestInvitation({ onStart }: { onStart(): void }) {
             </View>
           ))}
         </View>
+        {band !== 'little' && (
+          <Text
+            variant="caption"
+            color="quiet"
+            centered
+            maxFontSizeMultiplier={1.3}
+          >
+            {t('child.home.testDuration')}
+          </Text>
+        )}
       </Card>
       <BigKey icon="play" label={t('child.home.startTest')} onPress={onStart} />
     </>
@@ -48,6 +59,7 @@ export function TestInvitation({ onStart }: { onStart(): void }) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: space.gap },
   largeCard: { gap: space.side, paddingVertical: space.large },
   skills: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.small },
   skill: { width: '20%', alignItems: 'center' },

@@ -60,7 +60,7 @@ export function StarsCard({
   return (
     <Interlude
       pose="cheering"
-      emblem={<Stars count={stars} size={72} />}
+      emblem={<Stars count={stars} size={72} showsUnearned={band === 'teen'} />}
       title={t(praise)}
       note={noteLines.length > 0 ? noteLines.join('\n') : undefined}
     />

@@ -10,6 +10,7 @@ import {
   skillKeys,
   skipBlock,
   startTest,
+  type Scored,
 } from '@unaga/core';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -37,11 +38,14 @@ export function PlacementTestScreen({
   // The saved test moves on at the answer; the screen follows once the answer's feedback is over.
   const [block, setBlock] = useState(entryBlock);
   const [playing, setPlaying] = useState(false);
+  const [undecidedAnswerCount, setUndecidedAnswerCount] = useState(0);
   const [paused, setPaused] = useState(false);
 
   const { skillKey, answered, nextLevel } = placementBlock(test, block);
   const scene = sceneOf(placementExerciseFor(skillKey, age).id);
   const placed = practice.test === null && practice.progress.skills !== null;
+  // An item takes a varying number of answers, so each one fills a fraction of what is left of its pip.
+  const itemProgress = 1 - 0.7 ** undecidedAnswerCount;
 
   useBackInterceptor(playing && !paused, () => setPaused(true));
   useEffect(() => {
@@ -56,7 +60,15 @@ export function PlacementTestScreen({
     }
   }
 
+  function recordAnswer(scored: Scored) {
+    apply((before, moment) => answerTest(before, scored, moment));
+    setUndecidedAnswerCount(count =>
+      scored.results.length > 0 ? 0 : count + 1,
+    );
+  }
+
   function endBlock() {
+    setUndecidedAnswerCount(0);
     if (placed) {
       navigation.replace('PlacementResult');
     } else {
@@ -73,7 +85,7 @@ export function PlacementTestScreen({
       progress={
         playing ? (
           <ProgressPips
-            done={placed ? ITEMS_PER_BLOCK : answered}
+            done={placed ? ITEMS_PER_BLOCK : answered + itemProgress}
             total={ITEMS_PER_BLOCK}
           />
         ) : (
@@ -99,9 +111,7 @@ export function PlacementTestScreen({
             isTaught={() => false}
             closing={placed || answered === ITEMS_PER_BLOCK}
             onTaught={recordLesson}
-            onScored={scored =>
-              apply((before, moment) => answerTest(before, scored, moment))
-            }
+            onScored={recordAnswer}
             onDone={endBlock}
           />
         </ErrorBoundary>

@@ -46,7 +46,7 @@ function ResultTile({ planned, result, band }: ResultProps) {
 
 function ResultRow({ planned, result }: ResultProps) {
   const { t } = useTranslation();
-  const { stars, levelBefore, levelAfter } = result;
+  const { stars, correct, total, levelBefore, levelAfter } = result;
   const isLevelUp = levelAfter > levelBefore;
 
   return (
@@ -60,13 +60,18 @@ function ResultRow({ planned, result }: ResultProps) {
         <Text variant="label" maxFontSizeMultiplier={1.6}>
           {t(sceneOf(planned.exerciseId).name)}
         </Text>
+        {!isLevelUp && total > 0 && (
+          <Text variant="caption" color="quiet">
+            {t('child.score', { correct, total })}
+          </Text>
+        )}
         {isLevelUp && (
           <Text variant="caption" color="right">
             {t('child.levelUp', { level: levelAfter })}
           </Text>
         )}
       </Fill>
-      <Stars count={stars} size={18} />
+      <Stars count={stars} size={18} showsUnearned />
     </Row>
   );
 }

@@ -19,6 +19,7 @@ import { GiftCard } from '../GiftCard';
 import { OwnSteppe } from '../home/OwnSteppe';
 import { StatPill } from '../StatPill';
 import { usePractice } from '../usePractice';
+import { GiftReveal } from './GiftReveal';
 import { PlayedExercises } from './PlayedExercises';
 import { useCelebration } from './useCelebration';
 
@@ -33,19 +34,25 @@ export function SummaryScreen({ navigation }: ChildProps<'Summary'>) {
   const streak = streakOn(progress.streak, today);
   const flameCount = wordless ? Math.min(streak, MAX_FLAME_COUNT) : 1;
   const minutes = Math.floor(dayTotal(progress.sessions, today).seconds / 60);
-  const gift = giftEarnedAt(progress.streak.completedDays);
+  const { completedDays } = progress.streak;
+  const gift = giftEarnedAt(completedDays);
+  const isAfterExtraRound = session?.plan.at(-1)?.reason === 'extraRound';
   useCelebration(`child.say.sessionDone.${band}`, band);
 
   return (
     <ScenicPage
       renderScenery={size => (
-        <OwnSteppe
-          {...size}
-          band={band}
-          pose="cheering"
-          completedDays={progress.streak.completedDays}
-          newGift={gift}
-        />
+        <>
+          <OwnSteppe
+            {...size}
+            band={band}
+            pose="cheering"
+            completedDays={completedDays}
+          />
+          {gift && !isAfterExtraRound && (
+            <GiftReveal {...size} picture={gift.picture} />
+          )}
+        </>
       )}
       bar={
         <>

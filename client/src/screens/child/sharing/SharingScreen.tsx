@@ -44,6 +44,7 @@ export function SharingScreen({ navigation }: ChildProps<'Sharing'>) {
 
   return (
     <ScenicPage
+      sceneryFraction={0.31}
       renderScenery={size => (
         <SharingScene
           {...size}
