@@ -39,6 +39,12 @@ describe('getCue', () => {
     ).toEqual(['watch', 'hold']);
   });
 
+  test('does not announce a stop signal before it appears', () => {
+    expect(
+      getPhaseCues('archer', 'demonstration', 'lesson', { questionIndex: 2 }),
+    ).toEqual(['watch', 'watch', 'watch', 'hold', 'hold']);
+  });
+
   test('asks the child to watch a correction', () => {
     const state = { step: 'showing', verdicts: ['wrong'] };
     expect(getPhaseCues('odd_one_out', 'try', 'lesson', state)).toEqual([

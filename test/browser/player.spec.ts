@@ -93,6 +93,17 @@ test('a tap while the path is being shown is ignored', async ({ page }) => {
   expect(await scored(page)).toBe('1');
 });
 
+test('a tap on the horse’s track counts as a tap on its drum', async ({
+  page,
+}) => {
+  await openSettled(page, { exercise: 'watch_the_horse' });
+  const leap = await actUntil(page, ({ phase }) => phase.name === 'answer');
+  const [drum] = leap.targets;
+  await page.touchscreen.tap(drum.x - drum.width / 2, drum.y + drum.height / 2);
+  await readSnapshot(page);
+  expect(await scored(page)).toBe('1');
+});
+
 test('one question’s deadline does not end the next', async ({ page }) => {
   await openSettled(page, { exercise: 'sheep_not_wolf', level: 1 });
   const second = await actUntil(

@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { usePlayer } from '../context';
 import type { Outcome, SceneEntry } from '../scene';
 import { TrialContext } from './context';
-import { getCue, type Cue } from './cue';
+import { getCue, isHoldDue, type Cue } from './cue';
 import { DeadlineBar } from './DeadlineBar';
 import { Hand } from './Hand';
 import { getHintTarget } from './hint';
@@ -187,9 +187,7 @@ export function TrialView({
             outcome === 'shown' ? 160 : Math.min(500, demonstratedMs * 0.7)
           }
           pressCount={taps.length}
-          holding={
-            (outcome !== null || phase.open === true) && solution.length === 0
-          }
+          holding={isHoldDue({ exercise, trial }, state)}
         />
       )}
     </View>

@@ -11,23 +11,42 @@ const MIN_WATCH_MS = 1000;
 const hasWatchPhase = (phases: readonly Phase[]) =>
   sumBy(phases, ({ open, ms = 0 }) => (open ? 0 : ms)) >= MIN_WATCH_MS;
 
+/** True from the answer phase of a no-go question onwards. */
+export function isHoldDue(
+  { exercise, trial }: TrialSetup,
+  { questionIndex, phaseIndex }: TrialState,
+) {
+  const question = trial.questions[questionIndex];
+  const answerIndex = exercise
+    .phases(question)
+    .findIndex(({ name }) => name === ANSWER);
+  // Only streams have no-go questions, and solving a puzzle can be slow.
+  return (
+    exercise.continuous &&
+    phaseIndex >= answerIndex &&
+    exercise.solve(question).length === 0
+  );
+}
+
 /** Returns null in a scored stream, where a cue would distract or reveal the answer. */
 export function getCue(
-  { exercise, trial }: TrialSetup,
-  { step, questionIndex, phaseIndex, verdicts }: TrialState,
+  setup: TrialSetup,
+  state: TrialState,
   turn: TurnKind,
 ): Cue | null {
+  const { exercise, trial } = setup;
+  const { step, questionIndex, phaseIndex, verdicts } = state;
   const question = trial.questions[questionIndex];
   const phases = exercise.phases(question);
 
   if (turn === 'scored' && (exercise.continuous || !hasWatchPhase(phases))) {
     return null;
   }
+  if (isHoldDue(setup, state)) {
+    return 'hold';
+  }
   if (turn === 'demonstration' || phases[phaseIndex].name !== ANSWER) {
     return 'watch';
-  }
-  if (exercise.continuous && exercise.solve(question).length === 0) {
-    return 'hold';
   }
   const isCorrecting =
     step !== 'asking' &&

@@ -15,6 +15,7 @@ import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { squareAt } from '../../../player/views/Field';
 import { Target } from '../../../player/views/Target';
+import { TargetArea } from '../../../player/views/TargetArea';
 import { colors, radius as corners, shadows, space } from '../../../theme';
 import { isExplained } from '../parts/outcomes';
 import { Turf } from '../parts/Turf';
@@ -24,7 +25,7 @@ function ringIn({ width, height }: Size): Ring {
   const side = Math.min(width - 2 * space.small, height);
   const horseSize = side * 0.22;
   return {
-    centre: { x: width / 2, y: height / 2 + horseSize * 0.3 },
+    centre: { x: width / 2, y: height / 2 + horseSize * 0.24 },
     radius: (side - horseSize * 1.2) / 2,
     horseSize,
   };
@@ -110,7 +111,7 @@ function Scene({
   const { starts, leaper, marks } = question;
   const paddock = {
     width: stage.width,
-    height: (stage.height - 2 * space.gap) / starts.length,
+    height: (stage.height - 2 * space.inset) / starts.length,
   };
   const ring = ringIn(paddock);
   const isTooEarly = outcome === 'wrong' && phase === TROT;
@@ -129,7 +130,7 @@ function Scene({
         </>
       )}
       {starts.map((_, horse) => (
-        <View key={horse} style={paddock}>
+        <TargetArea key={horse} id={horse} style={paddock}>
           <Track {...paddock} marks={marks} />
           {horse === leaper && isExplained(outcome) && (
             <Leap trot={question} paddock={paddock} />
@@ -162,7 +163,7 @@ function Scene({
             moving={phase === TROT || phase === ANSWER}
             outcome={outcome}
           />
-        </View>
+        </TargetArea>
       ))}
     </View>
   );

@@ -13,6 +13,7 @@ import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { useFlourish, useTaskClock } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
+import { TargetArea } from '../../../player/views/TargetArea';
 import { colors, radius } from '../../../theme';
 import { isExplained } from '../parts/outcomes';
 import { Arrow, Bow, Butt, FestivalCamp, MARK, Range } from './ArcheryRange';
@@ -20,6 +21,7 @@ import { Arrow, Bow, Butt, FestivalCamp, MARK, Range } from './ArcheryRange';
 const RUN_UP = 154;
 const ARROW = { x: MARK.x, y: 324 };
 const ARROW_SIZE = 100;
+const BOW_SIZE = 128;
 const FLOWN_SCALE = 0.55;
 const BIRD = { x: MARK.x, y: 196 };
 const BIRD_SIZE = 84;
@@ -67,7 +69,7 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Shot>) {
   }));
 
   return (
-    <>
+    <TargetArea id={BOW} style={stage}>
       <Range />
       <Field scale={scale}>
         <FestivalCamp scale={scale} />
@@ -95,17 +97,16 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Shot>) {
           id={BOW}
           label={t(`exercises.archer.${birdIsIn ? 'bird' : 'bow'}`)}
           ring={null}
-          style={[styles.ground, { width: 236 * scale, height: 200 * scale }]}
+          style={squareAt(ARROW, BOW_SIZE, scale)}
         />
       </Field>
-    </>
+    </TargetArea>
   );
 }
 
 export const archerScene = defineScene(archer, { Scene, showsDeadline: false });
 
 const styles = StyleSheet.create({
-  ground: { position: 'absolute', right: 0, bottom: 0 },
   bird: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { defineScene, type SceneProps } from '../../../player/scene';
-import { Key } from '../../../player/views/Key';
+import { PictureKeys } from '../../../player/views/PictureKeys';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { colors, radius, space } from '../../../theme';
 import { Meadow } from '../parts/Meadow';
@@ -49,18 +49,17 @@ function Scene({ question, phase, outcome }: SceneProps<Opposites>) {
       <Meadow />
       <TrayLayout
         tray={tray}
-        keys={options.map(option => (
-          <Key
-            key={option}
-            id={option}
-            label={t(`pictures.${option}`)}
+        keys={
+          <PictureKeys
+            names={options}
             size={tray.cell}
-          >
-            <View style={held && styles.held}>
-              <Medal name={option} size={tray.cell * 0.72} />
-            </View>
-          </Key>
-        ))}
+            renderPicture={option => (
+              <View style={held && styles.held}>
+                <Medal name={option} size={tray.cell * 0.72} />
+              </View>
+            )}
+          />
+        }
       >
         <View
           accessible

@@ -1,4 +1,4 @@
-import { ANSWER, FIELD } from '@unaga/core';
+import { ANSWER } from '@unaga/core';
 import {
   GATE,
   sheepNotWolf,
@@ -7,7 +7,7 @@ import {
 import { range } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
@@ -17,6 +17,7 @@ import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { FieldPanel } from '../../../player/views/FieldPanel';
 import { useFlourish } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
+import { TargetArea } from '../../../player/views/TargetArea';
 import { MeadowGround } from '../parts/Meadow';
 import {
   createGroundPath,
@@ -26,6 +27,9 @@ import {
 
 const VISITOR = { x: 152, y: 272 };
 const VISITOR_SIZE = 176;
+/** Puts the star beside the gate and the pointing hand on the visitor. */
+const GATEWAY = { x: 152, y: 252 };
+const GATEWAY_SIZE = 200;
 const PENNED_SIZE = 46;
 const FIRST_FLOCK = 2;
 const wolves = ['grey-wolf', 'grey-wolf-cloaked', 'grey-wolf-hooded'] as const;
@@ -151,7 +155,7 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Visitor>) {
   const who = wolf ? 'wolf' : 'lamb';
 
   return (
-    <>
+    <TargetArea id={GATE} style={stage}>
       <Pen />
       <Field scale={scale}>
         <Flock count={FIRST_FLOCK + penned} scale={scale} />
@@ -177,10 +181,10 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Visitor>) {
             `exercises.sheep_not_wolf.${phase === ANSWER ? who : 'gate'}`,
           )}
           ring={null}
-          style={[styles.yard, { height: (FIELD.height - 100) * scale }]}
+          style={squareAt(GATEWAY, GATEWAY_SIZE, scale)}
         />
       </Field>
-    </>
+    </TargetArea>
   );
 }
 
@@ -194,8 +198,4 @@ export const sheepNotWolfScene = defineScene(sheepNotWolf, {
           lesson: 'exercises.sheep_not_wolf.say.disguiseLesson',
         }
       : undefined,
-});
-
-const styles = StyleSheet.create({
-  yard: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

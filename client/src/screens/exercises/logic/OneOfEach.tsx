@@ -13,7 +13,7 @@ import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { squareAt } from '../../../player/views/Field';
-import { Key } from '../../../player/views/Key';
+import { PictureKeys } from '../../../player/views/PictureKeys';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { colors, radius, space } from '../../../theme';
 import { Meadow } from '../parts/Meadow';
@@ -133,16 +133,15 @@ function Scene({ question, taps, outcome, band }: SceneProps<OneOfEach>) {
       <Meadow />
       <TrayLayout
         tray={tray}
-        keys={options.map(option => (
-          <Key
-            key={option}
-            id={option}
-            label={t(`pictures.${option}`)}
+        keys={
+          <PictureKeys
+            names={options}
             size={tray.cell}
-          >
-            <Picture name={option} size={tray.cell * 0.6} />
-          </Key>
-        ))}
+            renderPicture={option => (
+              <Picture name={option} size={tray.cell * 0.6} />
+            )}
+          />
+        }
       >
         <View style={[styles.planks, { padding: plank }]}>
           <View style={styles.bed}>

@@ -13,7 +13,7 @@ import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { squareAt } from '../../../player/views/Field';
 import type { GridFit } from '../../../player/views/Grid';
-import { Key } from '../../../player/views/Key';
+import { PictureKeys } from '../../../player/views/PictureKeys';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { colors, radius, space } from '../../../theme';
 import { isExplained } from '../parts/outcomes';
@@ -110,17 +110,14 @@ function Scene({ question, phase, outcome, band }: SceneProps<Feeding>) {
   return (
     <TrayLayout
       tray={{ ...tray, cell: keyWidth }}
-      keys={keys.map(key => (
-        <Key
-          key={key}
-          id={key}
-          label={t(`pictures.${key}`)}
+      keys={
+        <PictureKeys
+          names={keys}
           size={keyWidth}
           height={tray.cell}
-        >
-          <Picture name={key} size={tray.cell * 0.62} />
-        </Key>
-      ))}
+          renderPicture={key => <Picture name={key} size={tray.cell * 0.62} />}
+        />
+      }
     >
       <View style={[styles.panel, tray.above]}>
         <Yard width={width} scale={scale} />

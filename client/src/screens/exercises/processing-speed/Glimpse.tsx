@@ -19,7 +19,7 @@ import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { squareAt } from '../../../player/views/Field';
-import { Key } from '../../../player/views/Key';
+import { PictureKeys } from '../../../player/views/PictureKeys';
 import { useTaskClock } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
@@ -74,18 +74,19 @@ function Scene({ question, phase, taps, outcome }: SceneProps<Glimpse>) {
   return (
     <TrayLayout
       tray={tray}
-      keys={options.map(option => (
-        <Key
-          key={option}
-          id={option}
-          label={t(`pictures.${option}`)}
+      keys={
+        <PictureKeys
+          names={options}
           size={tray.cell}
-        >
-          <View style={!naming && (seekingStar ? styles.faded : styles.unseen)}>
-            <Picture name={option} size={tray.cell * 0.62} />
-          </View>
-        </Key>
-      ))}
+          renderPicture={option => (
+            <View
+              style={!naming && (seekingStar ? styles.faded : styles.unseen)}
+            >
+              <Picture name={option} size={tray.cell * 0.62} />
+            </View>
+          )}
+        />
+      }
     >
       <View style={[styles.roof, tray.above]}>
         <RoofRing {...tray.above} spoked={spoked} />
