@@ -1,5 +1,7 @@
 import { ANSWER, exerciseById } from '@unaga/core';
+import { getDemonstrationLevel } from '../src/player/demonstrationLevel';
 import { preventOrphan } from '../src/player/guide/preventOrphan';
+import { countAnswer } from '../src/player/guide/tally';
 import { getCue } from '../src/player/trial/cue';
 import { getHintTarget } from '../src/player/trial/hint';
 import { trialStart } from '../src/player/trial/trialState';
@@ -74,6 +76,41 @@ describe('getHintTarget', () => {
     expect(getHintTarget(solution, ['c'])).toBeNull();
   });
 });
+
+describe('getDemonstrationLevel', () => {
+  const createScene = (exerciseId, newRuleLevel = 1) => ({
+    exercise: exerciseById(exerciseId),
+    linesAt: level => ({ lesson: level < newRuleLevel ? 'first' : 'second' }),
+  });
+
+  test('keeps the level of a short question', () => {
+    expect(getDemonstrationLevel(createScene('marmot'), 12, 1)).toBe(12);
+  });
+
+  test('lowers the level of a long question', () => {
+    const scene = createScene('who_is_in_the_ger');
+    expect(getDemonstrationLevel(scene, 12, 1)).toBeLessThan(5);
+  });
+
+  test('stops at the first level of the current rule', () => {
+    const scene = createScene('who_is_in_the_ger', 10);
+    expect(getDemonstrationLevel(scene, 12, 1)).toBe(10);
+  });
+});
+
+test.each([
+  ['practice', 'right', { flowerCount: 6, streak: 3 }],
+  ['practice', 'wrong', { flowerCount: 5, streak: 0 }],
+  ['placement', 'right', { flowerCount: 6, streak: 0 }],
+  ['placement', 'wrong', { flowerCount: 6, streak: 0 }],
+])(
+  'countAnswer counts a %s answer that is %s',
+  (purpose, verdict, expected) => {
+    expect(
+      countAnswer({ flowerCount: 5, streak: 2 }, purpose, verdict),
+    ).toEqual(expected);
+  },
+);
 
 test.each([
   ['Аль нь таарах вэ?', 'Аль нь таарах\u00A0вэ?'],

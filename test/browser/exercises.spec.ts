@@ -1,5 +1,6 @@
 import { exercises, leastTouchSize } from '@unaga/core';
 import { flattenObject } from 'es-toolkit';
+import { preventOrphan } from '../../client/src/player/guide/preventOrphan';
 import { screenSizes } from '../support/chromium';
 import { holdClock, openExercise, playTrial } from '../support/player';
 import { expect, test } from '../support/test';
@@ -94,7 +95,7 @@ test('every prompt fits its bubble on the smallest phone', async ({ page }) => {
   await page.setViewportSize(smallest);
   const prompts = Object.values(translations).flatMap(({ exercises: words }) =>
     Object.entries(flattenObject(words)).flatMap(([key, text]) =>
-      /\.say\..*prompt/i.test(key) ? [text] : [],
+      /\.say\..*prompt/i.test(key) ? [preventOrphan(text)] : [],
     ),
   );
   expect(prompts.length).toBeGreaterThanOrEqual(2 * exercises.length);

@@ -15,7 +15,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { FoalPose } from '../components/foal/Foal';
 import type { SpokenLine } from '../i18n';
 import { usePlayer } from './context';
+import { getDemonstrationLevel } from './demonstrationLevel';
 import { Guide } from './guide/Guide';
+import { countAnswer, emptyTally } from './guide/tally';
 import type { SceneEntry } from './scene';
 import type { Cue } from './trial/cue';
 import { TrialView, type Answer } from './trial/TrialView';
@@ -78,7 +80,9 @@ export function ExerciseRun({
   const roundFor = (turn: Turn, seed: number): Round => ({
     turn,
     trial: exercise.generate(
-      level,
+      turn.kind === 'demonstration'
+        ? getDemonstrationLevel(scene, level, seed)
+        : level,
       seed,
       turn.kind === 'scored' ? purpose : 'lesson',
     ),
@@ -93,7 +97,7 @@ export function ExerciseRun({
   const { turn, trial } = round;
   const lines = scene.linesAt(trial.level);
   const [cue, setCue] = useState<Cue | null>(null);
-  const [flowerCount, setFlowerCount] = useState(0);
+  const [tally, setTally] = useState(emptyTally);
 
   function moveOn(following: Turn) {
     hush();
@@ -138,11 +142,10 @@ export function ExerciseRun({
 
   function takeAnswer({ verdicts, reactionMs }: Answer) {
     setRound({ ...round, verdicts });
-    // A test rewards every answer, so that it marks none as wrong.
-    const isRewarded =
-      trial.purpose === 'placement' || verdicts.at(-1) === 'right';
-    if (isRewarded && turn.kind !== 'demonstration') {
-      setFlowerCount(flowerCount + 1);
+    if (turn.kind !== 'demonstration') {
+      setTally(
+        countAnswer(tally, trial.purpose, verdicts[verdicts.length - 1]),
+      );
     }
     if (turn.kind === 'scored') {
       const decidedBefore = itemResults(trial, verdicts.slice(0, -1)).length;
@@ -162,7 +165,7 @@ export function ExerciseRun({
         prompt={lines.prompt}
         skill={exercise.skillKey}
         level={purpose === 'practice' ? trial.level : null}
-        flowerCount={flowerCount}
+        tally={tally}
       />
       <TrialView
         key={trial.seed}

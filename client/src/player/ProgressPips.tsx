@@ -1,7 +1,7 @@
 import { clamp, range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../theme';
+import { colors, radius } from '../theme';
 import { usePlayer } from './context';
 
 export interface Progress {
@@ -9,6 +9,8 @@ export interface Progress {
   done: number;
   total: number;
 }
+
+const MAX_PIP_WIDTH = 60;
 
 export function ProgressPips({ done, total }: Progress) {
   const { t } = useTranslation();
@@ -24,7 +26,7 @@ export function ProgressPips({ done, total }: Progress) {
       aria-valuemin={0}
       aria-valuemax={total}
       aria-valuenow={Math.floor(done)}
-      style={styles.row}
+      style={[styles.row, { maxWidth: total * MAX_PIP_WIDTH }]}
     >
       {range(total).map(pip => (
         <View key={pip} style={[styles.pip, { backgroundColor: trackColor }]}>
@@ -44,12 +46,13 @@ const styles = StyleSheet.create({
   row: {
     flex: 1,
     flexDirection: 'row',
-    justifyContent: 'center',
-    gap: space.tiny,
+    gap: 3,
+    padding: 5,
+    borderRadius: radius.round,
+    backgroundColor: colors.card,
   },
   pip: {
     flex: 1,
-    maxWidth: 56,
     height: 12,
     overflow: 'hidden',
     borderRadius: radius.round,

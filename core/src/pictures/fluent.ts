@@ -51,7 +51,6 @@ export const fluentPictures = [
   'hamster',
   'hatching-chick',
   'hedgehog',
-  'herb',
   'high-voltage',
   'hiking-boot',
   'honeybee',

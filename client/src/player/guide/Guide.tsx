@@ -10,6 +10,8 @@ import type { Cue } from '../trial/cue';
 import { CueBadge, cueColors } from './CueBadge';
 import { FlowerRow } from './FlowerRow';
 import { preventOrphan } from './preventOrphan';
+import { StreakBadge } from './StreakBadge';
+import type { Tally } from './tally';
 
 interface Props {
   turn: TurnKind;
@@ -19,8 +21,7 @@ interface Props {
   skill: SkillKey;
   /** Null in a test, where a falling level would mark an answer wrong. */
   level: number | null;
-  /** Drawn only for ages 3–5, whose progress bar does not move within an exercise. */
-  flowerCount: number;
+  tally: Tally;
 }
 
 // The strip cannot grow without pushing the exercise off the screen, and the line is also spoken.
@@ -33,9 +34,10 @@ const shrinkToFit = {
 const NARROW_WIDTH = 380;
 const CAPTION_BADGE_SIZE = 26;
 
-function TextGuide({ turn, cue, prompt, skill, level }: Props) {
+function TextGuide({ turn, cue, prompt, skill, level, tally }: Props) {
   const { t } = useTranslation();
   const { guideHeight, stage } = usePlayer();
+  const wideVariant = stage.width > MAX_CONTENT_WIDTH ? 'title' : 'heading';
   const skillName = t(`skills.${skill}`);
   const skillCaption =
     level === null
@@ -55,10 +57,11 @@ function TextGuide({ turn, cue, prompt, skill, level }: Props) {
         >
           {turn === 'scored' ? skillCaption : t(`player.turn.${turn}`)}
         </Text>
+        {turn === 'scored' && <StreakBadge streak={tally.streak} />}
       </View>
       <Text
         testID="prompt"
-        variant={stage.width < NARROW_WIDTH ? 'strong' : 'heading'}
+        variant={stage.width < NARROW_WIDTH ? 'strong' : wideVariant}
         centered
         {...shrinkToFit}
       >
@@ -68,7 +71,7 @@ function TextGuide({ turn, cue, prompt, skill, level }: Props) {
   );
 }
 
-function FoalGuide({ cue, pose, prompt, flowerCount }: Props) {
+function FoalGuide({ cue, pose, prompt, tally }: Props) {
   const { t } = useTranslation();
   const { band, guideHeight, stage } = usePlayer();
   const bubbleSize = Math.max(guideHeight * 0.6, 60);
@@ -88,7 +91,7 @@ function FoalGuide({ cue, pose, prompt, flowerCount }: Props) {
             )}
           </View>
           <FlowerRow
-            count={flowerCount}
+            count={tally.flowerCount}
             flowerHeight={Math.min(stage.width, MAX_CONTENT_WIDTH) * 0.085}
           />
         </>
@@ -104,7 +107,7 @@ function FoalGuide({ cue, pose, prompt, flowerCount }: Props) {
           >
             <Text
               testID="prompt"
-              variant={stage.width > MAX_CONTENT_WIDTH ? 'heading' : 'strong'}
+              variant={stage.width > MAX_CONTENT_WIDTH ? 'title' : 'strong'}
               style={[
                 styles.shrinkable,
                 stage.width < NARROW_WIDTH && styles.narrowPrompt,
@@ -113,6 +116,7 @@ function FoalGuide({ cue, pose, prompt, flowerCount }: Props) {
             >
               {preventOrphan(t(prompt))}
             </Text>
+            <StreakBadge streak={tally.streak} style={styles.onBubble} />
           </View>
         </>
       )}
@@ -165,5 +169,6 @@ const styles = StyleSheet.create({
   },
   shrinkable: { flexShrink: 1 },
   narrowPrompt: { fontSize: 15, lineHeight: 20 },
+  onBubble: { position: 'absolute', top: -12, right: space.gap },
   aboveFoal: { position: 'absolute', top: 0, left: space.tiny },
 });

@@ -8,8 +8,9 @@ export type Cue = 'watch' | 'tap' | 'hold';
 /** A shorter input lock is only a gap between questions, and needs no cue. */
 const MIN_WATCH_MS = 1000;
 
-const hasWatchPhase = (phases: readonly Phase[]) =>
-  sumBy(phases, ({ open, ms = 0 }) => (open ? 0 : ms)) >= MIN_WATCH_MS;
+/** The total duration of the `phases` that take no input. */
+export const getWatchMs = (phases: readonly Phase[]) =>
+  sumBy(phases, ({ open, ms = 0 }) => (open ? 0 : ms));
 
 /** True from the answer phase of a no-go question onwards. */
 export function isHoldDue(
@@ -38,8 +39,9 @@ export function getCue(
   const { step, questionIndex, phaseIndex, verdicts } = state;
   const question = trial.questions[questionIndex];
   const phases = exercise.phases(question);
+  const hasWatchPhase = getWatchMs(phases) >= MIN_WATCH_MS;
 
-  if (turn === 'scored' && (exercise.continuous || !hasWatchPhase(phases))) {
+  if (turn === 'scored' && (exercise.continuous || !hasWatchPhase)) {
     return null;
   }
   if (isHoldDue(setup, state)) {

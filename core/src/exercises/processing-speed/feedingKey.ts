@@ -15,7 +15,7 @@ const animals = [
   'herding-dog',
   'lamb',
   'marmot',
-  'owl',
+  'little-owl',
   'snow-leopard',
   'yak',
 ] as const satisfies PictureName[];

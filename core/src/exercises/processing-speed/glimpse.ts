@@ -14,7 +14,7 @@ const fliers = [
   'honeybee',
   'kite',
   'lady-beetle',
-  'owl',
+  'little-owl',
   'rocket',
 ] as const satisfies PictureName[];
 

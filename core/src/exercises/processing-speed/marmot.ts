@@ -8,10 +8,10 @@ import { itemsInRuns } from '../streams';
 
 /** The later in the list, the more like a marmot at a glance. */
 const neighbours = [
-  'frog',
-  'rabbit-face',
-  'fox',
-  'owl',
+  'badger',
+  'hare',
+  'corsac-fox',
+  'little-owl',
 ] as const satisfies PictureName[];
 
 export type Burrower = 'marmot' | (typeof neighbours)[number];

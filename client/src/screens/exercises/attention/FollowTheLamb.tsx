@@ -60,7 +60,7 @@ const Lamb = memo(
         {(belled || offered) && (
           <Pop
             key={String(belled)}
-            style={[styles.disc, belled && styles.halo, { inset: -size / 8 }]}
+            style={[styles.disc, belled && styles.halo, { inset: -size / 12 }]}
           >
             {null}
           </Pop>

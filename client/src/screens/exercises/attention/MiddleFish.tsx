@@ -82,11 +82,14 @@ function Scene({ question, phase, outcome }: SceneProps<Shoal>) {
   const explained = isExplained(outcome);
 
   const rowWidth = width * (drift.x === 0 ? 0.94 : 0.8);
+  const hasBubble = neighbourSize < 1;
+  // In fish widths, with room for the bubble.
+  const middleWidth = hasBubble ? 1.16 : 1;
   const size = Math.min(
-    rowWidth / (1 + 2 * neighbours * neighbourSize),
+    rowWidth / (middleWidth + 2 * neighbours * neighbourSize),
     height * 0.4,
   );
-  const pitch = (rowWidth - size) / (2 * neighbours);
+  const pitch = (rowWidth - size * middleWidth) / (2 * neighbours);
   const centre = {
     x: width / 2 + drift.x * (width - rowWidth) * 0.45,
     y: height * (0.46 + drift.y * 0.26),
@@ -120,7 +123,7 @@ function Scene({ question, phase, outcome }: SceneProps<Shoal>) {
     >
       <View style={[styles.lake, tray.above]}>
         <Lake {...tray.above} />
-        {neighbourSize < 1 && (
+        {hasBubble && (
           <View style={[squareAt(centre, size * 1.08, 1), styles.bubble]} />
         )}
         <View
@@ -133,7 +136,10 @@ function Scene({ question, phase, outcome }: SceneProps<Shoal>) {
                 style={[
                   squareAt(
                     {
-                      x: centre.x + side * (size / 2 + (rank + 0.5) * pitch),
+                      x:
+                        centre.x +
+                        side *
+                          ((size * middleWidth) / 2 + (rank + 0.5) * pitch),
                       y: centre.y,
                     },
                     size * neighbourSize,

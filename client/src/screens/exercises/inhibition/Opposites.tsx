@@ -20,7 +20,7 @@ const lessons = ['lesson', 'heatLesson', 'speedLesson', 'sizeLesson'] as const;
 
 const Legend = memo(
   ({ pairs, size }: Pick<Opposites, 'pairs'> & { size: number }) => (
-    <View style={styles.legend}>
+    <View style={[styles.legend, { gap: size * 0.36 }]}>
       {pairs.map(([one, other]) => (
         <View key={one} style={styles.pair}>
           <Medal name={one} size={size} />
@@ -97,10 +97,7 @@ export const oppositesScene = defineScene(opposites, {
 const styles = StyleSheet.create({
   scene: { alignItems: 'center', justifyContent: 'space-evenly' },
   held: { opacity: 0.2, transform: [{ scale: 0.7 }] },
-  legend: {
-    flexDirection: 'row',
-    gap: space.tiny,
-  },
+  legend: { flexDirection: 'row' },
   pair: {
     flexDirection: 'row',
     alignItems: 'center',

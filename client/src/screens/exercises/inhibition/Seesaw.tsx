@@ -8,6 +8,8 @@ import Animated, {
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
+import { moods } from '../../../components/scenery/moods';
+import { Flower, Tuft } from '../../../components/scenery/parts';
 import { squareAt } from '../../../player/views/Field';
 import { colors, radius } from '../../../theme';
 
@@ -53,7 +55,11 @@ const viewBox = `0 0 ${SEESAW.width} ${SEESAW.height}`;
 
 const Trestle = memo(({ scale }: { scale: number }) => (
   <Svg {...boxOf(scale)} viewBox={viewBox} style={styles.layer}>
-    <Ellipse cx={152} cy={168} rx={54} ry={7} fill={colors.track} />
+    <Ellipse cx={152} cy={164} rx={112} ry={12} fill="#F3E2BC" />
+    <Ellipse cx={152} cy={168} rx={40} ry={5} fill={colors.track} />
+    <Tuft x={22} y={172} scale={1} palette={moods.day} />
+    <Tuft x={272} y={160} scale={1} palette={moods.day} />
+    <Flower x={288} y={169} scale={1} palette={moods.day} />
     <Path
       d="M152 130l20 34h-40z"
       fill="#A06A3B"

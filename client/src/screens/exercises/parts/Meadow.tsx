@@ -1,3 +1,4 @@
+import { FIELD } from '@unaga/core';
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import { Flower, Tuft } from '../../../components/scenery/parts';
@@ -9,24 +10,28 @@ import {
 
 /** In field units, above and below the field, so that none is mistaken for a target. */
 const plants = [
-  { Plant: Tuft, x: 26, y: -16 },
+  { Plant: Tuft, x: 26, y: -26 },
   { Plant: Flower, x: 74, y: -34 },
   { Plant: Tuft, x: 222, y: -32 },
-  { Plant: Flower, x: 276, y: -18 },
+  { Plant: Flower, x: 276, y: -27 },
   { Plant: Flower, x: 24, y: 420 },
   { Plant: Tuft, x: 84, y: 442 },
   { Plant: Tuft, x: 214, y: 422 },
   { Plant: Flower, x: 268, y: 440 },
 ];
 const MIN_PLANT_DEPTH = 24;
+const PLANT_RADIUS = 8;
 
 /** SVG elements for a `StageBackdrop`. */
 export function MeadowGround({
   bounds,
   palette,
 }: Omit<BackdropCanvas, 'scale'>) {
+  // The field is centred, and `bounds.bottom` lies below the screen's edge.
+  const stageBottom = FIELD.height - bounds.top;
   const visiblePlants = plants.filter(
-    ({ y }) => y >= bounds.top + MIN_PLANT_DEPTH,
+    ({ y }) =>
+      y >= bounds.top + MIN_PLANT_DEPTH && y <= stageBottom - PLANT_RADIUS,
   );
 
   return (

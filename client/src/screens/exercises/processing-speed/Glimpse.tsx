@@ -45,7 +45,7 @@ function Clouded({ picture, size, parted, revealed }: CloudedProps) {
     <>
       <Animated.View style={behind}>{drawing}</Animated.View>
       <Animated.View style={[styles.layer, cloud]}>
-        <Picture name="cloud" size={size} />
+        <Picture name="curled-cloud" size={size} />
       </Animated.View>
     </>
   );

@@ -9,7 +9,7 @@ interface Decoration {
   name: PictureName;
   /** A fraction of the stage's width. */
   x: number;
-  /** A fraction of the margin: from the top edge, or from the bottom edge if negative. */
+  /** A fraction of the margin, from the top edge. */
   y: number;
   /** A fraction of the margin. */
   size: number;
@@ -19,12 +19,10 @@ const decorations: Decoration[] = [
   { name: 'evergreen-tree', x: 0.24, y: 0.42, size: 0.42 },
   { name: 'evergreen-tree', x: 0.13, y: 0.58, size: 0.6 },
   { name: 'ovoo', x: 0.78, y: 0.55, size: 0.8 },
-  { name: 'rock', x: 0.8, y: -0.45, size: 0.42 },
-  { name: 'herb', x: 0.22, y: -0.5, size: 0.36 },
 ];
 const MIN_MARGIN = 50;
 
-/** Dry grass, decorated only in the `margin` dp above and below the burrows. */
+/** Dry grass, decorated only in the `margin` dp above the burrows. */
 export const Hillside = memo(
   ({ width, height, margin }: Size & { margin: number }) => {
     const unit = Math.min(margin, width * 0.34);
@@ -36,11 +34,7 @@ export const Hillside = memo(
           decorations.map(({ name, x, y, size }) => (
             <View
               key={x}
-              style={squareAt(
-                { x: x * width, y: y * unit + (y < 0 ? height : 0) },
-                size * unit,
-                1,
-              )}
+              style={squareAt({ x: x * width, y: y * unit }, size * unit, 1)}
             >
               <Picture name={name} size={size * unit} />
             </View>

@@ -20,6 +20,14 @@ import { Hillside } from './Hillside';
 
 const RISE_MS = 70;
 const MAX_BURROW_SIZE = 340;
+const treats = [
+  'strawberry',
+  'carrot',
+  'grapes',
+  'red-apple',
+  'ear-of-corn',
+  'watermelon',
+] as const;
 
 interface BurrowProps {
   animal: Burrower | null;
@@ -29,7 +37,7 @@ interface BurrowProps {
 
 /** The animal waits, already drawn, below the rim, so that none of its time goes on drawing it. */
 const Burrow = memo(({ animal, out, size }: BurrowProps) => {
-  const height = size * (animal === 'marmot' ? 0.7 : 0.58);
+  const height = size * 0.7;
   const elapsed = useTaskClock(out ? 'running' : 'waiting', RISE_MS);
   const rising = useAnimatedStyle(() => ({
     transform: [{ translateY: height * (1 - elapsed.value / RISE_MS) }],
@@ -65,7 +73,14 @@ const Burrow = memo(({ animal, out, size }: BurrowProps) => {
   );
 });
 
-function Scene({ question, phase, taps, outcome, stage }: SceneProps<Burrows>) {
+function Scene({
+  question,
+  index,
+  phase,
+  taps,
+  outcome,
+  stage,
+}: SceneProps<Burrows>) {
   const { t } = useTranslation();
   // The same pattern on every screen, since its shape is part of the difficulty.
   const columns = Math.round(Math.sqrt(question.holes.length));
@@ -91,7 +106,8 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Burrows>) {
   }
 
   return (
-    <View style={styles.stage}>
+    // A mound fills only the lower half of its cell, so the grid is raised to look centred.
+    <View style={[styles.stage, { paddingBottom: cell * 0.14 }]}>
       <Hillside {...stage} margin={(stage.height - rows * cell) / 2} />
       <Grid columns={columns} cell={cell}>
         {question.holes.map((animal, hole) => (
@@ -109,7 +125,10 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Burrows>) {
             <Burrow animal={animal} out={isOut(animal)} size={cell} />
             {fed && animal === 'marmot' && (
               <Pop style={[styles.layer, { top: cell * 0.47 }]}>
-                <Picture name="strawberry" size={cell * 0.28} />
+                <Picture
+                  name={treats[index % treats.length]}
+                  size={cell * 0.28}
+                />
               </Pop>
             )}
             {tooEarly && taps[0] === String(hole) && (

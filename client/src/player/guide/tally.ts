@@ -1,0 +1,23 @@
+import type { Purpose, Verdict } from '@unaga/core';
+
+/** What the guide shows of the answers given in one exercise. */
+export interface Tally {
+  flowerCount: number;
+  /** Consecutive right answers in scored practice. */
+  streak: number;
+}
+
+export const emptyTally: Tally = { flowerCount: 0, streak: 0 };
+
+/** A placement answer has the same effect whatever its `verdict`, so that none is marked wrong. */
+export function countAnswer(
+  { flowerCount, streak }: Tally,
+  purpose: Purpose,
+  verdict: Verdict,
+): Tally {
+  const isRight = verdict === 'right';
+  return {
+    flowerCount: flowerCount + (isRight || purpose === 'placement' ? 1 : 0),
+    streak: isRight && purpose === 'practice' ? streak + 1 : 0,
+  };
+}
