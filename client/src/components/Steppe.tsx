@@ -28,6 +28,12 @@ const plants = [
   { Plant: Flower, across: 0.94, down: 0.3 },
 ];
 
+/** Fractions of the width, and of the sky's height. */
+const clouds = [
+  { across: 0.17, down: 0.46, size: 0.9 },
+  { across: 0.62, down: 0.28, size: 0.65 },
+];
+
 interface Props {
   width: number;
   height: number;
@@ -57,7 +63,10 @@ function Backdrop({
   const rangeFoot = Math.max(horizon, CLEAR_TOP + RANGE.height * rangeScale);
   const rangeWidth = RANGE.width * rangeScale;
   const sunY = Math.max(horizon - 100 * scale, CLEAR_TOP + SUN_RADIUS * scale);
-  const minCloudY = CLEAR_TOP + 14 * scale;
+  const getCloudY = (down: number) =>
+    Math.max(horizon * down, CLEAR_TOP + 18 * scale);
+  const ridgeY = rangeFoot - RANGE.height * rangeScale;
+  const visibleClouds = clouds.filter(({ down }) => getCloudY(down) < ridgeY);
   const gerSize = 54 * scale;
 
   const at = (across: number, down: number) =>
@@ -77,18 +86,15 @@ function Backdrop({
         {furnished && (
           <Sun x={width * 0.78} y={sunY} scale={scale} palette={palette} />
         )}
-        <Cloud
-          x={width * 0.17}
-          y={Math.max(horizon * 0.5, minCloudY + 8 * scale)}
-          scale={scale * 0.9}
-          palette={palette}
-        />
-        <Cloud
-          x={width * 0.62}
-          y={Math.max(horizon * 0.28, minCloudY)}
-          scale={scale * 0.65}
-          palette={palette}
-        />
+        {visibleClouds.map(({ across, down, size }) => (
+          <Cloud
+            key={across}
+            x={width * across}
+            y={getCloudY(down)}
+            scale={scale * size}
+            palette={palette}
+          />
+        ))}
         {range(Math.ceil(width / rangeWidth)).map(index => (
           <MountainRange
             key={index}

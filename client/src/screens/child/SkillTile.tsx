@@ -43,7 +43,9 @@ export function SkillTile({ skill, size, badge, badgeText }: Props) {
     >
       <Picture name={skillPictures[skill]} size={Math.round(size * 0.7)} />
       {badge && (
-        <View style={styles.badge}>
+        <View
+          style={[styles.badge, badgeText !== undefined && styles.wideBadge]}
+        >
           <Icon name={badge} size={12} color="onDark" />
           {badgeText && (
             <Text
@@ -73,5 +75,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.childDeep,
   },
+  wideBadge: { right: -14 },
   badgeText: { paddingRight: 3, fontSize: 12, lineHeight: 14 },
 });

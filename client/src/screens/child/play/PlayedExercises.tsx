@@ -50,7 +50,7 @@ function ResultRow({ planned, result }: ResultProps) {
   const isLevelUp = levelAfter > levelBefore;
 
   return (
-    <Row style={styles.row}>
+    <Row>
       <SkillTile
         skill={planned.skillKey}
         size={34}
@@ -85,16 +85,19 @@ export function PlayedExercises({
   band: AgeBand;
 }) {
   const Result = band === 'teen' ? ResultRow : ResultTile;
+  // Five or six tiles make more even rows of three.
+  const tileColumnCount = [5, 6].includes(session.results.length) ? 3 : 4;
+  const columnCount = band === 'teen' ? 1 : tileColumnCount;
 
   return (
     <View style={styles.results}>
       {session.results.map((result, index) => (
-        <Result
+        <View
           key={index}
-          planned={session.plan[index]}
-          result={result}
-          band={band}
-        />
+          style={{ width: `${Math.floor(100 / columnCount)}%` }}
+        >
+          <Result planned={session.plan[index]} result={result} band={band} />
+        </View>
       ))}
     </View>
   );
@@ -107,6 +110,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     rowGap: space.small,
   },
-  tile: { width: '25%', alignItems: 'center' },
-  row: { width: '100%' },
+  tile: { alignItems: 'center' },
 });

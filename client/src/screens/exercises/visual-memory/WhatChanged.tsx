@@ -89,7 +89,13 @@ function Scene({ question, phase, outcome, stage }: SceneProps<WhatChanged>) {
             label={tokenName(t, token)}
             style={squareAt(centres[place], size, scale)}
           >
-            <View style={[styles.stand, answering && styles.key]}>
+            <View
+              style={[
+                styles.stand,
+                { inset: 4 * scale, borderRadius: 18 * scale },
+                answering && styles.key,
+              ]}
+            >
               <TokenPicture token={token} size={size * 0.76 * scale} />
             </View>
           </Target>
@@ -113,10 +119,8 @@ export const whatChangedScene = defineScene(whatChanged, { Scene });
 const styles = StyleSheet.create({
   stand: {
     position: 'absolute',
-    inset: 4,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.card - 2,
     borderWidth: 2,
     borderBottomWidth: 5,
     borderColor: '#F6E8CA',

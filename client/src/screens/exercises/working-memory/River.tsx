@@ -73,7 +73,7 @@ const stoneColors = {
 };
 /** The same for every stone, so that only its position tells it from the others. */
 const STONE_OUTLINE =
-  'M8 52Q6 36 20 26 32 14 52 15q18 0 28 10 13 11 12 26 0 14-14 23-12 9-32 8Q30 81 19 72 9 64 8 52z';
+  'M7 50l8-19q3-7 11-10l24-7q7-2 14 1l18 10q6 4 8 11l4 17q1 7-4 12L77 77q-5 4-13 5H37q-7 0-13-4L11 66q-7-7-4-16z';
 
 export const Stone = memo(
   ({ size, look }: { size: number; look: keyof typeof stoneColors }) => {
@@ -97,7 +97,7 @@ export const Stone = memo(
         <Path d={STONE_OUTLINE} transform="translate(0 9)" fill={side} />
         <Path d={STONE_OUTLINE} fill={top} />
         <Path
-          d="M88 58l-10-2-6 5M27 38h.1M35 31h.1M37 41h.1M56 69h.1"
+          d="M91 56l-12-2-6 5M27 38h.1M35 31h.1M37 41h.1M56 69h.1"
           fill="none"
           stroke={side}
           strokeOpacity={0.55}
