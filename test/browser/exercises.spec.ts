@@ -1,10 +1,9 @@
 import { exercises, leastTouchSize } from '@unaga/core';
 import { flattenObject } from 'es-toolkit';
-import { preventOrphan } from '../../client/src/player/guide/preventOrphan';
 import { screenSizes } from '../support/chromium';
 import { holdClock, openExercise, playTrial } from '../support/player';
 import { expect, test } from '../support/test';
-import { translations } from '../support/words';
+import { preventOrphan, translations } from '../support/words';
 
 // The smallest phone, less its status bar.
 const smallest = { width: 320, height: 568 - 24 };

@@ -43,7 +43,7 @@ export function questionTimes(
     trial.purpose === 'placement'
       ? 0
       : sumBy(range(1, Math.max(taps, 1) + 1), shown =>
-          pace.shownTapMs(exercise, taps, shown),
+          pace.shownTapMs(exercise, trial.level, taps, shown),
         );
 
   return {
@@ -60,7 +60,11 @@ export function blockOpeningMs(exercise: Exercise, lesson: Trial) {
     question =>
       exercise.feedbackMs +
       askingMs(exercise, question, (phase, taps) =>
-        sum(range(taps).map(made => pace.demonstratedTapMs(phase, taps, made))),
+        sum(
+          range(taps).map(made =>
+            pace.demonstratedTapMs(phase, lesson.level, taps, made),
+          ),
+        ),
       ),
   );
   const tryMs = sumBy(

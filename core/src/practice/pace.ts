@@ -9,6 +9,11 @@ export const TAP_GAP_MS = 120;
 export const TITLE_MS = 1800;
 export const STARS_MS = 2600;
 
+const LAST_PRESCHOOL_LEVEL = 3;
+/** The youngest players need longer to follow the hand. */
+const getHandSlowdown = (level: number) =>
+  level <= LAST_PRESCHOOL_LEVEL ? 1.5 : 1;
+
 export function feedbackMs(
   exercise: Exercise,
   purpose: Purpose,
@@ -21,15 +26,25 @@ export function feedbackMs(
 }
 
 /** How long the right answer rests after `shown` of its taps. A long answer is replayed faster. */
-export function shownTapMs(exercise: Exercise, taps: number, shown: number) {
-  if (shown >= taps) {
-    return exercise.continuous ? 650 : 1200;
-  }
-  return clamp(3600 / taps, 140, 600);
+export function shownTapMs(
+  exercise: Exercise,
+  level: number,
+  taps: number,
+  shown: number,
+) {
+  const lastTapMs = exercise.continuous ? 650 : 1200;
+  const baseMs = shown >= taps ? lastTapMs : clamp(3600 / taps, 140, 600);
+  return baseMs * getHandSlowdown(level);
 }
 
 /** How long the hand takes over its next tap. It looks first, and stays within a deadline. */
-export function demonstratedTapMs(phase: Phase, taps: number, made: number) {
-  const unhurried = made === 0 ? 1700 : clamp(7000 / taps, 400, 950);
+export function demonstratedTapMs(
+  phase: Phase,
+  level: number,
+  taps: number,
+  made: number,
+) {
+  const baseMs = made === 0 ? 1700 : clamp(7000 / taps, 400, 950);
+  const unhurried = baseMs * getHandSlowdown(level);
   return phase.ms ? Math.min(unhurried, (phase.ms * 0.6) / taps) : unhurried;
 }

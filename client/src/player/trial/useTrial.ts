@@ -51,7 +51,7 @@ export function useTrial(setup: TrialSetup, demonstrating: boolean) {
     demonstrating && step === 'asking' ? solution.at(taps.length) : undefined;
   const demonstrated = due?.phase === phase.name ? due.target : null;
   const demonstratedMs =
-    pace.demonstratedTapMs(phase, solution.length, taps.length) +
+    pace.demonstratedTapMs(phase, trial.level, solution.length, taps.length) +
     (taps.length > 0 ? moveMs : 0);
 
   const waitMs = {
@@ -61,7 +61,12 @@ export function useTrial(setup: TrialSetup, demonstrating: boolean) {
       trial.purpose,
       state.verdicts[questionIndex],
     ),
-    showing: pace.shownTapMs(exercise, solution.length, taps.length),
+    showing: pace.shownTapMs(
+      exercise,
+      trial.level,
+      solution.length,
+      taps.length,
+    ),
     over: undefined,
   }[step];
 
