@@ -83,7 +83,11 @@ test('three offline weeks, synced late, come right for a parent on another date'
         ? `Etc/GMT+${13 - hoursAhead}`
         : `Etc/GMT-${13 + hoursAhead}`,
   });
-  await openChildDetail(phone, parent);
+  await signInParent(phone, parent.email);
+  await button(phone, 'Visual memory 1').click();
+  await expect(
+    phone.getByRole('radio', { name: 'Visual memory', checked: true }),
+  ).toBeInViewport();
   await phone.getByRole('radio', { name: 'Logic' }).click();
   await expect(button(phone, /No practice this week/)).toHaveCount(3);
 
@@ -105,6 +109,9 @@ test('three offline weeks, synced late, come right for a parent on another date'
   await chart.tap({ position: { x: 20, y: 100 } });
   await expect(chart).toContainText(
     `${spelt(firstMonday)} · Level ${levels[0]}`,
+  );
+  await expect(phone.getByRole('group', { name: 'Logic' })).toContainText(
+    `Level ${logic()}+${logic() - levels[0]}`,
   );
   await button(phone, 'Show as a list').click();
   await expect(
@@ -130,6 +137,9 @@ test('three offline weeks, synced late, come right for a parent on another date'
   await expect(phone.getByRole('group', { name: 'Сүхээ' })).toContainText(
     `${days.length} daysStreak15 / 15Minutes today`,
   );
+  await expect(
+    button(phone, /^Latest weekly report 105 minutes/),
+  ).toBeVisible();
 });
 
 test('the Dashboard follows a sync, and shows it after a restart with no server', async ({
@@ -197,6 +207,9 @@ test('a parent edits a child, resets the PIN and removes the child', async ({
 
   await button(phone, 'Edit details').click();
   await field(phone, 'First name or nickname').fill(' Өлзий ');
+  await field(phone, 'Month').clear();
+  await field(phone, 'Month').press('3');
+  await expect(field(phone, 'Day')).toBeFocused();
   await parent.must(`PATCH /children/${child.id}`, { avatar: 'owl' });
   await button(phone, 'Save').click();
   await expect(phone.getByRole('heading', { name: 'Өлзий' })).toBeVisible();

@@ -18,12 +18,13 @@ export const radarStrokes = {
   },
 };
 
-/** The next multiple of 5 above the highest level, so that low levels fill the chart but never look like the maximum. */
+/** A round level just above the highest one, so that low levels fill the chart but never look like the maximum. */
 export function getOuterLevel(skills: SkillStandings) {
   const highestLevel = Math.max(
     ...skillKeys.flatMap(key => [skills[key].level, skills[key].startLevel]),
   );
-  return Math.min(5 * Math.ceil((highestLevel + 1) / 5), LEVEL_MAX);
+  const step = highestLevel < 5 ? 1 : 5;
+  return Math.min(step * Math.ceil((highestLevel + 1) / step), LEVEL_MAX);
 }
 
 export const hasMoved = (skills: SkillStandings) =>

@@ -1,7 +1,9 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, MIN_TOUCH, radius, shadows, space } from '../theme';
 import { Text } from './Text';
+
+/** Below this window width, divided by the font scale, the segments use smaller text before they wrap. */
+const COMPACT_BELOW_WIDTH = 340;
 
 interface Props<Value> {
   label: string;
@@ -16,14 +18,11 @@ export function Segments<Value extends string>({
   chosen,
   onChoose,
 }: Props<Value>) {
-  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < COMPACT_BELOW_WIDTH;
 
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      style={[styles.track, isLargeText && styles.wrapped]}
-    >
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => (
         <Pressable
           key={option.value}
@@ -38,10 +37,10 @@ export function Segments<Value extends string>({
           ]}
         >
           <Text
-            variant="strong"
+            variant={isCompact ? 'label' : 'strong'}
             color={option.value === chosen ? 'onDark' : 'text'}
             centered
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.5}
           >
             {option.text}
           </Text>
@@ -54,11 +53,11 @@ export function Segments<Value extends string>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radius.header,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
-  wrapped: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -7,8 +7,8 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-/** Inserts a zero-width space, so that a long email address wraps before its `@` and not at an arbitrary letter. */
-const addEmailBreak = (text: string) => text.replace('@', '\u200B@');
+/** Inserts zero-width spaces, so that a long address wraps before an `@` or a `/` and not at an arbitrary letter. */
+const addAddressBreaks = (text: string) => text.replace(/\b[@/]/g, '\u200B$&');
 
 export function Text({
   variant = 'body',
@@ -30,7 +30,7 @@ export function Text({
       {...rest}
     >
       {typeof children === 'string' && !rest.selectable
-        ? addEmailBreak(children)
+        ? addAddressBreaks(children)
         : children}
     </NativeText>
   );
