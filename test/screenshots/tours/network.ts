@@ -33,11 +33,14 @@ const createQueryStateTour =
     await captureOpened(`Devices, ${state}`, 'guardians.devices.title');
 
     await page.unrouteAll();
-    await page.route('**/api/**/reports*', handleQuery);
     await page.reload();
     const childHeading = page.getByRole('heading', { name: child.nickname });
-    await childHeading.waitFor();
+    await tour.getText('parent.dashboard.latestReport').waitFor();
     await interceptQueries();
+    await captureOpened(
+      `Weekly report, ${state}`,
+      'parent.dashboard.latestReport',
+    );
     await childHeading.click();
     await captureScreen(`Child detail, ${state}`);
     await tour.captureScrolled(

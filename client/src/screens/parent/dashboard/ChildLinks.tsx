@@ -1,17 +1,17 @@
-import type { Child } from '@unaga/core';
+import type { ChildCard } from '@unaga/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/ListRow';
 import { useParentNavigation } from '../../../navigation/routes';
 import { space } from '../../../theme';
 import { ReportRow } from '../reports/ReportRow';
-import { useReports } from '../reports/useReports';
+import { useLatestReport } from '../reports/useLatestReport';
 
 /** Links to the child's latest weekly report, and to the reminder setting while it is off. */
-export function ChildLinks({ child }: { child: Child }) {
+export function ChildLinks({ child }: { child: ChildCard }) {
   const { t } = useTranslation();
   const navigation = useParentNavigation();
-  const latestReport = useReports(child.id).reports?.[0];
+  const latestReport = useLatestReport(child);
 
   return (
     <View style={styles.links}>
