@@ -151,6 +151,31 @@ test('a lesson is shown, then tried unscored, and the foal helps after three mis
   expect(await scored(page)).toBe('0001');
 });
 
+test('a teenager can skip the demonstration', async ({ page }) => {
+  await openSettled(page, { exercise: 'marmot', lesson: 'yes', band: 'teen' });
+  await page.getByRole('button', { name: /Skip/ }).click();
+  expect(await readSnapshot(page)).toMatchObject({
+    demonstrating: false,
+    trial: { purpose: 'lesson' },
+  });
+});
+
+test('a muted reader is shown the lesson line after the demonstration', async ({
+  page,
+}) => {
+  await openSettled(page, {
+    exercise: 'quick_twin',
+    lesson: 'yes',
+    band: 'teen',
+  });
+  for (const name of ['Pause', 'Turn sound off', 'Keep going']) {
+    await button(page, name).click();
+  }
+  await actUntil(page, ({ step }) => step === 'over');
+  await page.getByText('One picture is on both rugs.').click();
+  expect((await readSnapshot(page)).demonstrating).toBe(false);
+});
+
 test('a test looks the same after a right and a wrong answer, and shows no solution', async ({
   page,
 }) => {

@@ -19,6 +19,7 @@ import { getDemonstrationLevel } from './demonstrationLevel';
 import { Guide } from './guide/Guide';
 import { countAnswer, emptyTally } from './guide/tally';
 import type { SceneEntry } from './scene';
+import { Subtitle } from './Subtitle';
 import type { Cue } from './trial/cue';
 import { TrialView, type Answer } from './trial/TrialView';
 import { useTurnSpeech } from './useTurnSpeech';
@@ -74,7 +75,7 @@ export function ExerciseRun({
   onScored,
   onDone,
 }: Props) {
-  const { paused, say, hush, setIdleLimit } = usePlayer();
+  const { paused, muted, say, hush, setIdleLimit } = usePlayer();
   const { exercise } = scene;
 
   const roundFor = (turn: Turn, seed: number): Round => ({
@@ -116,8 +117,13 @@ export function ExerciseRun({
   const [overTrial, setOverTrial] = useState<Trial | null>(null);
   const explaining = useTurnSpeech(turn.kind, lines);
 
-  const finishTrial = useEffectEvent(() => moveOn(turnAfter()));
-  const finished = overTrial === trial && !explaining && !paused;
+  const isOver = overTrial === trial && !paused;
+  // Some rules are stated only in the lesson line, so a muted reader gets it in writing.
+  const showsLesson = isOver && turn.kind === 'demonstration' && muted;
+
+  const startNextTurn = () => moveOn(turnAfter());
+  const finishTrial = useEffectEvent(startNextTurn);
+  const finished = isOver && !explaining && !showsLesson;
   useEffect(() => {
     if (finished) {
       finishTrial();
@@ -131,7 +137,7 @@ export function ExerciseRun({
     if (turn.kind === 'demonstration') {
       moveOn(turn);
     } else if (!untimed) {
-      moveOn(turnAfter());
+      startNextTurn();
     }
   });
   useEffect(() => {
@@ -166,6 +172,7 @@ export function ExerciseRun({
         skill={exercise.skillKey}
         level={purpose === 'practice' ? trial.level : null}
         tally={tally}
+        onSkip={startNextTurn}
       />
       <TrialView
         key={trial.seed}
@@ -177,6 +184,7 @@ export function ExerciseRun({
         onAnswer={takeAnswer}
         onOver={() => setOverTrial(trial)}
       />
+      {showsLesson && <Subtitle line={lines.lesson} onClose={startNextTurn} />}
     </>
   );
 }

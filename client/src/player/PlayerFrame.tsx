@@ -1,6 +1,6 @@
 import type { AgeBand } from '@unaga/core';
 import { clamp } from 'es-toolkit';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -15,6 +15,7 @@ import type { SpokenLine } from '../i18n';
 import { colors, MIN_TOUCH, space } from '../theme';
 import { PlayerContext } from './context';
 import { PausePanel } from './PausePanel';
+import { Subtitle } from './Subtitle';
 import { useAutoPause } from './useAutoPause';
 
 interface Props {
@@ -22,7 +23,7 @@ interface Props {
   paused: boolean;
   muted: boolean;
   progress: ReactNode;
-  /** What the speaker button says again. */
+  /** What the speaker button says again and shows. */
   instruction: SpokenLine;
   onPause(): void;
   onResume(): void;
@@ -54,6 +55,7 @@ export function PlayerFrame({
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const { noteTouch, setIdleLimit } = useAutoPause(paused, onPause);
+  const [isRepeating, setIsRepeating] = useState(false);
 
   // Stops a replayed instruction on pause and on unmount, also over a card that has no line of its own.
   useEffect(() => audio.hush, [audio, paused]);
@@ -77,9 +79,23 @@ export function PlayerFrame({
     [audio, band, muted],
   );
   const player = useMemo(
-    () => ({ band, paused, guideHeight, stage, setIdleLimit, ...sound }),
-    [band, paused, guideHeight, stage, setIdleLimit, sound],
+    () => ({
+      band,
+      paused,
+      muted,
+      isRepeating,
+      guideHeight,
+      stage,
+      setIdleLimit,
+      ...sound,
+    }),
+    [band, paused, muted, isRepeating, guideHeight, stage, setIdleLimit, sound],
   );
+
+  function repeatInstruction() {
+    setIsRepeating(true);
+    void audio.say(instruction, band);
+  }
 
   return (
     <PlayerContext value={player}>
@@ -119,10 +135,18 @@ export function PlayerFrame({
             <RoundButton
               icon="volume-high"
               label={t('player.sayAgain')}
-              onPress={() => audio.say(instruction, band)}
+              onPress={repeatInstruction}
             />
           </View>
-          {children}
+          <View style={styles.play}>
+            {children}
+            {isRepeating && (
+              <Subtitle
+                line={instruction}
+                onClose={() => setIsRepeating(false)}
+              />
+            )}
+          </View>
         </View>
       </View>
     </PlayerContext>

@@ -6,6 +6,9 @@ import type { SpokenLine } from '../i18n';
 interface Player {
   band: AgeBand;
   paused: boolean;
+  muted: boolean;
+  /** True while the speaker button's instruction is being repeated. */
+  isRepeating: boolean;
   /** The strip between the controls and the stage, where the foal and the prompt stand. */
   guideHeight: number;
   stage: Size;

@@ -1,7 +1,8 @@
 import type { SkillKey, TurnKind } from '@unaga/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Foal, type FoalPose } from '../../components/foal/Foal';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import type { SpokenLine } from '../../i18n';
 import { colors, MAX_CONTENT_WIDTH, radius, shadows, space } from '../../theme';
@@ -22,6 +23,8 @@ interface Props {
   /** Null in a test, where a falling level would mark an answer wrong. */
   level: number | null;
   tally: Tally;
+  /** Ends the demonstration. Offered from age 10. */
+  onSkip(): void;
 }
 
 // The strip cannot grow without pushing the exercise off the screen, and the line is also spoken.
@@ -58,6 +61,14 @@ function TextGuide({ turn, cue, prompt, skill, level, tally }: Props) {
           {turn === 'scored' ? skillCaption : t(`player.turn.${turn}`)}
         </Text>
         {turn === 'scored' && <StreakBadge streak={tally.streak} />}
+        {turn === 'demonstration' && (
+          <View style={styles.skip}>
+            <Text variant="caption" {...shrinkToFit} numberOfLines={1}>
+              {t('player.skip')}
+            </Text>
+            <Icon name="skip-next" size={18} />
+          </View>
+        )}
       </View>
       <Text
         testID="prompt"
@@ -127,7 +138,22 @@ function FoalGuide({ cue, pose, prompt, tally }: Props) {
 /** Says whose turn it is and what to do: by the foal alone, by the foal and a line, or by a line alone. */
 export function Guide(props: Props) {
   const { band } = usePlayer();
-  return band === 'teen' ? <TextGuide {...props} /> : <FoalGuide {...props} />;
+
+  if (band !== 'teen') {
+    return <FoalGuide {...props} />;
+  }
+  if (props.turn !== 'demonstration') {
+    return <TextGuide {...props} />;
+  }
+  return (
+    <Pressable
+      role="button"
+      onPress={props.onSkip}
+      style={({ pressed }) => pressed && styles.pressed}
+    >
+      <TextGuide {...props} />
+    </Pressable>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -144,6 +170,8 @@ const styles = StyleSheet.create({
     height: 22,
     gap: space.tiny,
   },
+  skip: { flexDirection: 'row', alignItems: 'center', marginLeft: space.small },
+  pressed: { opacity: 0.6 },
   pill: { paddingRight: space.small, borderRadius: radius.round },
   row: {
     flexDirection: 'row',

@@ -17,7 +17,7 @@ interface Options {
 
 /** Counts the reminders for the awaited tap: one after an idle timeout, and one for each touch that misses every target. */
 export function useNudge({ inputKey, hasDeadline, onIdle }: Options) {
-  const { band, paused } = usePlayer();
+  const { band, paused, isRepeating } = usePlayer();
   const [latest, setLatest] = useState({ inputKey, count: 0 });
   const timeoutMs = idleTimeoutsMs[band];
   const canNudge = inputKey !== null && timeoutMs !== null;
@@ -30,11 +30,11 @@ export function useNudge({ inputKey, hasDeadline, onIdle }: Options) {
   });
 
   useEffect(() => {
-    if (canNudge && !hasDeadline && !paused) {
+    if (canNudge && !hasDeadline && !paused && !isRepeating) {
       const timer = setTimeout(() => handleTimeout(), timeoutMs);
       return () => clearTimeout(timer);
     }
-  }, [canNudge, inputKey, hasDeadline, paused, timeoutMs]);
+  }, [canNudge, inputKey, hasDeadline, paused, isRepeating, timeoutMs]);
 
   /** Never claims the touch: a thumb resting on the stage would then block the targets. */
   function handleStrayTouch() {
