@@ -1,5 +1,5 @@
 import { completedTest } from '../../core/test/support/records';
-import { button, openApp, signInChild } from '../support/app';
+import { button, field, openApp, signInChild } from '../support/app';
 import { setAppState } from '../support/lifecycle';
 import {
   getPlayingClips,
@@ -128,6 +128,15 @@ test('leaving a screen stops its clip', async ({ newPhone }) => {
   const phone = await openMongolianCodeScreen(newPhone);
   await button(phone, t('common.back')).click();
   await expect.poll(() => getPlayingClips(phone)).toEqual([]);
+});
+
+test('a screen that opens over a speaking one plays its own clip', async ({
+  newPhone,
+}) => {
+  const phone = await openMongolianCodeScreen(newPhone);
+  await field(phone, t('welcome.code')).fill('ACE234');
+  await button(phone, t('common.next')).click();
+  await expectClipToPlay(phone, 'mn_welcome_say_pin');
 });
 
 test('moving to the background stops a clip', async ({ newPhone }) => {
