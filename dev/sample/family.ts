@@ -55,7 +55,7 @@ async function createSampleFamily(backend: Backend) {
   const now = new Date();
   const utcOffsetMin = utcOffsetOf(now);
   const { accessToken } = await send(authApi.signUp, {
-    input: { ...sampleParent, locale: 'en' },
+    input: { ...sampleParent, locale: 'en', deviceName: 'Sample phone' },
   });
   const family = await send(
     familiesApi.create,

@@ -31,7 +31,7 @@ export async function addSampleGuardians(
     );
   }
   const { accessToken } = await send(authApi.signUp, {
-    input: { ...sampleGuardian, locale: 'en' },
+    input: { ...sampleGuardian, locale: 'en', deviceName: 'Sample phone' },
   });
   const code = await readCode(sampleGuardian.email, /invited/);
   await send(

@@ -1,4 +1,6 @@
+import { makeReports } from '@unaga/backend/jobs/makeReports';
 import { DAY_MS } from '@unaga/core';
+import type { Pool } from 'pg';
 import type { Plugin } from 'vite';
 import { z } from 'zod';
 
@@ -7,9 +9,27 @@ const dayCountSchema = z.coerce.number().int().min(1).max(7);
 /** A clock that the preview can move forward, for the server and both phones alike. */
 export function createDevClock() {
   let offsetMs = 0;
+  const now = () => new Date(Date.now() + offsetMs);
+
+  /** The offset is stored with the data, which would otherwise lie in the future after a restart. */
+  async function loadOffset(pool: Pool) {
+    await pool.query(
+      'CREATE TABLE IF NOT EXISTS dev_clock AS SELECT 0 AS offset_days',
+    );
+    const { rows } = await pool.query('SELECT offset_days FROM dev_clock');
+    offsetMs = rows[0].offset_days * DAY_MS;
+  }
+
+  async function advanceDays(pool: Pool, dayCount: number) {
+    await pool.query('UPDATE dev_clock SET offset_days = offset_days + $1', [
+      dayCount,
+    ]);
+    offsetMs += dayCount * DAY_MS;
+    await makeReports({ pool, now });
+  }
 
   /** Serves `POST /advance-clock/<days>`, and writes the offset into each page for dev/device/clock.ts. */
-  const createPlugin = (onAdvance: () => Promise<unknown>): Plugin => ({
+  const createPlugin = (pool: Pool): Plugin => ({
     name: 'dev-clock',
     transformIndexHtml: () => [
       {
@@ -24,11 +44,10 @@ export function createDevClock() {
           next();
           return;
         }
-        offsetMs += dayCount.data * DAY_MS;
-        onAdvance().then(() => response.end(), next);
+        advanceDays(pool, dayCount.data).then(() => response.end(), next);
       });
     },
   });
 
-  return { now: () => new Date(Date.now() + offsetMs), createPlugin };
+  return { now, loadOffset, createPlugin };
 }

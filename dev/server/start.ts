@@ -1,5 +1,4 @@
 import { fileURLToPath } from 'node:url';
-import { makeReports } from '@unaga/backend/jobs/makeReports';
 import { createServer } from 'vite';
 import { ensureSampleFamily } from '../sample/family';
 import { SAMPLE_PIN, sampleChildren, sampleParent } from '../sample/logins';
@@ -23,16 +22,12 @@ const backend = await startBackend(
   );
   process.exit(1);
 });
+await clock.loadOffset(backend.pool);
 await ensureSampleFamily(backend);
 
 const preview = await createServer({
   configFile: fileURLToPath(new URL('../vite.config.ts', import.meta.url)),
-  plugins: [
-    backendForPreview(backend),
-    clock.createPlugin(() =>
-      makeReports({ pool: backend.pool, now: clock.now }),
-    ),
-  ],
+  plugins: [backendForPreview(backend), clock.createPlugin(backend.pool)],
   customLogger: createViteLogger('warn'),
 });
 await preview.listen();
