@@ -39,8 +39,8 @@ describe('the chart', () => {
     expect(await history()).toMatchObject({
       from: dayBefore(2),
       skills: {
-        logic: { daily: [6, 6, 6], change: 1 },
-        spatial: { daily: [5, 5, 5], change: 0 },
+        logic: { daily: [6, 6, 6] },
+        spatial: { daily: [5, 5, 5] },
       },
     });
   });
@@ -53,11 +53,12 @@ describe('the chart', () => {
     ]);
     expect((await history()).skills.logic).toEqual({
       daily: [...Array(29).fill(9), 10],
-      change: 1,
     });
     expect(await history('year')).toMatchObject({
       from: dayBefore(364),
-      skills: { logic: { change: 5 } },
+      skills: {
+        logic: { daily: [...Array(264).fill(5), ...Array(100).fill(9), 10] },
+      },
     });
     expect((await history('all')).from).toBe(dayBefore(400));
   });

@@ -19,7 +19,6 @@ const levelHistory = z.object({
     z.object({
       /** The level at the end of each day, up to the child's today. */
       daily: z.array(z.int()),
-      change: z.int(),
     }),
   ),
 });

@@ -83,10 +83,8 @@ export function levelHistory(
           level,
         ]),
       );
-      const opening = own[0].level;
-      let level = opening;
-      const daily = days.map(day => (level = closing.get(day) ?? level));
-      return { daily, change: level - opening };
+      let { level } = own[0];
+      return { daily: days.map(day => (level = closing.get(day) ?? level)) };
     }),
   };
 }
