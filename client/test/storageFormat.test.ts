@@ -148,3 +148,21 @@ it('queues new records after the old ones when the practice state was damaged', 
     reactionMsAvg: 77,
   });
 });
+
+it('opens an exercise result that was stored without its score', async () => {
+  const key = `v1/practice/${child}/state`;
+  const state = JSON.parse(phone.storage.entries.get(key));
+  const result = {
+    stars: 2,
+    levelBefore: 5,
+    levelAfter: 5,
+    personalBest: false,
+  };
+  state.practice.session.results = [result];
+  phone.storage.entries.set(key, JSON.stringify(state));
+  await phone.restart();
+
+  expect(phone.getState().practices[child].practice.session.results).toEqual([
+    { ...result, correct: 0, total: 0 },
+  ]);
+});
