@@ -5,7 +5,8 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, radius, space } from '../theme';
+import { useIsTablet } from '../hooks/useIsTablet';
+import { radius, space } from '../theme';
 import { AutoSizer } from './AutoSizer';
 import { Column } from './Column';
 import { Row } from './Row';
@@ -31,11 +32,11 @@ export function ScenicPage({
   footer,
   children,
 }: Props) {
-  const { width, height } = useSafeAreaFrame();
+  const { height } = useSafeAreaFrame();
   const { top } = useSafeAreaInsets();
   const toSceneryHeight = (fraction: number) =>
     top + Math.max(MIN_SCENERY_HEIGHT, Math.round(height * fraction));
-  const maxFraction = width > MAX_CONTENT_WIDTH ? 0.64 : 0.54;
+  const maxFraction = useIsTablet() ? 0.64 : 0.54;
   const sceneryBounds = {
     height: toSceneryHeight(sceneryFraction ?? 0.24),
     maxHeight: toSceneryHeight(sceneryFraction ?? maxFraction),

@@ -7,7 +7,7 @@ import { Pop } from '../components/Pop';
 import { Steppe } from '../components/Steppe';
 import { Text } from '../components/Text';
 import { useIsLargeText } from '../hooks/useIsLargeText';
-import { colors, MAX_CONTENT_WIDTH, radius, shadows, space } from '../theme';
+import { colors, radius, shadows, space } from '../theme';
 import { Campsite } from './Campsite';
 import { usePlayer } from './context';
 import { squareAt } from './views/Field';
@@ -23,6 +23,7 @@ interface Props {
 
 /** With less height above the card, as under large text, the foal is left out. */
 const MIN_FOAL_SIZE = 64;
+const MAX_CARD_WIDTH = 480;
 const MIN_BANNER_HEIGHT = 120;
 
 /** As fractions of the foal's size. */
@@ -55,7 +56,7 @@ export function Interlude({ pose, emblem, title, note, children }: Props) {
   const { band, stage } = usePlayer();
   const isLargeText = useIsLargeText();
   const margin = stage.width < 360 ? space.small : space.inset;
-  const cardWidth = Math.min(stage.width - 2 * margin, MAX_CONTENT_WIDTH);
+  const cardWidth = Math.min(stage.width - 2 * margin, MAX_CARD_WIDTH);
   const pageStyle = [styles.page, { paddingBottom: margin }];
   const text = (
     <View>

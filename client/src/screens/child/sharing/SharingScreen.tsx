@@ -11,6 +11,7 @@ import { SaveFailedBanner } from '../../../components/SaveFailedBanner';
 import { ScenicPage } from '../../../components/ScenicPage';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../device/context';
+import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useVoiceOverAnnouncement } from '../../../hooks/useVoiceOverAnnouncement';
 import type { ChildProps } from '../../../navigation/routes';
 import { useChildProfile } from '../../../store/hooks';
@@ -34,6 +35,7 @@ export function SharingScreen({ navigation }: ChildProps<'Sharing'>) {
   const audio = useAudio();
   const { locator } = useDevice();
   const { child, muted } = useChildProfile();
+  const isTablet = useIsTablet();
   const { band } = usePractice();
   const { on, status, viewers, onlyInFront, flip, askForAlways } = useSharing();
   const line = `location.say.${status}` as const;
@@ -44,7 +46,7 @@ export function SharingScreen({ navigation }: ChildProps<'Sharing'>) {
 
   return (
     <ScenicPage
-      sceneryFraction={0.31}
+      sceneryFraction={isTablet ? 0.48 : 0.31}
       renderScenery={size => (
         <SharingScene
           {...size}
