@@ -237,6 +237,15 @@ test('play pauses after a minute without a touch, or two in a puzzle', async ({
   }
 });
 
+test('a lesson’s demonstration does not count as idle time', async ({
+  page,
+}) => {
+  await openSettled(page, { exercise: 'stepping_stones', lesson: 'yes' });
+  await actUntil(page, ({ demonstrating }) => !demonstrating);
+  await page.clock.fastForward(59_000);
+  expect(await readSnapshot(page)).not.toBeNull();
+});
+
 test('lines never overlap, can be heard again, and stop on pause', async ({
   page,
 }) => {

@@ -75,7 +75,8 @@ export function ExerciseRun({
   onScored,
   onDone,
 }: Props) {
-  const { paused, muted, say, hush, setIdleLimit } = usePlayer();
+  const { paused, muted, say, hush, resetIdleTimer, setIdleLimit } =
+    usePlayer();
   const { exercise } = scene;
 
   const roundFor = (turn: Turn, seed: number): Round => ({
@@ -132,6 +133,15 @@ export function ExerciseRun({
 
   const untimed = isUntimedPuzzle(exercise, trial);
   useEffect(() => setIdleLimit(idleLimitMs(untimed)), [setIdleLimit, untimed]);
+
+  // Watching a lesson is not idleness. The help after misses gets no reset, since an absent child also misses.
+  const isWatchingLesson = turn.kind === 'demonstration' && turn.triesLeft > 0;
+  useEffect(() => {
+    if (isWatchingLesson) {
+      resetIdleTimer();
+      return resetIdleTimer;
+    }
+  }, [isWatchingLesson, resetIdleTimer]);
 
   const dropTrial = useEffectEvent(() => {
     if (turn.kind === 'demonstration') {

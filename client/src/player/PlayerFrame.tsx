@@ -54,7 +54,10 @@ export function PlayerFrame({
   const audio = useAudio();
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const { noteTouch, setIdleLimit } = useAutoPause(paused, onPause);
+  const { noteTouch, resetIdleTimer, setIdleLimit } = useAutoPause(
+    paused,
+    onPause,
+  );
   const [isRepeating, setIsRepeating] = useState(false);
 
   // Stops a replayed instruction on pause and on unmount, also over a card that has no line of its own.
@@ -86,10 +89,21 @@ export function PlayerFrame({
       isRepeating,
       guideHeight,
       stage,
+      resetIdleTimer,
       setIdleLimit,
       ...sound,
     }),
-    [band, paused, muted, isRepeating, guideHeight, stage, setIdleLimit, sound],
+    [
+      band,
+      paused,
+      muted,
+      isRepeating,
+      guideHeight,
+      stage,
+      resetIdleTimer,
+      setIdleLimit,
+      sound,
+    ],
   );
 
   function repeatInstruction() {

@@ -16,6 +16,7 @@ interface Player {
   hush(): void;
   chime(name: Chime): void;
   setIdleLimit(ms: number): void;
+  resetIdleTimer(): void;
 }
 
 export const [PlayerContext, usePlayer] = requiredContext<Player>('Player');

@@ -1,5 +1,11 @@
 import { idleLimitMs } from '@unaga/core';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '../device/context';
 
@@ -9,17 +15,20 @@ export function useAutoPause(paused: boolean, onPause: () => void) {
   const [idleLimit, setIdleLimit] = useState<number>(idleLimitMs(false));
   const lastTouch = useRef(0);
   const pause = useEffectEvent(onPause);
+  const resetIdleTimer = useCallback(() => {
+    lastTouch.current = clock.monotonic();
+  }, [clock]);
 
   useEffect(() => {
     if (!paused) {
-      lastTouch.current = clock.monotonic();
+      resetIdleTimer();
       const subscription = AppState.addEventListener(
         'change',
         state => state !== 'active' && pause(),
       );
       return () => subscription.remove();
     }
-  }, [paused, clock]);
+  }, [paused, resetIdleTimer]);
 
   useEffect(() => {
     if (paused) {
@@ -40,9 +49,9 @@ export function useAutoPause(paused: boolean, onPause: () => void) {
 
   /** Sees each touch on its way down, and claims none. */
   function noteTouch() {
-    lastTouch.current = clock.monotonic();
+    resetIdleTimer();
     return false;
   }
 
-  return { noteTouch, setIdleLimit };
+  return { noteTouch, resetIdleTimer, setIdleLimit };
 }

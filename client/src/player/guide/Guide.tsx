@@ -1,4 +1,4 @@
-import type { SkillKey, TurnKind } from '@unaga/core';
+import type { Size, SkillKey, TurnKind } from '@unaga/core';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Foal, type FoalPose } from '../../components/foal/Foal';
@@ -37,10 +37,13 @@ const shrinkToFit = {
 const NARROW_WIDTH = 380;
 const CAPTION_BADGE_SIZE = 26;
 
+const isLargeStage = ({ width, height }: Size) =>
+  Math.min(width, height) > MAX_CONTENT_WIDTH;
+
 function TextGuide({ turn, cue, prompt, skill, level, tally }: Props) {
   const { t } = useTranslation();
   const { guideHeight, stage } = usePlayer();
-  const wideVariant = stage.width > MAX_CONTENT_WIDTH ? 'title' : 'heading';
+  const wideVariant = isLargeStage(stage) ? 'title' : 'heading';
   const skillName = t(`skills.${skill}`);
   const skillCaption =
     level === null
@@ -85,7 +88,7 @@ function TextGuide({ turn, cue, prompt, skill, level, tally }: Props) {
 function FoalGuide({ cue, pose, prompt, tally }: Props) {
   const { t } = useTranslation();
   const { band, guideHeight, stage } = usePlayer();
-  const bubbleSize = Math.max(guideHeight * 0.6, 60);
+  const bubbleSize = Math.max(guideHeight * 0.48, 60);
 
   return (
     <View style={[styles.row, { height: guideHeight }]}>
@@ -98,12 +101,16 @@ function FoalGuide({ cue, pose, prompt, tally }: Props) {
         <>
           <View style={{ width: bubbleSize }}>
             {cue && (
-              <CueBadge cue={cue} size={bubbleSize} style={styles.bubble} />
+              <CueBadge
+                cue={cue}
+                size={bubbleSize}
+                style={[styles.bubble, { borderRadius: bubbleSize * 0.42 }]}
+              />
             )}
           </View>
           <FlowerRow
             count={tally.flowerCount}
-            flowerHeight={Math.min(stage.width, MAX_CONTENT_WIDTH) * 0.085}
+            flowerHeight={Math.min(stage.width * 0.085, guideHeight * 0.4)}
           />
         </>
       ) : (
@@ -118,7 +125,7 @@ function FoalGuide({ cue, pose, prompt, tally }: Props) {
           >
             <Text
               testID="prompt"
-              variant={stage.width > MAX_CONTENT_WIDTH ? 'title' : 'strong'}
+              variant={isLargeStage(stage) ? 'title' : 'strong'}
               style={[
                 styles.shrinkable,
                 stage.width < NARROW_WIDTH && styles.narrowPrompt,
