@@ -1,7 +1,7 @@
 import { ANSWER, exerciseById } from '@unaga/core';
 import { getDemonstrationLevel } from '../src/player/demonstrationLevel';
 import { preventOrphan } from '../src/player/guide/preventOrphan';
-import { countAnswer } from '../src/player/guide/tally';
+import { countAnswer } from '../src/player/guide/rewards';
 import { getCue } from '../src/player/trial/cue';
 import { getHintTarget } from '../src/player/trial/hint';
 import { trialStart } from '../src/player/trial/trialState';

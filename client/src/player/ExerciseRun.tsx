@@ -17,7 +17,7 @@ import type { SpokenLine } from '../i18n';
 import { usePlayer } from './context';
 import { getDemonstrationLevel } from './demonstrationLevel';
 import { Guide } from './guide/Guide';
-import { countAnswer, emptyTally } from './guide/tally';
+import { countAnswer, initialRewards } from './guide/rewards';
 import type { SceneEntry } from './scene';
 import { Subtitle } from './Subtitle';
 import type { Cue } from './trial/cue';
@@ -99,7 +99,7 @@ export function ExerciseRun({
   const { turn, trial } = round;
   const lines = scene.linesAt(trial.level);
   const [cue, setCue] = useState<Cue | null>(null);
-  const [tally, setTally] = useState(emptyTally);
+  const [rewards, setRewards] = useState(initialRewards);
 
   function moveOn(following: Turn) {
     hush();
@@ -159,8 +159,8 @@ export function ExerciseRun({
   function takeAnswer({ verdicts, reactionMs }: Answer) {
     setRound({ ...round, verdicts });
     if (turn.kind !== 'demonstration') {
-      setTally(
-        countAnswer(tally, trial.purpose, verdicts[verdicts.length - 1]),
+      setRewards(
+        countAnswer(rewards, trial.purpose, verdicts[verdicts.length - 1]),
       );
     }
     if (turn.kind === 'scored') {
@@ -181,7 +181,7 @@ export function ExerciseRun({
         prompt={lines.prompt}
         skill={exercise.skillKey}
         level={purpose === 'practice' ? trial.level : null}
-        tally={tally}
+        rewards={rewards}
         onSkip={startNextTurn}
       />
       <TrialView

@@ -8,14 +8,15 @@ import { colors, layoutWidths, radius, space } from '../theme';
 import { usePlayer } from './context';
 
 const READING_MS_PER_CHARACTER = 110;
+const MIN_HEIGHT_FOR_LARGE_TEXT = 84;
 
 interface Props {
   line: SpokenLine;
-  /** Called on a touch, or once there has been time to read or hear `line`. */
+  /** Called on a tap on the card, or once there has been time to read or hear `line`. */
   onClose(): void;
 }
 
-/** Shows a spoken line over the exercise. For ages 3–5 it draws nothing and only times out. */
+/** Shows a spoken line over the guide, clear of the stage. For ages 3–5 it draws nothing and only times out. */
 export function Subtitle({ line, onClose }: Props) {
   const { t } = useTranslation();
   const { band, paused, guideHeight } = usePlayer();
@@ -26,37 +27,46 @@ export function Subtitle({ line, onClose }: Props) {
     return null;
   }
   return (
-    <Pressable
-      role="button"
-      accessibilityHint={t('common.close')}
-      onPress={onClose}
-      style={styles.overlay}
-    >
-      <View style={[styles.card, { minHeight: guideHeight }]}>
-        <Text variant="strong" color="onDark" style={styles.text}>
+    <View style={[styles.strip, { height: guideHeight }]}>
+      <Pressable
+        role="button"
+        accessibilityHint={t('common.close')}
+        onPress={onClose}
+        style={[styles.card, { minHeight: guideHeight }]}
+      >
+        <Text
+          variant={guideHeight < MIN_HEIGHT_FOR_LARGE_TEXT ? 'label' : 'strong'}
+          color="onDark"
+          maxFontSizeMultiplier={1.2}
+          style={styles.text}
+        >
           {text}
         </Text>
         <Icon name="close" size={20} color="onDark" />
-      </View>
-    </Pressable>
+      </Pressable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: {
+  strip: {
     position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    paddingHorizontal: space.small,
-  },
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    top: 0,
+    alignSelf: 'center',
     width: '100%',
     maxWidth: layoutWidths.regular,
-    gap: space.small,
-    padding: space.inset,
-    borderRadius: radius.card,
+  },
+  // Anchored at the bottom, so that a long line grows away from the targets.
+  card: {
+    position: 'absolute',
+    left: space.tiny,
+    right: space.tiny,
+    bottom: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.tiny,
+    paddingHorizontal: space.gap,
+    borderRadius: radius.small,
     backgroundColor: colors.text,
   },
   text: { flex: 1 },

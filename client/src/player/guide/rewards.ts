@@ -1,20 +1,20 @@
 import type { Purpose, Verdict } from '@unaga/core';
 
 /** What the guide shows of the answers given in one exercise. */
-export interface Tally {
+export interface Rewards {
   flowerCount: number;
   /** Consecutive right answers in scored practice. */
   streak: number;
 }
 
-export const emptyTally: Tally = { flowerCount: 0, streak: 0 };
+export const initialRewards: Rewards = { flowerCount: 0, streak: 0 };
 
 /** A placement answer has the same effect whatever its `verdict`, so that none is marked wrong. */
 export function countAnswer(
-  { flowerCount, streak }: Tally,
+  { flowerCount, streak }: Rewards,
   purpose: Purpose,
   verdict: Verdict,
-): Tally {
+): Rewards {
   const isRight = verdict === 'right';
   return {
     flowerCount: flowerCount + (isRight || purpose === 'placement' ? 1 : 0),
