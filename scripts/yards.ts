@@ -15,8 +15,10 @@ import {
   type Piece,
   type Yard,
 } from '@unaga/core/exercises/planning/yard';
+import { yardBank } from '@unaga/core/exercises/planning/yardBank';
 import { meanBy, range, sumBy, uniq } from 'es-toolkit';
 import { writeFileSync } from 'node:fs';
+import { hasFullSizeTargets } from './yardTargets';
 
 const YARDS_PER_LEVEL = 40;
 const STEPS_PER_CLIMB = 300;
@@ -149,7 +151,10 @@ const lookOf = ({ pieces }: Yard) =>
     .sort()
     .join(' ');
 
-function fillShelf(level: YardSettings, random: Random) {
+function findYards(levelNumber: number) {
+  const level = freeTheCart.settingsAt(levelNumber);
+  const random = createRandom(levelNumber);
+  console.log(`Level ${levelNumber}: ${shelfOf(level)}`);
   const entries: string[] = [];
   const seen = new Set<string>();
   while (entries.length < YARDS_PER_LEVEL) {
@@ -157,6 +162,8 @@ function fillShelf(level: YardSettings, random: Random) {
     if (
       yard &&
       !seen.has(lookOf(yard)) &&
+      hasFullSizeTargets(yard, levelNumber) &&
+      hasFullSizeTargets(mirrored({ ...yard, solution: [] }), levelNumber) &&
       luckOf(yard, level.moves + level.spareMoves) <= MOST_LUCK
     ) {
       const solution = solve(yard);
@@ -167,14 +174,17 @@ function fillShelf(level: YardSettings, random: Random) {
   return entries;
 }
 
-const shelves = range(LEVEL_MIN, LEVEL_MAX + 1).flatMap(number => {
-  const level = freeTheCart.settingsAt(number);
-  console.log(`Level ${number}: ${shelfOf(level)}`);
-  return [
-    `  '${shelfOf(level)}': [`,
-    ...fillShelf(level, createRandom(number)).map(entry => `    '${entry}',`),
-    '  ],',
-  ];
+const allLevels = range(LEVEL_MIN, LEVEL_MAX + 1);
+// With level numbers as arguments, the other levels keep their yards.
+const requestedLevels = process.argv.slice(2).map(Number);
+const searchedLevels = requestedLevels.length > 0 ? requestedLevels : allLevels;
+
+const shelves = allLevels.flatMap(levelNumber => {
+  const key = shelfOf(freeTheCart.settingsAt(levelNumber));
+  const entries = searchedLevels.includes(levelNumber)
+    ? findYards(levelNumber)
+    : yardBank[key];
+  return [`  '${key}': [`, ...entries.map(entry => `    '${entry}',`), '  ],'];
 });
 
 writeFileSync(

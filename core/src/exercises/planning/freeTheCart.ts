@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineExercise } from '../define';
 import { levelTable } from '../levelTable';
 import { playOnBoard } from './board';
+import { getSubsetForSeed } from './subsets';
 import { isFree, mirrored, pushesIn, yardOf, type Yard } from './yard';
 import { yardBank } from './yardBank';
 
@@ -40,7 +41,7 @@ export const freeTheCart = defineExercise<FreeTheCart, YardSettings>({
   view: 'board',
   feedbackMs: 1500,
   settings,
-  // After changing the first three columns, run `npm run yards`.
+  // After changing a level, run `npm run yards -- LEVEL`.
   levels: levelTable(
     ['moves', 'size', 'logs', 'spareMoves'],
     [
@@ -67,8 +68,9 @@ export const freeTheCart = defineExercise<FreeTheCart, YardSettings>({
     ],
   ),
   guessChance: () => MOST_LUCK,
-  ask(level, random) {
-    const [plan, pushes] = random.pick(yardBank[shelfOf(level)]).split(' ');
+  ask(level, random, _purpose, seed) {
+    const entries = getSubsetForSeed(yardBank[shelfOf(level)], seed);
+    const [plan, pushes] = random.pick(entries).split(' ');
     const puzzle = { ...yardOf(plan), solution: [...pushes] };
     return {
       ...(random.chance(0.5) ? mirrored(puzzle) : puzzle),

@@ -15,14 +15,14 @@ import Animated, {
 import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
+import { useTrialControls } from '../../../player/trial/context';
 import { space } from '../../../theme';
 import { Meadow } from '../parts/Meadow';
 import { MovesLeft } from './MovesLeft';
+import { getYardLayout } from './pushAreas';
 import { PushTargets } from './PushTargets';
 import { Log, YakCart, YardGround } from './yardParts';
 
-const LARGEST_YARD = 640;
-const UNDER_YARD = 100;
 const SLIDE_MS = 200;
 const LEAVE_MS = 1100;
 
@@ -61,13 +61,10 @@ const SlidingPiece = memo(
 function Scene({ question, taps, outcome, stage }: SceneProps<FreeTheCart>) {
   const { size, moves } = question;
   const yard = yardAfter(question, taps);
-  const side = Math.min(
-    stage.width * 0.9,
-    stage.height - UNDER_YARD,
-    LARGEST_YARD,
-  );
-  const cell = side / size;
-  const margin = (stage.width - side) / 2;
+  const { level } = useTrialControls();
+  const layout = getYardLayout(stage, size, level);
+  const cell = layout.cellSize;
+  const side = cell * size;
   const free = isFree(yard);
   const gateRow = yard.pieces[CART].y;
 
@@ -75,12 +72,19 @@ function Scene({ question, taps, outcome, stage }: SceneProps<FreeTheCart>) {
     <>
       <Meadow />
       <View style={styles.stage}>
-        <View style={{ width: side, height: side }}>
+        <View
+          style={{
+            width: side,
+            height: side,
+            marginLeft: layout.leftMargin,
+            marginRight: layout.rightMargin,
+          }}
+        >
           <YardGround
             size={size}
             cell={cell}
             gateRow={gateRow}
-            margin={margin}
+            margin={layout.rightMargin}
           />
           {outcome === 'right' &&
             range(size - 1).map(column => (
@@ -110,8 +114,7 @@ function Scene({ question, taps, outcome, stage }: SceneProps<FreeTheCart>) {
           })}
           <PushTargets
             yard={yard}
-            cellSize={cell}
-            margin={margin}
+            layout={layout}
             showsArrows={!free && outcome !== 'wrong'}
           />
         </View>

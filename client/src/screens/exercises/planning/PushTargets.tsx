@@ -1,7 +1,5 @@
-import { leastTouchSize } from '@unaga/core';
 import {
   CART,
-  pushesIn,
   type Piece,
   type Yard,
 } from '@unaga/core/exercises/planning/yard';
@@ -11,7 +9,12 @@ import { Icon } from '../../../components/Icon';
 import { useTrialControls } from '../../../player/trial/context';
 import { Target } from '../../../player/views/Target';
 import { colors, radius } from '../../../theme';
-import { getPushAreas, type PushArea, type Rect } from './pushAreas';
+import {
+  getPushAreas,
+  type PushArea,
+  type Rect,
+  type YardLayout,
+} from './pushAreas';
 
 const leadingEdges = {
   left: 'left',
@@ -94,23 +97,20 @@ function PushTarget({ area, piece, cellSize, showsArrow }: PushTargetProps) {
 
 interface Props {
   yard: Yard;
-  cellSize: number;
-  /** From the yard's edge to the screen's. */
-  margin: number;
+  layout: YardLayout;
   showsArrows: boolean;
 }
 
 /** A target for each direction of each piece, with an arrow where the push is legal. */
-export function PushTargets({ yard, cellSize, margin, showsArrows }: Props) {
+export function PushTargets({ yard, layout, showsArrows }: Props) {
   const { level } = useTrialControls();
-  const minTouchSize = leastTouchSize(level, pushesIn(yard).length);
 
-  return getPushAreas(yard, { cellSize, minTouchSize, margin }).map(area => (
+  return getPushAreas(yard, layout, level).map(area => (
     <PushTarget
       key={area.name}
       area={area}
       piece={yard.pieces[area.pieceIndex]}
-      cellSize={cellSize}
+      cellSize={layout.cellSize}
       showsArrow={showsArrows && area.isLegal}
     />
   ));

@@ -1,3 +1,4 @@
+import { leastTouchSize, type Size } from '@unaga/core';
 import {
   CART,
   pushesIn,
@@ -26,20 +27,44 @@ export interface PushArea {
   touchRect: Rect;
 }
 
-interface Options {
+export interface YardLayout {
   cellSize: number;
-  minTouchSize: number;
-  /** How far a touch area may extend beyond the yard. */
-  margin: number;
+  /** From the yard's edges to the stage's. A touch area may extend into them. */
+  leftMargin: number;
+  rightMargin: number;
 }
 
+const MAX_YARD_SIZE = 640;
+/** The height that the move counter and the margins need. */
+const RESERVED_HEIGHT = 100;
 const EXPANSION_STEP = 4;
-const sideSigns = [
-  ['left', -1],
-  ['right', 1],
-  ['top', -1],
-  ['bottom', 1],
+const VERTICAL_MARGIN = 24;
+const sides = [
+  ['left', 'right', -1],
+  ['right', 'left', 1],
+  ['top', 'bottom', -1],
+  ['bottom', 'top', 1],
 ] as const;
+
+/** The yard is centred, unless its last column needs a wider margin to reach the level's minimum touch size. */
+export function getYardLayout(
+  stage: Size,
+  columnCount: number,
+  level: number,
+): YardLayout {
+  const yardSize = Math.min(
+    stage.width * 0.9,
+    stage.height - RESERVED_HEIGHT,
+    MAX_YARD_SIZE,
+  );
+  const cellSize = yardSize / columnCount;
+  const freeWidth = stage.width - yardSize;
+  const rightMargin = Math.max(
+    freeWidth / 2,
+    leastTouchSize(level, 1) - cellSize,
+  );
+  return { cellSize, leftMargin: freeWidth - rightMargin, rightMargin };
+}
 
 const hasOverlap = (first: Rect, second: Rect) =>
   first.left < second.right &&
@@ -64,23 +89,27 @@ function getPieceRect(
   };
 }
 
-/** Mutates `rects`. All expand one step at a time, so that neighbours share the space between them. */
-function expandRects(
-  rects: Rect[],
-  stepCount: number,
-  min: number,
-  max: number,
-) {
-  for (let step = 0; step < stepCount; step++) {
+/**
+ * Mutates `rects`, growing each dimension that is under `minSize`.
+ * All expand one step at a time, so that neighbours share the space between them.
+ */
+function expandRects(rects: Rect[], minSize: number, bounds: Rect) {
+  for (let step = 0; step < minSize / EXPANSION_STEP; step++) {
     for (const rect of rects) {
-      for (const [side, sign] of sideSigns) {
-        const edge = rect[side] + sign * EXPANSION_STEP;
-        const expanded = { ...rect, [side]: edge };
-        const isBlocked = rects.some(
-          other => other !== rect && hasOverlap(expanded, other),
+      for (const [side, oppositeSide, sign] of sides) {
+        const growth = Math.min(
+          EXPANSION_STEP,
+          minSize - sign * (rect[side] - rect[oppositeSide]),
+          sign * (bounds[side] - rect[side]),
         );
-        if (!isBlocked && edge >= min && edge <= max) {
-          rect[side] = edge;
+        if (growth <= 0) {
+          continue;
+        }
+        const expanded = { ...rect, [side]: rect[side] + sign * growth };
+        if (
+          !rects.some(other => other !== rect && hasOverlap(expanded, other))
+        ) {
+          rect[side] = expanded[side];
         }
       }
     }
@@ -90,7 +119,8 @@ function expandRects(
 /** Two areas per piece, one for each direction. A piece that can move only one way is a single target. */
 export function getPushAreas(
   yard: Yard,
-  { cellSize, minTouchSize, margin }: Options,
+  { cellSize, leftMargin, rightMargin }: YardLayout,
+  level: number,
 ): PushArea[] {
   const legalNames = pushesIn(yard).map(({ move }) => move);
 
@@ -121,11 +151,16 @@ export function getPushAreas(
     });
   });
 
+  const yardSize = yard.size * cellSize;
   expandRects(
     areas.filter(area => area.isLegal).map(area => area.touchRect),
-    Math.ceil((minTouchSize - cellSize) / EXPANSION_STEP),
-    -margin,
-    yard.size * cellSize + margin,
+    leastTouchSize(level, legalNames.length),
+    {
+      left: -leftMargin,
+      top: -VERTICAL_MARGIN,
+      right: yardSize + rightMargin,
+      bottom: yardSize + VERTICAL_MARGIN,
+    },
   );
   return areas;
 }
