@@ -81,20 +81,32 @@ function goalsOf(balls: number): Stacks[] {
   );
 }
 
-export function drawTowerPuzzle(
-  { balls, moves, detours }: Record<'balls' | 'moves' | 'detours', number>,
-  random: Random,
-) {
-  for (const goal of random.shuffle(goalsOf(balls))) {
-    const fitting = puzzlesEndingIn(String(goal)).filter(
+type Difficulty = Record<'balls' | 'moves' | 'detours', number>;
+
+const findPuzzles = (goal: Stacks, { moves, detours }: Difficulty) =>
+  puzzlesEndingIn(String(goal))
+    .filter(
       ({ start, movesFromGoal, luck }) =>
         movesFromGoal.length === moves &&
         luck <= luckLimit(moves) &&
         moves - ballsToMove(start, goal) === detours,
-    );
-    if (fitting.length > 0) {
-      const { start, movesFromGoal } = random.pick(fitting);
-      return { start, goal, solution: movesFromGoal.flat().reverse() };
+    )
+    .map(({ start, movesFromGoal }) => ({
+      start,
+      goal,
+      solution: movesFromGoal.flat().reverse(),
+    }));
+
+/** Every puzzle of `difficulty`. With 4 balls, only those of one random goal, since searching from all goals is too slow on a phone. */
+export function listTowerPuzzles(difficulty: Difficulty, random: Random) {
+  const { balls, moves, detours } = difficulty;
+  const goals = goalsOf(balls);
+  const goalGroups =
+    balls > 3 ? random.shuffle(goals).map(goal => [goal]) : [goals];
+  for (const group of goalGroups) {
+    const puzzles = group.flatMap(goal => findPuzzles(goal, difficulty));
+    if (puzzles.length > 0) {
+      return puzzles;
     }
   }
   throw new RangeError(

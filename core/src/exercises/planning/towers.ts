@@ -4,7 +4,8 @@ import { defineExercise } from '../define';
 import type { Ink } from '../figures';
 import { levelTable } from '../levelTable';
 import { playOnBoard } from './board';
-import { drawTowerPuzzle, luckLimit, pegHeights, PEGS } from './towerPuzzles';
+import { getSubsetForSeed } from './subsets';
+import { listTowerPuzzles, luckLimit, pegHeights, PEGS } from './towerPuzzles';
 
 export interface Towers {
   /** How many balls each peg holds. */
@@ -68,9 +69,9 @@ export const towers = defineExercise<Towers, z.infer<typeof settings>>({
       [2, 0, 3],
       [3, 0, 3],
       [3, 1, 3],
+      [3, 1, 4],
       [4, 1, 3],
       [4, 1, 4],
-      [4, 2, 3],
       [5, 1, 4],
       [5, 2, 3],
       [5, 2, 4],
@@ -86,8 +87,12 @@ export const towers = defineExercise<Towers, z.infer<typeof settings>>({
     ],
   ),
   guessChance: ({ moves }) => luckLimit(moves),
-  ask(level, random) {
-    const { start, goal, solution } = drawTowerPuzzle(level, random);
+  ask(level, random, purpose, seed) {
+    const puzzles = listTowerPuzzles(level, random);
+    // The questions of a placement item share a seed, so a subset would make them repeat.
+    const { start, goal, solution } = random.pick(
+      purpose === 'placement' ? puzzles : getSubsetForSeed(puzzles, seed),
+    );
     const inks = random.sample(ballInks, level.balls);
     const coloured = (stack: string) =>
       [...stack].map(ball => inks[Number(ball)]);

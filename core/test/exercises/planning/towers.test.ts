@@ -1,10 +1,12 @@
 import { tapsOn } from '@unaga/core/exercises/answers';
 import { towers } from '@unaga/core/exercises/planning/towers';
-import { range, sumBy } from 'es-toolkit';
+import { range, sumBy, uniq, windowed } from 'es-toolkit';
 import {
   everyQuestion,
   everyTrial,
   expectRisingDemand,
+  levels,
+  trialsAt,
 } from '../../support/trials';
 
 const cases = everyQuestion(towers, 15);
@@ -122,4 +124,23 @@ describe('a lifted ball', () => {
   it('can be put back without using a move', () => {
     expect(towers.judge(question, tapsOn([2, 2, 0, 1]), false)).toBe('right');
   });
+});
+
+/** A key for each of `count` consecutive puzzles, equal where only the colours differ. */
+const getPuzzleKeys = (level, count) =>
+  trialsAt(towers, level, count).map(({ questions: [{ start, goal }] }) =>
+    [...start, ...goal]
+      .map(peg => peg.map(ink => goal.flat().indexOf(ink)))
+      .join('/'),
+  );
+
+it('has at least 10 different puzzles at each level from 2', () => {
+  expect(
+    levels.slice(1).filter(level => uniq(getPuzzleKeys(level, 60)).length < 10),
+  ).toEqual([]);
+});
+
+it.each([1, 2, 3])('never repeats the previous puzzle at level %i', level => {
+  const pairs = windowed(getPuzzleKeys(level, 30), 2);
+  expect(pairs.filter(([previous, next]) => previous === next)).toEqual([]);
 });

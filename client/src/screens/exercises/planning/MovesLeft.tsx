@@ -10,13 +10,13 @@ import { useFlourish } from '../../../player/views/motion';
 import { colors, radius, space } from '../../../theme';
 import { oval } from '../parts/paths';
 
-const TOKEN = 24;
-/** The pill's margins, padding and number. */
-const BESIDE_TOKENS = 72;
+const TOKEN = { width: 18, height: 24 };
+/** The pill's margins, padding and label. */
+const RESERVED_WIDTH = 140;
 
-const discs = (count: number) =>
+const createTokensPath = (count: number) =>
   range(count)
-    .map(place => oval((place + 0.5) * TOKEN, TOKEN / 2, 8))
+    .map(index => oval((index + 0.5) * TOKEN.width, TOKEN.height / 2, 6.5))
     .join('');
 
 interface Props {
@@ -32,7 +32,11 @@ export const MovesLeft = memo(
   ({ left, total, tokenSize, hasFailed }: Props) => {
     const { t } = useTranslation();
     const { band, stage } = usePlayer();
-    const size = Math.min(tokenSize, (stage.width - BESIDE_TOKENS) / total);
+    const hasLabel = band !== 'little';
+    const tokensWidth = Math.min(
+      (total * tokenSize * TOKEN.width) / TOKEN.height,
+      stage.width - RESERVED_WIDTH,
+    );
     const shakeProgress = useFlourish(hasFailed);
     const shakeStyle = useAnimatedStyle(() => ({
       transform: [
@@ -48,28 +52,23 @@ export const MovesLeft = memo(
         style={[styles.pill, hasFailed && styles.failed, shakeStyle]}
       >
         <Svg
-          width={size * total}
-          height={size}
-          viewBox={`0 0 ${TOKEN * total} ${TOKEN}`}
+          width={tokensWidth}
+          height={tokenSize}
+          viewBox={`0 0 ${TOKEN.width * total} ${TOKEN.height}`}
         >
-          <Path d={discs(total)} fill={colors.line} />
+          <Path d={createTokensPath(total)} fill={colors.line} />
           {left > 0 && (
-            <Path
-              d={discs(left)}
-              fill={colors.sun}
-              stroke="#A97700"
-              strokeWidth={2}
-            />
+            <Path d={createTokensPath(left)} fill={colors.childDeep} />
           )}
         </Svg>
-        {band !== 'little' && (
+        {hasLabel && (
           <Text
-            variant="strong"
-            centered
+            variant="label"
             maxFontSizeMultiplier={1.2}
-            style={styles.number}
+            centered
+            style={styles.label}
           >
-            {left}
+            {t('exercises.towers.moves', { count: left })}
           </Text>
         )}
       </Animated.View>
@@ -82,11 +81,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',
+    gap: space.tiny,
     paddingVertical: space.tiny,
-    paddingHorizontal: space.small,
+    paddingHorizontal: space.gap,
     borderRadius: radius.round,
     backgroundColor: colors.card,
   },
   failed: { backgroundColor: colors.amber },
-  number: { minWidth: 24 },
+  label: { minWidth: 72 },
 });

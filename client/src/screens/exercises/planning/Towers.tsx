@@ -150,7 +150,7 @@ function Scene({ question, taps, outcome, stage }: SceneProps<Towers>) {
           left={movesLeft}
           total={moves}
           hasFailed={outcome === 'wrong'}
-          tokenSize={Math.min(chest * 0.4, (stage.width - 2.5 * chest) / moves)}
+          tokenSize={Math.min(chest * 0.4, (stage.width * 0.44) / moves)}
         />
       </View>
     </>
