@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Random } from '../../random';
 import { cellPoint } from '../cells';
 import { defineExercise } from '../define';
+import { explore } from '../explore';
 import { distance } from '../geometry';
 import { levelTable } from '../levelTable';
 import { bestOf } from '../search';
@@ -30,6 +31,8 @@ type Settings = z.infer<typeof settings>;
 
 /** How many routes may pass all the keys. */
 const MOST_WAYS = 3;
+/** From this key count, always walking to the nearest key must fail. */
+const MIN_KEYS_TO_DEFEAT_GREEDY = 3;
 
 export const trailAfter = (maze: WayHome, taps: readonly string[]) =>
   taps.reduce((trail, exit) => walkOn(maze, trail, Number(exit)), [maze.start]);
@@ -47,6 +50,28 @@ function beeline(maze: WayHome, trail = [maze.start]): number[] {
   );
   return exit === undefined ? trail : beeline(maze, walkOn(maze, trail, exit));
 }
+
+/** Follows the shortest open path to the nearest key, again and again, and then home. */
+function walkGreedily(maze: WayHome, trail = [maze.start]): number[] {
+  const keysLeft = difference(maze.keys, trail);
+  const goals = keysLeft.length > 0 ? keysLeft : [maze.home];
+  const reached = explore(trail[trail.length - 1], {
+    keyOf: cell => cell,
+    stepsFrom: cell =>
+      maze.paths[cell]
+        .filter(next => !trail.includes(next))
+        .map(next => ({ move: next, state: next })),
+    isGoal: cell => goals.includes(cell),
+  });
+  const { state, moves } = reached[reached.length - 1];
+  const extended = [...trail, ...moves];
+  return keysLeft.includes(state) ? walkGreedily(maze, extended) : extended;
+}
+
+const isSolvedWithoutPlanning = (maze: WayHome) =>
+  getsIn(maze, beeline(maze)) ||
+  (maze.keys.length >= MIN_KEYS_TO_DEFEAT_GREEDY &&
+    getsIn(maze, walkGreedily(maze)));
 
 const crossing = (routes: Route[], cell: number) =>
   routes.filter(route => route.trail.includes(cell));
@@ -110,7 +135,7 @@ function drawQuestion(level: Settings, random: Random) {
   const tooEasy =
     ways > MOST_WAYS ||
     (level.keys > 0 && ways === routes.length) ||
-    (misfit === 0 && level.misleading && getsIn(question, beeline(question)));
+    (misfit === 0 && level.misleading && isSolvedWithoutPlanning(question));
   return {
     question,
     fault: misfit + 2 * (level.keys - keys.length) + Number(tooEasy),
@@ -145,8 +170,8 @@ export const wayHome = defineExercise<WayHome, Settings>({
       [4, 6, 8, 11, 7, true],
       [5, 6, 8, 11, 7, true],
       [5, 6, 8, 12, 8, true],
-      [6, 6, 8, 12, 8, true],
-      [7, 6, 8, 12, 8, true],
+      [6, 6, 8, 13, 9, true],
+      [7, 6, 8, 14, 10, true],
     ],
   ),
   guessChance: ({ forks, loops }) => (loops > 0 ? MOST_WAYS : 1) / 2 ** forks,

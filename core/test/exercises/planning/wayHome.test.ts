@@ -121,3 +121,28 @@ it('puts no one-cell dead end at the start, from level 4', () => {
     expect(paths[start].filter(cell => paths[cell].length === 1)).toEqual([]);
   }
 });
+
+/** The number of steps from `start` to the nearest of `goals`, avoiding `blocked`. */
+function countSteps({ paths }, start, goals, blocked) {
+  const steps = new Map([[start, 0]]);
+  for (const [cell, count] of steps) {
+    if (goals.includes(cell)) {
+      return count;
+    }
+    paths[cell]
+      .filter(next => !steps.has(next) && !blocked.includes(next))
+      .forEach(next => steps.set(next, count + 1));
+  }
+  return paths.length;
+}
+
+it('defeats taking the shortest path to the nearest key, from level 12', () => {
+  for (const { question } of cases.filter(({ level }) => level >= 12)) {
+    const [walk] = walksOf(question, (exits, trail) => {
+      const keys = question.keys.filter(key => !trail.includes(key));
+      const goals = keys.length > 0 ? keys : [question.home];
+      return [minBy(exits, exit => countSteps(question, exit, goals, trail))];
+    });
+    expect(walk.wins).toBe(false);
+  }
+});
