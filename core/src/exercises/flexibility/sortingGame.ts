@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { isEqual, range, without } from 'es-toolkit';
 import { z } from 'zod';
 import type { Random } from '../../random';
 import { answerPhase, pickOne, placesOf } from '../answers';
@@ -87,10 +87,22 @@ function drawBaskets(counted: boolean, random: Random) {
   }));
 }
 
-/** Each of its features belongs to another basket. */
-function drawCard(baskets: SortCard[], random: Random): SortCard {
-  const [{ ink }, { shape }, { count }] = random.shuffle(baskets);
-  return { ink, shape, count };
+/** Every card of which each feature belongs to a different basket. */
+const listCards = (baskets: SortCard[]): SortCard[] =>
+  baskets.flatMap(inkBasket => {
+    const [first, second] = without(baskets, inkBasket);
+    return [
+      { ink: inkBasket.ink, shape: first.shape, count: second.count },
+      { ink: inkBasket.ink, shape: second.shape, count: first.count },
+    ];
+  });
+
+/** The basket index for each card. A lesson visits the baskets in turn, so that it cannot teach tapping only one. */
+function drawAnswers(cardCount: number, random: Random, purpose: Purpose) {
+  const order = random.shuffle(range(BASKETS));
+  return range(cardCount).map(index =>
+    purpose === 'lesson' ? order[index % BASKETS] : random.pick(order),
+  );
 }
 
 export const sortingGame = defineStream<Sorting, Settings>({
@@ -132,23 +144,34 @@ export const sortingGame = defineStream<Sorting, Settings>({
     const baskets = drawBaskets(inPlay.includes('count'), random);
     const runs = runsFor(level, random, purpose);
 
-    const questions = rulesOfRuns(runs.length, inPlay, random).flatMap(
+    const turns = rulesOfRuns(runs.length, inPlay, random).flatMap(
       (rule, run) => {
         // A test reaches the third rule without a lesson on it.
         const untaught = purpose === 'placement' && rule === 'count';
         const spelledOut =
           announces || run === 0 || purpose === 'lesson' || untaught;
-        return range(runs[run]).map(place => ({
-          card: drawCard(baskets, random),
+        return range(runs[run]).map(index => ({
           baskets,
           rule,
           clash,
-          announced: spelledOut && place === 0,
+          announced: spelledOut && index === 0,
           cueMs,
           windowMs: windowFor(purpose, windowMs),
         }));
       },
     );
+    const answers = drawAnswers(turns.length, random, purpose);
+    const questions: Sorting[] = [];
+    turns.forEach((turn, index) => {
+      const previousCard = questions.at(-1)?.card;
+      const cards = listCards(baskets).filter(
+        card =>
+          card[turn.rule] === baskets[answers[index]][turn.rule] &&
+          // The same card again would look as if the tap had been ignored.
+          !isEqual(card, previousCard),
+      );
+      questions.push({ ...turn, card: random.pick(cards) });
+    });
     const run = purpose === 'placement' ? PLACEMENT_CARDS : 1;
     return { questions, items: itemsInRuns(questions.length, run) };
   },

@@ -3,7 +3,7 @@ import {
   clashes,
   sortingGame,
 } from '@unaga/core/exercises/flexibility/sortingGame';
-import { meanBy, uniq, windowed } from 'es-toolkit';
+import { isEqual, meanBy, uniq, windowed } from 'es-toolkit';
 import { everyTrial, expectRisingDemand } from '../../support/trials';
 
 const practice = everyTrial(sortingGame, 'practice', 30);
@@ -86,4 +86,20 @@ it('gives the last basket no better odds than another', () => {
     1 / 3,
     1,
   );
+});
+
+it('never deals the same card twice in a row', () => {
+  const repeats = [...practice, ...placement]
+    .flatMap(({ questions }) => windowed(questions, 2))
+    .filter(([previous, next]) => isEqual(previous.card, next.card));
+  expect(repeats).toEqual([]);
+});
+
+it('uses every basket in a lesson', () => {
+  for (const { questions } of everyTrial(sortingGame, 'lesson', 10)) {
+    const answers = questions.map(question =>
+      basketBy(question.rule, question),
+    );
+    expect(uniq(answers)).toHaveLength(3);
+  }
 });

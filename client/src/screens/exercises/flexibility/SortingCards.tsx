@@ -45,15 +45,24 @@ function faceOf({ ink, shape, count }: SortCard, look: CardLook) {
 
 export const Card = memo(
   ({ card, look, size }: { card: SortCard; look: CardLook; size: number }) => (
-    <Svg width={size} height={size} viewBox="-10 -9 120 120">
-      <Rect x={-9} y={-6} width={118} height={117} rx={18} fill="#D8C3A0" />
-      <Rect x={-8} y={-8} width={116} height={115} rx={17} fill={colors.card} />
+    <Svg width={size} height={size} viewBox="-10 -10 120 120">
+      <Rect
+        x={-8}
+        y={-8}
+        width={116}
+        height={116}
+        rx={17}
+        fill={colors.card}
+        stroke="#D8C3A0"
+        strokeWidth={2}
+      />
       {faceOf(card, look)}
     </Svg>
   ),
 );
 
 const SIGN = { width: 156, height: 72 };
+export const SIGN_BORDER_COLOR = '#E8703A';
 const signShapes = ['circle', 'triangle', 'square'] as const;
 const rainbow = ['red', 'yellow', 'green', 'blue'] as const;
 const boards = { ink: colors.card, shape: '#3B4A66', count: colors.childDeep };
@@ -108,7 +117,7 @@ export const RuleSign = memo(
         height={SIGN.height - 6}
         rx={18}
         fill={boards[rule]}
-        stroke="#E8703A"
+        stroke={SIGN_BORDER_COLOR}
         strokeWidth={6}
       />
       {emblems[rule]}

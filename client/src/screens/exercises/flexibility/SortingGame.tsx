@@ -10,16 +10,17 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Ellipse, Path } from 'react-native-svg';
 import { Pop } from '../../../components/Pop';
+import { Text } from '../../../components/Text';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { Field, fieldScale, squareAt } from '../../../player/views/Field';
 import { useFlourish } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
-import { radius } from '../../../theme';
+import { colors, radius, space } from '../../../theme';
 import { figureName } from '../parts/Figure';
 import { GerInterior } from '../parts/GerInterior';
 import { isExplained } from '../parts/outcomes';
 import { StageBackdrop } from '../parts/StageBackdrop';
-import { Card, RuleSign } from './SortingCards';
+import { Card, RuleSign, SIGN_BORDER_COLOR } from './SortingCards';
 
 const CARD = { x: 152, y: 168 };
 const CARD_SIZE = 124;
@@ -57,13 +58,21 @@ const Basket = memo(({ size }: { size: number }) => (
   </Svg>
 ));
 
-function Scene({ question, phase, taps, outcome, stage }: SceneProps<Sorting>) {
+function Scene({
+  question,
+  phase,
+  taps,
+  outcome,
+  stage,
+  band,
+}: SceneProps<Sorting>) {
   const { t } = useTranslation();
   const { card, baskets, rule, clash, announced } = question;
   const scale = fieldScale(stage);
   const dealt = phase === ANSWER;
   const announcing = announced && !dealt;
   const explained = isExplained(outcome);
+  const hasRuleName = band !== 'little';
 
   const whole = clash === 'behind' ? clash : 'full';
   const cardLook = explained || clash === 'none' ? rule : whole;
@@ -104,9 +113,23 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Sorting>) {
           accessible
           role="img"
           aria-label={t(`exercises.sorting_game.rules.${rule}`)}
-          style={[styles.sign, { top: 22 * scale }, lowering]}
+          style={[
+            styles.sign,
+            { top: (hasRuleName ? 8 : 22) * scale },
+            lowering,
+          ]}
         >
           <RuleSign rule={rule} scale={scale} />
+          {hasRuleName && (
+            <View style={styles.ruleName}>
+              <Text
+                variant={scale > 1.5 ? 'title' : 'strong'}
+                maxFontSizeMultiplier={1.2}
+              >
+                {t(`exercises.sorting_game.ruleNames.${rule}`)}
+              </Text>
+            </View>
+          )}
         </Animated.View>
         {baskets.map((basket, place) => (
           <Target
@@ -120,6 +143,9 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Sorting>) {
             )}
             ring={outcome === 'wrong' ? radius.card : null}
           >
+            {outcome === 'wrong' && taps[0] === String(place) && (
+              <View style={styles.missed} />
+            )}
             <Basket size={BASKET_SIZE * scale} />
             <Pop delayMs={80 * place} style={{ marginTop: 18 * scale }}>
               <Card
@@ -156,7 +182,22 @@ export const sortingGameScene = defineScene(sortingGame, {
 });
 
 const styles = StyleSheet.create({
-  sign: { position: 'absolute', alignSelf: 'center' },
+  sign: { position: 'absolute', alignSelf: 'center', alignItems: 'center' },
+  ruleName: {
+    marginTop: -space.small,
+    paddingHorizontal: space.gap,
+    borderWidth: 2,
+    borderRadius: radius.round,
+    borderColor: SIGN_BORDER_COLOR,
+    backgroundColor: colors.card,
+  },
+  // The target's amber ring alone has too little contrast on the red carpet.
+  missed: {
+    position: 'absolute',
+    inset: 2,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
   basket: { position: 'absolute' },
   card: { pointerEvents: 'none' },
 });

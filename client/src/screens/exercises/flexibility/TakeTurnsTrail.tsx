@@ -90,7 +90,8 @@ function Scene({ question, taps, outcome, stage }: SceneProps<Trail>) {
   const track = walked.map(stop => onField(stops[stop].centre));
   const here = track[track.length - 1];
   const halo = sizeOf(walked[walked.length - 1]) + 12;
-  const paw = { x: here.x, y: here.y - halo / 2 };
+  // On the halo's diagonal the badge stays within its stop's square, clear of the pattern and the other stops.
+  const paw = { x: here.x - halo * 0.34, y: here.y - halo * 0.34 };
 
   return (
     <>
