@@ -34,8 +34,13 @@ const counts: KiteRelation[] = ['bowTotal', 'bowGap'];
 const relations = {
   match: matches,
   count: counts,
-  mixed: [...matches, ...counts],
+  // Counts are listed three times, so that two thirds of the questions are of the harder kind.
+  mixed: [...matches, ...counts, ...counts, ...counts],
 };
+
+/** The relation that a question is about, or undefined where it is about features. */
+export const findRelation = ({ reasons }: OddOneOut) =>
+  relations.mixed.find(relation => reasons.includes(relation));
 
 export const isRelation = (
   rule: Settings['rule'],
@@ -64,7 +69,7 @@ export const oddOneOut = defineExercise<OddOneOut, Settings>({
   minAge: 3,
   placementFromAge: 3,
   view: 'pick',
-  feedbackMs: 1200,
+  feedbackMs: 1400,
   settings,
   levels: levelTable(
     ['kites', 'rule', 'noise'],

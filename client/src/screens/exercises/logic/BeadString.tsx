@@ -12,8 +12,7 @@ import { Picture } from '../../../components/Picture';
 import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { squareAt } from '../../../player/views/Field';
-import { Key } from '../../../player/views/Key';
-import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
+import { useTray } from '../../../player/views/TrayLayout';
 import { colors, radius } from '../../../theme';
 import { Figure, figureName, Inked, shapePaths } from '../parts/Figure';
 import { GerBackdrop } from '../parts/GerBackdrop';
@@ -21,6 +20,7 @@ import { isExplained } from '../parts/outcomes';
 import { PlainShape } from '../parts/PlainShape';
 import { BeadMat, Emblem, felt } from './BeadMat';
 import { necklaceOn } from './necklace';
+import { OptionTray } from './OptionTray';
 
 const MAX_MAT_HEIGHT = 720;
 
@@ -111,18 +111,13 @@ function Scene({ question, taps, outcome, band }: SceneProps<BeadString>) {
   return (
     <>
       <GerBackdrop floorTop={tray.above.height * 0.36} />
-      <TrayLayout
+      <OptionTray
         tray={tray}
-        keys={options.map((option, place) => (
-          <Key
-            key={place}
-            id={place}
-            label={beadName(t, option)}
-            size={tray.cell}
-          >
-            <BeadFigure bead={option} room={tray.cell * 0.74} />
-          </Key>
-        ))}
+        options={options}
+        getLabel={bead => beadName(t, bead)}
+        renderOption={bead => (
+          <BeadFigure bead={bead} room={tray.cell * 0.74} />
+        )}
       >
         <View
           accessible
@@ -157,7 +152,7 @@ function Scene({ question, taps, outcome, band }: SceneProps<BeadString>) {
           )}
           {range(count).map(beadAt)}
         </View>
-      </TrayLayout>
+      </OptionTray>
     </>
   );
 }

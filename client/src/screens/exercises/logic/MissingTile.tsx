@@ -11,13 +11,13 @@ import { Pop } from '../../../components/Pop';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { squareAt } from '../../../player/views/Field';
 import { Grid } from '../../../player/views/Grid';
-import { Key } from '../../../player/views/Key';
-import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
+import { useTray } from '../../../player/views/TrayLayout';
 import { colors, radius, space } from '../../../theme';
 import { figureName } from '../parts/Figure';
 import { GerBackdrop } from '../parts/GerBackdrop';
 import { isExplained } from '../parts/outcomes';
 import { Chest, paint, RIM } from './Chest';
+import { OptionTray } from './OptionTray';
 import { FeatureTag, TileFace } from './TileFace';
 
 const SEAM = 2;
@@ -130,18 +130,13 @@ function Scene({ question, taps, outcome }: SceneProps<MissingTile>) {
   return (
     <>
       <GerBackdrop floorTop={tray.above.height / 2 + height * 0.35} />
-      <TrayLayout
+      <OptionTray
         tray={tray}
-        keys={options.map((option, place) => (
-          <Key
-            key={place}
-            id={place}
-            label={tileName(t, option)}
-            size={tray.cell}
-          >
-            <TileFace tile={option} size={tray.cell - KEY_MARGINS} />
-          </Key>
-        ))}
+        options={options}
+        getLabel={tile => tileName(t, tile)}
+        renderOption={tile => (
+          <TileFace tile={tile} size={tray.cell - KEY_MARGINS} />
+        )}
       >
         <View style={[styles.chest, chest]}>
           <Chest {...chest} headroom={(tray.above.height - height) / 2} />
@@ -166,7 +161,7 @@ function Scene({ question, taps, outcome }: SceneProps<MissingTile>) {
             </View>
           </Grid>
         </View>
-      </TrayLayout>
+      </OptionTray>
     </>
   );
 }
@@ -199,7 +194,7 @@ const styles = StyleSheet.create({
     borderColor: colors.sun,
     backgroundColor: paint.shade,
   },
-  dimmed: { backgroundColor: paint.wood, opacity: 0.55 },
+  dimmed: { opacity: 0.75 },
   tags: {
     position: 'absolute',
     top: -space.tiny,

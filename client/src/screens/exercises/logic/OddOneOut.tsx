@@ -1,5 +1,6 @@
 import type { Size } from '@unaga/core';
 import {
+  findRelation,
   isRelation,
   oddOneOut,
   type OddOneOut,
@@ -15,6 +16,7 @@ import Animated, {
 import Svg, { Path } from 'react-native-svg';
 import { moods } from '../../../components/scenery/moods';
 import { Cloud } from '../../../components/scenery/parts';
+import { Text } from '../../../components/Text';
 import { defineScene, type SceneProps } from '../../../player/scene';
 import { useFlourish } from '../../../player/views/motion';
 import { Target } from '../../../player/views/Target';
@@ -61,7 +63,7 @@ function Swoop({ on, children }: { on: boolean; children: ReactNode }) {
   return <Animated.View style={swooping}>{children}</Animated.View>;
 }
 
-function Scene({ question, outcome, stage }: SceneProps<OddOneOut>) {
+function Scene({ question, outcome, stage, band }: SceneProps<OddOneOut>) {
   const { t } = useTranslation();
   const { kites, odd, reasons } = question;
   const sky = {
@@ -81,6 +83,7 @@ function Scene({ question, outcome, stage }: SceneProps<OddOneOut>) {
   const height = KITE.height * scale + space.inset;
   // Where the other kites are identical, there is nothing to fade.
   const explained = isExplained(outcome) && uniqWith(kites, isEqual).length > 2;
+  const relation = findRelation(question);
 
   return (
     <View style={[styles.kites, sky]}>
@@ -112,6 +115,15 @@ function Scene({ question, outcome, stage }: SceneProps<OddOneOut>) {
           </Swoop>
         </Target>
       ))}
+      {explained && relation && band !== 'little' && (
+        <View style={styles.ruleRow}>
+          <View style={styles.rule}>
+            <Text variant="label" color="onDark" maxFontSizeMultiplier={1.2}>
+              {t(`exercises.odd_one_out.rules.${relation}`)}
+            </Text>
+          </View>
+        </View>
+      )}
     </View>
   );
 }
@@ -144,6 +156,20 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radius.header,
     backgroundColor: '#CDEBFF',
+  },
+  ruleRow: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: space.tiny,
+    zIndex: 2,
+    alignItems: 'center',
+  },
+  rule: {
+    paddingVertical: space.tiny,
+    paddingHorizontal: space.gap,
+    borderRadius: radius.round,
+    backgroundColor: colors.right,
   },
   layer: { position: 'absolute' },
 });

@@ -25,13 +25,13 @@ function placings(count: number) {
 const stud = (x: number, y: number) => oval(x, y, 3);
 const markPaths = [
   'M30 6h40',
-  stud(90, 10),
+  stud(88, 12),
   'M94 30v40',
-  stud(90, 90),
+  stud(88, 88),
   'M30 94h40',
-  stud(10, 90),
+  stud(12, 88),
   'M6 30v40',
-  stud(10, 10),
+  stud(12, 12),
 ];
 
 /** Margins are percentages of the tile's size. */
