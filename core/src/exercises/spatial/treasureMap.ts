@@ -45,6 +45,10 @@ const settings = z.object({
 
 const MIDDLE = { x: 0, y: 0 };
 const NUDGES = 14;
+/** From this spot count, the treasure is never next to a landmark, where it could be found without turning the map. */
+const MIN_SPOTS_FOR_REMOTE_ANSWER = 12;
+/** In spot sizes. It exceeds the diagonal of a spot's square. */
+const REMOTE_DISTANCE = 1.8;
 
 function latticeFor(count: number) {
   if (count <= 4) {
@@ -146,6 +150,13 @@ export const treasureMap = defineExercise<
       const onMap = turned(spot, turn);
       return minBy(spots, other => distance(other, onMap)) === spot;
     };
+    const isNextToLandmark = (spot: Feature) =>
+      order
+        .slice(count)
+        .some(landmark => distance(spot, landmark) < REMOTE_DISTANCE * size);
+    const isTooEasy = (spot: Feature) =>
+      (turn !== 0 && isFoundUnturned(spot)) ||
+      (count >= MIN_SPOTS_FOR_REMOTE_ANSWER && isNextToLandmark(spot));
 
     return {
       spots,
@@ -155,9 +166,9 @@ export const treasureMap = defineExercise<
       size,
       turn,
       answer: bestOf(
-        20,
+        40,
         () => random.int(0, count - 1),
-        spot => Number(turn !== 0 && isFoundUnturned(spots[spot])),
+        spot => Number(isTooEasy(spots[spot])),
       ),
     };
   },

@@ -86,3 +86,14 @@ it.each([
   });
   expect(aboveChance).toBeLessThan(0.04);
 });
+
+it('never puts the treasure next to a landmark, from level 14', () => {
+  const faulty = cases.filter(
+    ({ level, question: { spots, landmarks, answer, size } }) =>
+      level >= 14 &&
+      landmarks.some(
+        landmark => distance(landmark, spots[answer]) < 1.5 * size,
+      ),
+  );
+  expect(faulty).toEqual([]);
+});

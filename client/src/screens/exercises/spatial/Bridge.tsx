@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { colors, radius } from '../../../theme';
 
+export const DECK_WIDTH_SHARE = 0.9;
+
 const PLANKS = 11;
 const ripples = [
   [0.24, 0.3],
@@ -23,8 +25,8 @@ export const Bridge = memo(({ width, height, deck }: Props) => {
   const bottom = top + deck;
   const bank = width * 0.15;
   const bend = width * 0.05;
-  const start = width * 0.05;
-  const span = width - 2 * start;
+  const span = width * DECK_WIDTH_SHARE;
+  const start = (width - span) / 2;
   const rail = Math.max(7, deck * 0.04);
   const shore = (x: number, way: number) =>
     `${x} ${way > 0 ? 0 : height}q${bend * way} ${(way * height) / 4} 0 ${(way * height) / 2}t0 ${(way * height) / 2}`;

@@ -1,4 +1,4 @@
-import type { Size } from '@unaga/core';
+import { leastTouchSize, type Size } from '@unaga/core';
 import {
   camelView,
   seenFrom,
@@ -6,11 +6,12 @@ import {
   type Thing,
   type Viewpoint,
 } from '@unaga/core/exercises/spatial/camelView';
-import { sortBy } from 'es-toolkit';
+import { clamp, sortBy } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { defineScene, type SceneProps } from '../../../player/scene';
+import { useTrialControls } from '../../../player/trial/context';
 import { squareAt } from '../../../player/views/Field';
 import { Key } from '../../../player/views/Key';
 import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
@@ -19,6 +20,11 @@ import { isExplained } from '../parts/outcomes';
 import { Turf } from '../parts/Turf';
 import { lambPoseOf, LIFT, SAND, Standing } from './Standing';
 import { Turntable } from './Turntable';
+
+/** A key's share of the stage's height, in a tray of 1, 2 and 3 rows. */
+const KEY_HEIGHT_SHARES = [0.25, 0.19, 0.16];
+const MAX_KEY_HEIGHT = 150;
+const MAX_KEY_ASPECT = 2.4;
 
 interface SnapshotProps extends Size {
   things: Thing[];
@@ -30,7 +36,7 @@ const Snapshot = memo(({ things, view, width, height }: SnapshotProps) => {
   const usual =
     things.length === 1
       ? height * 0.78
-      : Math.min(height * 0.52, width * (0.47 - 0.035 * things.length));
+      : Math.min(height * 0.66, width * (0.47 - 0.04 * things.length));
 
   return (
     <View style={[styles.snapshot, { width, height }]}>
@@ -38,7 +44,7 @@ const Snapshot = memo(({ things, view, width, height }: SnapshotProps) => {
       {sortBy(seenFrom(things, view), ['y']).map(thing => {
         const size = usual * (1 + 0.2 * thing.y);
         const foot =
-          height * (things.length === 1 ? 0.82 : 0.68 + 0.24 * thing.y);
+          height * (things.length === 1 ? 0.82 : 0.73 + 0.19 * thing.y);
         const centre = {
           x: width / 2 + thing.x * 0.58 * (width - usual),
           y: foot - LIFT * size,
@@ -53,15 +59,35 @@ const Snapshot = memo(({ things, view, width, height }: SnapshotProps) => {
   );
 });
 
-function Scene({ question, outcome }: SceneProps<CamelView>) {
+/** A tray of landscape keys. Four or more views go in two columns, since the things in a view need width to stand apart. */
+function useWideTray(viewCount: number, stage: Size) {
+  const { level } = useTrialControls();
+  const { above, ...squareTray } = useTray(viewCount);
+  const columns = viewCount > 3 ? 2 : 3;
+  const rows = viewCount / columns;
+  const maxKeyWidth = (above.width - 4) / columns;
+  const keyHeight = Math.floor(
+    clamp(
+      stage.height * KEY_HEIGHT_SHARES[rows - 1],
+      leastTouchSize(level, viewCount),
+      Math.min(maxKeyWidth, MAX_KEY_HEIGHT),
+    ),
+  );
+  const cell = Math.floor(Math.min(maxKeyWidth, keyHeight * MAX_KEY_ASPECT));
+  const height =
+    above.height + squareTray.rows * squareTray.cell - rows * keyHeight;
+
+  return {
+    tray: { columns, rows, cell, above: { width: above.width, height } },
+    keyHeight,
+  };
+}
+
+function Scene({ question, outcome, stage }: SceneProps<CamelView>) {
   const { t } = useTranslation();
   const { things, views, answer } = question;
   const { side } = views[answer];
-  const tray = useTray(views.length, views.length > 3 ? 0.44 : 0.3);
-  // A view is wider than it is high, where the tray has the room.
-  const keyWidth = Math.floor(
-    Math.min(tray.cell * 1.5, (tray.above.width - 4) / tray.columns),
-  );
+  const { tray, keyHeight } = useWideTray(views.length, stage);
 
   const describe = (seen: Thing[]) =>
     sortBy(seen, ['x'])
@@ -76,20 +102,20 @@ function Scene({ question, outcome }: SceneProps<CamelView>) {
 
   return (
     <TrayLayout
-      tray={{ ...tray, cell: keyWidth }}
+      tray={tray}
       keys={views.map((view, place) => (
         <Key
           key={place}
           id={place}
           label={describe(seenFrom(things, view))}
-          size={keyWidth}
-          height={tray.cell}
+          size={tray.cell}
+          height={keyHeight}
         >
           <Snapshot
             things={things}
             view={view}
-            width={keyWidth - 12}
-            height={tray.cell - 16}
+            width={tray.cell - 12}
+            height={keyHeight - 16}
           />
         </Key>
       ))}

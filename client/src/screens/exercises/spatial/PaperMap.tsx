@@ -1,3 +1,4 @@
+import type { Point } from '@unaga/core';
 import {
   MEADOW_RADIUS,
   type TreasureMap,
@@ -5,12 +6,13 @@ import {
 import { turned } from '@unaga/core/exercises/spatial/turning';
 import { range } from 'es-toolkit';
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Picture } from '../../../components/Picture';
 import { squareAt } from '../../../player/views/Field';
 import { useFlourish } from '../../../player/views/motion';
-import { colors } from '../../../theme';
+import { colors, radius as radii } from '../../../theme';
 import { lineThrough } from '../parts/paths';
 
 /** In the meadow's units. */
@@ -19,10 +21,18 @@ export const PAPER_RADIUS = MEADOW_RADIUS + 12;
 /** Sets a landmark off from the hiding places, on the map as in the meadow. */
 export const LANDMARK_GROUND = '#5FB56E';
 
+/** In the meadow's units. The map is about half the meadow's size, so signs drawn to scale would be hard to read. */
+const MIN_SIGN_SIZE = { spot: 47, landmark: 56 };
+
 const tears = range(36).map(tear =>
   turned({ x: 0, y: PAPER_RADIUS - 2 - (tear % 3) * 2.5 }, tear * 10),
 );
 const tornEdge = `${lineThrough(tears)}z`;
+
+const toPaperPoint = ({ x, y }: Point) => ({
+  x: x + PAPER_RADIUS,
+  y: y + PAPER_RADIUS,
+});
 
 interface Props {
   question: TreasureMap;
@@ -34,6 +44,8 @@ interface Props {
 export const PaperMap = memo(({ question, radius, aligned }: Props) => {
   const { spots, landmarks, size, turn, answer } = question;
   const scale = radius / PAPER_RADIUS;
+  const spotSize = Math.max(size * 0.76, MIN_SIGN_SIZE.spot);
+  const landmarkSize = Math.max(size * 0.95, MIN_SIGN_SIZE.landmark);
   const swing = useFlourish(aligned, 650);
   const lying = useAnimatedStyle(() => ({
     transform: [{ rotate: `${turn * (1 - swing.value)}deg` }],
@@ -69,31 +81,33 @@ export const PaperMap = memo(({ question, radius, aligned }: Props) => {
             key={picture}
             cx={x}
             cy={y}
-            r={size * 0.56}
+            r={landmarkSize * 0.52}
             fill={LANDMARK_GROUND}
           />
         ))}
-        <Circle
-          cx={spots[answer].x}
-          cy={spots[answer].y}
-          r={size * 0.42 + 8}
-          fill={colors.card}
-          stroke={colors.parent}
-          strokeWidth={9}
-        />
       </Svg>
       {[...spots, ...landmarks].map(({ x, y, picture }, place) => {
-        const drawn = place < spots.length ? size * 0.76 : size * 0.95;
-        const centre = { x: x + PAPER_RADIUS, y: y + PAPER_RADIUS };
+        const drawn = place < spots.length ? spotSize : landmarkSize;
         return (
           <Animated.View
             key={place}
-            style={[squareAt(centre, drawn, scale), upright]}
+            style={[squareAt(toPaperPoint({ x, y }), drawn, scale), upright]}
           >
             <Picture name={picture} size={drawn * scale} />
           </Animated.View>
         );
       })}
+      <View
+        style={[
+          styles.mark,
+          squareAt(toPaperPoint(spots[answer]), spotSize + 20, scale),
+          { borderWidth: 8 * scale },
+        ]}
+      />
     </Animated.View>
   );
+});
+
+const styles = StyleSheet.create({
+  mark: { borderRadius: radii.round, borderColor: colors.parent },
 });

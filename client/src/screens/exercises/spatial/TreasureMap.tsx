@@ -27,9 +27,9 @@ import { LANDMARK_GROUND, PAPER_RADIUS, PaperMap } from './PaperMap';
 const layouts = {
   short: {
     field: FIELD,
-    map: { x: 77, y: 77 },
-    mapRadius: 77,
-    meadow: { x: 168, y: 257 },
+    map: { x: 78, y: 76 },
+    mapRadius: 78,
+    meadow: { x: 168, y: 258 },
     dog: { x: 228, y: 68, size: 84 },
   },
   tall: {
@@ -124,7 +124,7 @@ function Scene({ question, outcome, stage, band }: SceneProps<TreasureMap>) {
                   <Picture name="treasure-chest" size={size * scale * 0.74} />
                 </Pop>
               ) : (
-                <Picture name={spot.picture} size={size * scale * 0.64} />
+                <Picture name={spot.picture} size={size * scale * 0.7} />
               )}
             </View>
           </Target>

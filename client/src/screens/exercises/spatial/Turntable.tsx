@@ -19,7 +19,7 @@ import { LIFT, SAND, Standing } from './Standing';
 // Lengths are in radii of the ground.
 const CAMEL = { distance: 1.28, size: 0.62 };
 const SPAN = 2 * CAMEL.distance;
-const MARGINS = { side: 0.38, top: 0.6, bottom: 0.36 };
+const MARGINS = { side: 0.38, top: 0.6, bottom: 0.32 };
 /** The side of the ground's and the arrows' drawings, at 100 SVG units per radius. */
 const DRAWING_SIZE = 3;
 
@@ -102,7 +102,7 @@ export const Turntable = memo(({ things, side, revealed, ...room }: Props) => {
   };
   // A lone lamb is as large as it can be without hiding a camel behind it.
   const lambSize = side === 180 ? 1.4 * slant : 1.26;
-  const size = things.length === 1 ? lambSize : 0.74 - 0.04 * things.length;
+  const size = things.length === 1 ? lambSize : 0.74 - 0.03 * things.length;
   const afterwards = seenFrom(things, { side, mirrored: false });
   const camel = turned({ x: 0, y: CAMEL.distance }, side);
 

@@ -24,7 +24,7 @@ import { TrayLayout, useTray } from '../../../player/views/TrayLayout';
 import { colors, space } from '../../../theme';
 import { isExplained } from '../parts/outcomes';
 import { lineThrough } from '../parts/paths';
-import { Bridge } from './Bridge';
+import { Bridge, DECK_WIDTH_SHARE } from './Bridge';
 
 interface CutProps {
   cells: Polyomino;
@@ -87,10 +87,14 @@ const Hole = memo(({ cells, reach, size }: CutProps) => {
 const reachOf = (corners: Point[]) =>
   Math.max(...corners.map(({ x, y }) => Math.hypot(x, y)));
 
-function Scene({ question, outcome, stage }: SceneProps<WhichFits>) {
+function Scene({ question, taps, outcome, stage }: SceneProps<WhichFits>) {
   const { t } = useTranslation();
   const { pieces, answer } = question;
-  const { cells, turn } = pieces[answer];
+  const mended = isExplained(outcome);
+  // In a test the chosen piece fades on its way to the bridge, so it does not show whether it fits.
+  const isCarried = mended || outcome === 'noted';
+  const carriedIndex = outcome === 'noted' ? Number(taps[0]) : answer;
+  const { cells, turn } = pieces[carriedIndex];
   const tray = useTray(pieces.length, pieces.length > 3 ? 0.52 : 0.3);
   const { above, cell, columns } = tray;
   const reach = useMemo(
@@ -104,21 +108,23 @@ function Scene({ question, outcome, stage }: SceneProps<WhichFits>) {
     above.width * 0.46,
     pieceSize * 1.9,
   );
-  const lambSize = Math.min(above.width * 0.24, holeSize * 0.6);
-  const lambStart = (above.width + holeSize) / 4;
+  const deckWidth = above.width * DECK_WIDTH_SHARE;
+  const lambSize = Math.min((deckWidth - holeSize) / 2, holeSize * 0.6);
+  const lambStart = (deckWidth + holeSize) / 4;
   const hole = { x: stage.width / 2, y: above.height / 2 + space.small };
   const toKey = {
-    x: ((answer % columns) - (columns - 1) / 2) * cell,
-    y: hole.y + space.gap + (Math.floor(answer / columns) + 0.5) * cell,
+    x: ((carriedIndex % columns) - (columns - 1) / 2) * cell,
+    y: hole.y + space.gap + (Math.floor(carriedIndex / columns) + 0.5) * cell,
   };
 
-  const mended = isExplained(outcome);
+  const travel = useFlourish(isCarried, mended ? 140 : 500);
   const progress = useFlourish(mended, 1150);
   // The piece arrives as it lay and only then turns, so the child sees the turn that was needed.
   const fitting = useAnimatedStyle(() => {
-    const away = interpolate(progress.value, [0, 0.12], [1, 0], 'clamp');
+    const away = 1 - travel.value;
     const askew = interpolate(progress.value, [0.12, 0.7], [1, 0], 'clamp');
     return {
+      opacity: mended ? 1 : interpolate(away, [0.2, 0.5], [0, 1], 'clamp'),
       transform: [
         { translateX: toKey.x * away },
         { translateY: toKey.y * away },
@@ -149,7 +155,7 @@ function Scene({ question, outcome, stage }: SceneProps<WhichFits>) {
             label={t('exercises.which_fits.piece', { number: place + 1 })}
             size={cell}
           >
-            <View style={mended && place === answer && styles.taken}>
+            <View style={isCarried && place === carriedIndex && styles.taken}>
               <Piece {...piece} reach={reach} size={pieceSize} />
             </View>
           </Key>
@@ -160,10 +166,10 @@ function Scene({ question, outcome, stage }: SceneProps<WhichFits>) {
           deck={Math.min(above.height * 0.72, holeSize * 1.2)}
         />
         <View accessible role="img" aria-label={t('exercises.which_fits.hole')}>
-          <Hole cells={cells} reach={reach} size={holeSize} />
+          <Hole cells={pieces[answer].cells} reach={reach} size={holeSize} />
         </View>
       </TrayLayout>
-      {mended && (
+      {isCarried && (
         <Animated.View style={[squareAt(hole, holeSize, 1), fitting]}>
           <Piece cells={cells} turn={0} reach={reach} size={holeSize} />
         </Animated.View>
@@ -175,6 +181,15 @@ function Scene({ question, outcome, stage }: SceneProps<WhichFits>) {
   );
 }
 
-export const whichFitsScene = defineScene(whichFits, { Scene });
+export const whichFitsScene = defineScene(whichFits, {
+  Scene,
+  lines: ({ mirrors }) =>
+    mirrors > 0
+      ? {
+          prompt: 'exercises.which_fits.say.mirrorPrompt',
+          lesson: 'exercises.which_fits.say.lesson',
+        }
+      : undefined,
+});
 
 const styles = StyleSheet.create({ taken: { opacity: 0.35 } });
