@@ -11,13 +11,15 @@ function measureWords() {
     if (node.parentElement.closest('[aria-hidden=true], [inert]')) {
       continue;
     }
-    let isPannable = false;
+    // Truncated text, a carousel and the map clip their content on purpose.
+    let mayOverflow =
+      getComputedStyle(node.parentElement).textOverflow === 'ellipsis';
     for (
       let parent = node.parentElement;
       parent;
       parent = parent.parentElement
     ) {
-      isPannable ||=
+      mayOverflow ||=
         parent.dataset.testid === 'map' ||
         getComputedStyle(parent).overflowX === 'auto';
     }
@@ -28,7 +30,7 @@ function measureWords() {
       const boxes = [...range.getClientRects()]
         .filter(({ width }) => width > 0)
         .map(({ top, left, right }) => ({ top, left, right }));
-      words.push({ text: match[0], boxes, isPannable });
+      words.push({ text: match[0], boxes, mayOverflow });
     }
   }
   return words;
@@ -38,13 +40,13 @@ function measureWords() {
 export async function findTextLayoutProblems(page: Page) {
   const { width } = page.viewportSize();
   const words = await page.evaluate(measureWords);
-  return words.flatMap(({ text, boxes, isPannable }) => {
+  return words.flatMap(({ text, boxes, mayOverflow }) => {
     // Email and web addresses can be wider than any line.
     const isAddress = /@|\w\.\w/.test(text);
     if (!isAddress && boxes.some(({ top }) => top !== boxes[0].top)) {
       return `"${text}" wraps mid-word`;
     }
-    if (!isPannable && boxes.some(box => box.left < 0 || box.right > width)) {
+    if (!mayOverflow && boxes.some(box => box.left < 0 || box.right > width)) {
       return `"${text}" extends past the viewport`;
     }
     return [];

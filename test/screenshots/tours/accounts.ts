@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { codeLetter } from '../../../backend/src/mail/codeLetter';
 import { PASSWORD, PIN } from '../../../backend/test/support/client';
+import { button } from '../../support/app';
 import { screenSizes } from '../../support/chromium';
 import { api } from '../../support/test';
 import type { Tour } from '../tour';
@@ -54,7 +55,8 @@ async function captureNewAccountScreens(tour: Tour) {
   await libraryRow.click();
   await captureScreen('A library’s licence');
   await pressButton('common.back');
-  await pressButton('common.back');
+  // Some library names contain "back".
+  await button(tour.page, tour.t('common.back')).click();
   await pressButton('common.back');
   await pressButton('welcome.email');
   await captureScreen('Confirm the address');

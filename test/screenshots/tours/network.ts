@@ -1,3 +1,4 @@
+import { addedDaysAgo } from '../../support/history';
 import { api } from '../../support/test';
 import type { Tour } from '../tour';
 import { uploadHistory } from './history';
@@ -9,6 +10,7 @@ const createQueryStateTour =
     const { parent, child } = await api.family(8);
     await api.confirmAddress(parent);
     await uploadHistory(child, 8, 1);
+    await addedDaysAgo(parent, child, 7);
     const interceptQueries = () =>
       page.route('**/api/**', route =>
         route.request().method() === 'GET'

@@ -32,7 +32,7 @@ async function captureProgress(tour: Tour) {
   );
   await tour.captureScrolled(
     'Skills and links',
-    tour.getText('parent.dashboard.radarNow'),
+    tour.getText('skills.spatial'),
   );
   await pressButton('progress.open');
   await captureScreen('Before the test', 'progress.report.none');

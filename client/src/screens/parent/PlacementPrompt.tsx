@@ -5,7 +5,6 @@ import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { Button } from '../../components/Button';
 import { Foal } from '../../components/foal/Foal';
 import { Text } from '../../components/Text';
-import { TwoColumns } from '../../components/TwoColumns';
 import { useParentNavigation } from '../../navigation/routes';
 import { colors, radius, space } from '../../theme';
 import { HandOverButton } from '../profiles/HandOverButton';
@@ -16,36 +15,38 @@ export function PlacementPrompt({ child }: { child: Child }) {
   const navigation = useParentNavigation();
 
   return (
-    <TwoColumns
-      first={
-        <View style={styles.explanation}>
-          <AdaptiveRow leading={<Foal pose="pointing" size={56} />}>
-            <Text variant="strong">{t('parent.placement.title')}</Text>
-          </AdaptiveRow>
-          <Text variant="caption">{t('parent.placement.text')}</Text>
-        </View>
-      }
-      second={
-        <View style={styles.actions}>
-          <HandOverButton child={child} />
-          <Button
-            tone="soft"
-            icon="key-variant"
-            label={t('parent.dashboard.showCode')}
-            onPress={() => navigation.navigate('ShareCode', { child })}
-          />
-        </View>
-      }
-    />
+    <View style={styles.prompt}>
+      <View style={[styles.part, styles.explanation]}>
+        <AdaptiveRow leading={<Foal pose="pointing" size={56} />}>
+          <Text variant="strong">{t('parent.placement.title')}</Text>
+        </AdaptiveRow>
+        <Text variant="caption">{t('parent.placement.text')}</Text>
+      </View>
+      <View style={styles.part}>
+        <HandOverButton child={child} />
+        <Button
+          tone="soft"
+          icon="key-variant"
+          label={t('parent.dashboard.showCode')}
+          onPress={() => navigation.navigate('ShareCode', { child })}
+        />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  explanation: {
+  prompt: { flexDirection: 'row', flexWrap: 'wrap', gap: space.inset },
+  part: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 300,
+    justifyContent: 'center',
     gap: space.small,
+  },
+  explanation: {
     padding: space.gap,
     borderRadius: radius.small,
     backgroundColor: colors.sky,
   },
-  actions: { flexGrow: 1, justifyContent: 'center', gap: space.small },
 });

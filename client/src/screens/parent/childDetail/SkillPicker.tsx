@@ -20,13 +20,22 @@ export function SkillPicker({ selected, onSelect }: Props) {
   const isTablet = useIsTablet();
   const { width } = useSafeAreaFrame();
   const scrollRef = useRef<ScrollView>(null);
+  const hasBeenPressed = useRef(false);
   const [chipCenters, setChipCenters] = useState<Partial<BySkill<number>>>({});
   const selectedCenter = chipCenters[selected] ?? 0;
   const scrollOffset = Math.max(margin + selectedCenter - width / 2, 0);
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: scrollOffset });
+    scrollRef.current?.scrollTo({
+      x: scrollOffset,
+      animated: hasBeenPressed.current,
+    });
   }, [scrollOffset]);
+
+  function handlePress(skill: SkillKey) {
+    hasBeenPressed.current = true;
+    onSelect(skill);
+  }
 
   const chips = (
     <View
@@ -48,7 +57,7 @@ export function SkillPicker({ selected, onSelect }: Props) {
             picture={skillPictures[key]}
             text={t(`skills.${key}`)}
             chosen={key === selected}
-            onPress={() => onSelect(key)}
+            onPress={() => handlePress(key)}
           />
         </View>
       ))}
