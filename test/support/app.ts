@@ -124,6 +124,7 @@ export const createThinkingDelay =
       // A touch outside every target resets the idle timeout.
       await page.touchscreen.tap(1, 1);
       await page.clock.fastForward(ms);
+      await page.touchscreen.tap(1, 1);
     }
   };
 
