@@ -8,7 +8,6 @@ import { levelTable } from '../levelTable';
 const fliers = [
   'balloon',
   'butterfly',
-  'crane',
   'duck',
   'eagle',
   'honeybee',

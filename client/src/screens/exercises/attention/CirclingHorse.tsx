@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Picture } from '../../../components/Picture';
 import type { Outcome } from '../../../player/scene';
-import { useTaskClock } from '../../../player/views/motion';
+import { useFlourish, useTaskClock } from '../../../player/views/motion';
 
 export interface Ring {
   centre: Point;
@@ -17,6 +17,8 @@ interface Props {
   horse: number;
   ring: Ring;
   moving: boolean;
+  /** For a trial's first question, whose new start position would otherwise look like a leap. */
+  fadesIn: boolean;
   outcome: Outcome | null;
 }
 
@@ -24,8 +26,16 @@ interface Props {
 const AIRBORNE = 0.7;
 const STEP_HEIGHT = 0.11;
 const LANDING_MS = 500;
+const FADE_IN_MS = 550;
 
-export function CirclingHorse({ trot, horse, ring, moving, outcome }: Props) {
+export function CirclingHorse({
+  trot,
+  horse,
+  ring,
+  moving,
+  fadesIn,
+  outcome,
+}: Props) {
   const { marks, steps, stepMs, windowMs } = trot;
   const { centre, radius, horseSize } = ring;
   const start = trot.starts[horse];
@@ -42,6 +52,8 @@ export function CirclingHorse({ trot, horse, ring, moving, outcome }: Props) {
     LANDING_MS,
   );
 
+  const fade = useFlourish(fadesIn, FADE_IN_MS);
+
   const circling = useAnimatedStyle(() => {
     const from = replaying ? steps : elapsed.value / stepMs;
     const time = from + ((steps + 1 - from) * landing.value) / LANDING_MS;
@@ -57,6 +69,7 @@ export function CirclingHorse({ trot, horse, ring, moving, outcome }: Props) {
     const height =
       Math.sin(Math.PI * flown) * STEP_HEIGHT * (leaping ? lift : 1);
     return {
+      opacity: fadesIn ? fade.value : 1,
       transform: [
         { translateX: centre.x + radius * Math.sin(angle) - horseSize / 2 },
         {

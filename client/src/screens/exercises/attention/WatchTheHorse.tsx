@@ -161,6 +161,7 @@ function Scene({
             horse={horse}
             ring={ring}
             moving={phase === TROT || phase === ANSWER}
+            fadesIn={index === 0}
             outcome={outcome}
           />
         </TargetArea>
