@@ -37,6 +37,6 @@ export function adaptLevel(
   };
 }
 
-/** From one to three, never none. */
+/** From one to three. `total` is 0 when the time ran out during the lesson, which is no poor result. */
 export const starsFor = ({ correct, total }: Score) =>
-  total === 0 ? 1 : 2 + stepFor(correct / total);
+  2 + (total === 0 ? 0 : stepFor(correct / total));
