@@ -1,4 +1,5 @@
-import { ANSWER } from '@unaga/core';
+import { ANSWER, FIELD } from '@unaga/core';
+import { cellPoint } from '@unaga/core/exercises/cells';
 import {
   secretFavourite,
   type Meal,
@@ -28,20 +29,30 @@ import { Dish, treatName, Wish } from './Treats';
 const YAK = { x: 84, y: 112 };
 const YAK_SIZE = 150;
 const THOUGHT = { x: 236, y: 62 };
-const CLOTH_MIDDLE = 294;
-const dishSizes: Record<number, number> = { 2: 140, 3: 98, 4: 94 };
+const CLOTH_Y = 196;
+const CLOTH_PADDING = 8;
+const maxDishSizes: Record<number, number> = { 2: 140, 3: 98, 4: 128 };
 
-function dishAt(dish: number, dishes: number) {
-  const size = dishSizes[dishes];
-  return dishes === 4
-    ? {
-        x: 92 + (dish % 2) * 120,
-        y: CLOTH_MIDDLE + (dish < 2 ? -size : size) / 2,
-      }
-    : { x: 152 + (dish - (dishes - 1) / 2) * size, y: CLOTH_MIDDLE };
+/** Centres the dishes on the visible part of the cloth, which is deeper on a tall stage. All lengths are in field units. */
+function getDishLayout(dishCount: number, stageHeight: number) {
+  const clothHeight = (FIELD.height + stageHeight) / 2 - CLOTH_Y;
+  const rowCount = dishCount === 4 ? 2 : 1;
+  const columnCount = dishCount / rowCount;
+  const columnWidth = maxDishSizes[dishCount];
+  const dishSize = Math.min(
+    columnWidth,
+    (clothHeight - 2 * CLOTH_PADDING) / rowCount,
+  );
+  const dishCentres = range(dishCount).map(index => {
+    const { x: column, y: row } = cellPoint(index, columnCount);
+    return {
+      x: FIELD.width / 2 + (column - (columnCount - 1) / 2) * columnWidth,
+      y: CLOTH_Y + clothHeight / 2 + (row - (rowCount - 1) / 2) * dishSize,
+    };
+  });
+  return { dishSize, dishCentres };
 }
 
-const CLOTH_Y = 196;
 const CHECK_GAP = 38;
 
 const createCheckPath = ({ left, right, bottom }: StageBounds) =>
@@ -115,7 +126,10 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Meal>) {
   const { t } = useTranslation();
   const { treats, liked, favourite, hinted, explains, reminders } = question;
   const scale = fieldScale(stage);
-  const dishSize = dishSizes[treats.length];
+  const { dishSize, dishCentres } = getDishLayout(
+    treats.length,
+    stage.height / scale,
+  );
   const refused = taps.map(Number).filter(dish => dish !== liked);
   const fed = refused.length < taps.length;
   const revealed = hinted || (fed && (explains || outcome === 'shown'));
@@ -164,7 +178,7 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Meal>) {
             id={dish}
             label={treatName(t, treat)}
             ring={null}
-            style={squareAt(dishAt(dish, treats.length), dishSize, scale)}
+            style={squareAt(dishCentres[dish], dishSize, scale)}
           >
             {phase === ANSWER && (
               <Pop

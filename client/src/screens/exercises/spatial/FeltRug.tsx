@@ -35,11 +35,19 @@ const Lattice = memo(({ width, height }: Size) => (
   </Svg>
 ));
 
+/** The model's box as a multiple of its size, so that its turned tassels and corners stay clear of the copy. */
+function getModelClearance(turn: number) {
+  if (turn === 0) {
+    return 1;
+  }
+  return turn % 90 === 0 ? 1.1 : 1.24;
+}
+
 /** Hangs the model beside the copy or above it, whichever draws them larger. */
 function hang({ columns, design, turn }: FeltRug, wall: Size) {
   const rows = design.length / columns;
   const margin = columns * RUG_MARGIN;
-  const modelRoom = turn % 90 === 0 ? 1 : 1.24;
+  const modelRoom = getModelClearance(turn);
   const tileSizeWith = (across: number, down: number) =>
     Math.min(
       (wall.width - space.small) / (across * (columns + 2 * margin)),

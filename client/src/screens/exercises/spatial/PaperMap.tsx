@@ -46,6 +46,7 @@ export const PaperMap = memo(({ question, radius, aligned }: Props) => {
   const scale = radius / PAPER_RADIUS;
   const spotSize = Math.max(size * 0.76, MIN_SIGN_SIZE.spot);
   const landmarkSize = Math.max(size * 0.95, MIN_SIGN_SIZE.landmark);
+  const markSize = spotSize * 1.4;
   const swing = useFlourish(aligned, 650);
   const lying = useAnimatedStyle(() => ({
     transform: [{ rotate: `${turn * (1 - swing.value)}deg` }],
@@ -76,12 +77,18 @@ export const PaperMap = memo(({ question, radius, aligned }: Props) => {
           strokeWidth={2.5}
           strokeDasharray={[8, 7]}
         />
+        <Circle
+          cx={spots[answer].x}
+          cy={spots[answer].y}
+          r={markSize / 2}
+          fill={colors.card}
+        />
         {landmarks.map(({ x, y, picture }) => (
           <Circle
             key={picture}
             cx={x}
             cy={y}
-            r={landmarkSize * 0.52}
+            r={landmarkSize / 2}
             fill={LANDMARK_GROUND}
           />
         ))}
@@ -100,8 +107,8 @@ export const PaperMap = memo(({ question, radius, aligned }: Props) => {
       <View
         style={[
           styles.mark,
-          squareAt(toPaperPoint(spots[answer]), spotSize + 20, scale),
-          { borderWidth: 8 * scale },
+          squareAt(toPaperPoint(spots[answer]), markSize, scale),
+          { borderWidth: markSize * 0.11 * scale },
         ]}
       />
     </Animated.View>

@@ -33,7 +33,7 @@ function cameraFor({ width, height }: Size) {
   const heightAt = (slant: number) =>
     MARGINS.top + SPAN * slant + MARGINS.bottom;
   const widest = width / (SPAN + 2 * MARGINS.side);
-  const slant = clamp((height / widest - heightAt(0)) / SPAN, 0.62, 0.9);
+  const slant = clamp((height / widest - heightAt(0)) / SPAN, 0.55, 0.9);
   const scale = Math.min(widest, height / heightAt(slant));
   const middle = {
     x: width / scale / 2,
