@@ -46,11 +46,21 @@ const Room = memo(({ floorTop }: { floorTop: number }) => (
 function trayFor({ rows }: MakeAFace, stage: Size) {
   const columns = rows[0].length;
   const width = stage.width - 2 * space.small;
-  const cell = Math.min(Math.floor(width / columns), 130);
-  const keyHeight =
-    rows.length * columns <= 6
-      ? clamp(stage.height * 0.2, 96, cell)
-      : clamp(stage.height * 0.13, MIN_TOUCH, cell);
+  const hasFewKeys = rows.length * columns <= 6;
+  const minKeySize = hasFewKeys ? 96 : MIN_TOUCH;
+  // The side padding keeps the keys clear of the tray's round corners, unless they need the width.
+  const cell = Math.floor(
+    clamp(
+      (width - space.side) / columns,
+      minKeySize,
+      Math.min(width / columns, 130),
+    ),
+  );
+  const keyHeight = clamp(
+    stage.height * (hasFewKeys ? 0.2 : 0.13),
+    minKeySize,
+    cell,
+  );
   const height =
     stage.height - rows.length * keyHeight - 2 * (space.gap + space.small);
   return {

@@ -1,4 +1,4 @@
-import { ANSWER, FIELD } from '@unaga/core';
+import { ANSWER, FIELD, type Size } from '@unaga/core';
 import { cellPoint } from '@unaga/core/exercises/cells';
 import {
   secretFavourite,
@@ -33,9 +33,14 @@ const CLOTH_Y = 196;
 const CLOTH_PADDING = 8;
 const maxDishSizes: Record<number, number> = { 2: 140, 3: 98, 4: 128 };
 
-/** Centres the dishes on the visible part of the cloth, which is deeper on a tall stage. All lengths are in field units. */
-function getDishLayout(dishCount: number, stageHeight: number) {
+/** Centres the dishes on the visible part of the cloth, which is deeper on a tall stage. The result is in field units, from the stage's top-left corner. */
+function getDishLayout(dishCount: number, stage: Size, scale: number) {
+  const stageHeight = stage.height / scale;
   const clothHeight = (FIELD.height + stageHeight) / 2 - CLOTH_Y;
+  const centre = {
+    x: stage.width / scale / 2,
+    y: stageHeight - clothHeight / 2,
+  };
   const rowCount = dishCount === 4 ? 2 : 1;
   const columnCount = dishCount / rowCount;
   const columnWidth = maxDishSizes[dishCount];
@@ -46,8 +51,8 @@ function getDishLayout(dishCount: number, stageHeight: number) {
   const dishCentres = range(dishCount).map(index => {
     const { x: column, y: row } = cellPoint(index, columnCount);
     return {
-      x: FIELD.width / 2 + (column - (columnCount - 1) / 2) * columnWidth,
-      y: CLOTH_Y + clothHeight / 2 + (row - (rowCount - 1) / 2) * dishSize,
+      x: centre.x + (column - (columnCount - 1) / 2) * columnWidth,
+      y: centre.y + (row - (rowCount - 1) / 2) * dishSize,
     };
   });
   return { dishSize, dishCentres };
@@ -126,10 +131,7 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Meal>) {
   const { t } = useTranslation();
   const { treats, liked, favourite, hinted, explains, reminders } = question;
   const scale = fieldScale(stage);
-  const { dishSize, dishCentres } = getDishLayout(
-    treats.length,
-    stage.height / scale,
-  );
+  const { dishSize, dishCentres } = getDishLayout(treats.length, stage, scale);
   const refused = taps.map(Number).filter(dish => dish !== liked);
   const fed = refused.length < taps.length;
   const revealed = hinted || (fed && (explains || outcome === 'shown'));
@@ -172,27 +174,27 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Meal>) {
             ))}
           </View>
         )}
-        {treats.map((treat, dish) => (
-          <Target
-            key={dish}
-            id={dish}
-            label={treatName(t, treat)}
-            ring={null}
-            style={squareAt(dishCentres[dish], dishSize, scale)}
-          >
-            {phase === ANSWER && (
-              <Pop
-                style={
-                  (fed ? dish !== liked : refused.includes(dish)) &&
-                  styles.refused
-                }
-              >
-                <Dish treat={treat} size={dishSize * 0.96 * scale} />
-              </Pop>
-            )}
-          </Target>
-        ))}
       </Field>
+      {treats.map((treat, dish) => (
+        <Target
+          key={dish}
+          id={dish}
+          label={treatName(t, treat)}
+          ring={null}
+          style={squareAt(dishCentres[dish], dishSize, scale)}
+        >
+          {phase === ANSWER && (
+            <Pop
+              style={
+                (fed ? dish !== liked : refused.includes(dish)) &&
+                styles.refused
+              }
+            >
+              <Dish treat={treat} size={dishSize * 0.96 * scale} />
+            </Pop>
+          )}
+        </Target>
+      ))}
     </>
   );
 }

@@ -11,6 +11,7 @@ import { colors, radius, space } from '../../../theme';
 import { oval } from '../parts/paths';
 
 const TOKEN = { width: 18, height: 24 };
+const MIN_WIDTH_FOR_LARGE_LABEL = 600;
 /** The pill's margins, padding and label. */
 const RESERVED_WIDTH = 140;
 
@@ -63,7 +64,9 @@ export const MovesLeft = memo(
         </Svg>
         {hasLabel && (
           <Text
-            variant="label"
+            variant={
+              stage.width < MIN_WIDTH_FOR_LARGE_LABEL ? 'label' : 'heading'
+            }
             maxFontSizeMultiplier={1.2}
             centered
             style={styles.label}

@@ -36,7 +36,7 @@ const Snapshot = memo(({ things, view, width, height }: SnapshotProps) => {
   const usual =
     things.length === 1
       ? height * 0.78
-      : Math.min(height * 0.66, width * (0.47 - 0.04 * things.length));
+      : Math.min(height * 0.62, width * (0.47 - 0.04 * things.length));
 
   return (
     <View style={[styles.snapshot, { width, height }]}>
@@ -44,7 +44,7 @@ const Snapshot = memo(({ things, view, width, height }: SnapshotProps) => {
       {sortBy(seenFrom(things, view), ['y']).map(thing => {
         const size = usual * (1 + 0.2 * thing.y);
         const foot =
-          height * (things.length === 1 ? 0.82 : 0.73 + 0.19 * thing.y);
+          height * (things.length === 1 ? 0.82 : 0.69 + 0.25 * thing.y);
         const centre = {
           x: width / 2 + thing.x * 0.58 * (width - usual),
           y: foot - LIFT * size,
