@@ -9,7 +9,7 @@ import {
   signInParent,
 } from '../support/app';
 import { chattingFamily, interceptSends } from '../support/chat';
-import { expect, test } from '../support/test';
+import { allowStatuses, expect, test } from '../support/test';
 
 const say = (member, ...bodies) =>
   sayAs(process.env.API_URL, member, ...bodies);
@@ -123,6 +123,8 @@ test('a bad message says why, and a failed one goes again at a tap after a resta
 test('scrolling up reaches the first message, and a removed child’s messages vanish', async ({
   newPhone,
 }) => {
+  // The Dashboard can request the child's report before it learns of the removal.
+  allowStatuses(404);
   const { parent, child, tablet } = await chattingFamily(8);
   await say(parent, 'The very first');
   await say(tablet, ...range(55).map(count => `Sheep ${count}`));
