@@ -65,7 +65,9 @@ export async function readSnapshot(page: Page) {
   };
 }
 
-export type TrialSnapshot = NonNullable<Awaited<ReturnType<typeof readSnapshot>>>;
+export type TrialSnapshot = NonNullable<
+  Awaited<ReturnType<typeof readSnapshot>>
+>;
 
 export function centreOf({ targets, exercise }: TrialSnapshot, name: string) {
   const target = targets.find(candidate => candidate.name === name);

@@ -55,7 +55,9 @@ export function SkillProgress({
               <Text role="heading" variant="heading">
                 {t('progress.level', { level: skills[skill].level })}
               </Text>
-              {history && <LevelChange by={levels[levels.length - 1] - levels[0]} />}
+              {history && (
+                <LevelChange by={levels[levels.length - 1] - levels[0]} />
+              )}
             </Row>
           </Fill>
           <RoundButton
@@ -68,11 +70,7 @@ export function SkillProgress({
           />
         </Row>
         {history ? (
-          <Levels
-            key={history.from}
-            from={history.from}
-            levels={levels}
-          />
+          <Levels key={history.from} from={history.from} levels={levels} />
         ) : (
           <Pending query={query} height={CHART_HEIGHT} />
         )}
