@@ -99,7 +99,7 @@ export const followTheLamb = defineExercise<Flock, z.infer<typeof settings>>({
     );
   },
   phases: ({ belled, roamMs }) => [
-    { name: BELLS, ms: 2000 + 150 * belled.length },
+    { name: BELLS, ms: 1800 + 150 * belled.length },
     { name: ROAM, ms: roamMs },
     answerPhase(),
   ],
