@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { version } from '../../../../package.json';
 import { Card } from '../../../components/Card';
 import { Foal } from '../../../components/foal/Foal';
 import { ListRow } from '../../../components/ListRow';
@@ -22,6 +23,9 @@ export function AboutScreen({ navigation }: ParentProps<'About'>) {
           {t('welcome.tagline')}
         </Text>
         <Text centered>{t('common.notice')}</Text>
+        <Text variant="caption" color="quiet" centered>
+          {t('about.version', { version })}
+        </Text>
       </Card>
       <ListSection title={t('about.credits')}>
         {credits.map(credit => (
