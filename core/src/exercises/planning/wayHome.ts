@@ -171,7 +171,7 @@ export const wayHome = defineExercise<WayHome, Settings>({
       [5, 6, 8, 11, 7, true],
       [5, 6, 8, 12, 8, true],
       [6, 6, 8, 13, 9, true],
-      [7, 6, 8, 14, 10, true],
+      [7, 6, 8, 13, 9, true],
     ],
   ),
   guessChance: ({ forks, loops }) => (loops > 0 ? MOST_WAYS : 1) / 2 ** forks,
