@@ -33,6 +33,7 @@ type Settings = z.infer<typeof settings>;
 const MOST_WAYS = 3;
 /** From this key count, always walking to the nearest key must fail. */
 const MIN_KEYS_TO_DEFEAT_GREEDY = 3;
+const KEY_PLACEMENT_TRIES = 4;
 
 export const trailAfter = (maze: WayHome, taps: readonly string[]) =>
   taps.reduce((trail, exit) => walkOn(maze, trail, Number(exit)), [maze.start]);
@@ -126,20 +127,30 @@ function drawQuestion(level: Settings, random: Random) {
   );
   const misfit = Math.min(...misfits);
   // The longest has the fewest rivals through its cells, so keys single it out best.
-  const [route] = routes
+  const fittingRoutes = routes
     .filter((_, index) => misfits[index] === misfit)
     .sort((one, other) => other.trail.length - one.trail.length);
 
-  const { keys, ways } = placeKeys(route, routes, level.keys, random);
-  const question = { ...maze, keys, solution: route.choices };
-  const tooEasy =
-    ways > MOST_WAYS ||
-    (level.keys > 0 && ways === routes.length) ||
-    (misfit === 0 && level.misleading && isSolvedWithoutPlanning(question));
-  return {
-    question,
-    fault: misfit + 2 * (level.keys - keys.length) + Number(tooEasy),
-  };
+  function createCandidate(route: Route) {
+    const { keys, ways } = placeKeys(route, routes, level.keys, random);
+    const question = { ...maze, keys, solution: route.choices };
+    const tooEasy =
+      ways > MOST_WAYS ||
+      (level.keys > 0 && ways === routes.length) ||
+      (misfit === 0 && level.misleading && isSolvedWithoutPlanning(question));
+    return {
+      question,
+      fault: misfit + 2 * (level.keys - keys.length) + Number(tooEasy),
+    };
+  }
+
+  // A new maze costs far more than new keys, so a maze that fits gets several tries.
+  let tryIndex = 0;
+  return bestOf(
+    misfit === 0 && level.keys > 0 ? KEY_PLACEMENT_TRIES : 1,
+    () => createCandidate(fittingRoutes[tryIndex++ % fittingRoutes.length]),
+    ({ fault }) => fault,
+  );
 }
 
 export const wayHome = defineExercise<WayHome, Settings>({
