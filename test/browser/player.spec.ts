@@ -197,6 +197,30 @@ test('a test looks the same after a right and a wrong answer, and shows no solut
   ]);
 });
 
+test('tapping a wolf in a test leaves the gate closed', async ({ page }) => {
+  await openSettled(page, { exercise: 'sheep_not_wolf', purpose: 'placement' });
+  const readStagePaths = () =>
+    page
+      .getByTestId(/^trial\//)
+      .locator('path')
+      .evaluateAll(paths => paths.map(path => path.getAttribute('d')));
+  const snapshot = await actUntil(
+    page,
+    ({ question, phase }) => question.wolf && phase?.open,
+  );
+  const pathsBeforeTap = await readStagePaths();
+
+  await playStep(page, snapshot, false);
+
+  expect(await readSnapshot(page)).toMatchObject({
+    step: 'judged',
+    tapCount: 1,
+  });
+  expect(await readStagePaths()).toEqual(
+    expect.arrayContaining(pathsBeforeTap),
+  );
+});
+
 test('a pause hides the item, keeps a puzzle as it stands, and deals a memory item afresh', async ({
   page,
 }) => {

@@ -134,7 +134,8 @@ function Scene({ question, phase, taps, outcome, stage }: SceneProps<Visitor>) {
   const { t } = useTranslation();
   const { wolf, disguise, penned } = question;
   const scale = fieldScale(stage);
-  const opened = taps.length > 0 && outcome !== 'wrong';
+  // A wolf never enters, even in placement, where tapping it has the outcome `noted`.
+  const opened = !wolf && taps.length > 0 && outcome !== 'wrong';
   // While the answer is shown the visitor stays, for the hand to point at or hold back from.
   const moving = outcome === 'right' || outcome === 'noted';
   const entering = useFlourish(moving && opened, 360);
