@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { BigKey } from '../components/BigKey';
+import { Row } from '../components/Row';
 import { usePlayer } from './context';
 import { Interlude } from './Interlude';
 
@@ -14,6 +15,24 @@ export function PausePanel({ muted, onMute, onResume, onLeave }: Props) {
   const { t } = useTranslation();
   const { band } = usePlayer();
   const wordless = band === 'little';
+  const resumeKey = (
+    <BigKey
+      variant={wordless ? 'rowPrimary' : 'primary'}
+      icon="play"
+      label={t('player.resume')}
+      wordless={wordless}
+      onPress={onResume}
+    />
+  );
+  const leaveKey = (
+    <BigKey
+      variant={wordless ? 'rowSecondary' : 'secondary'}
+      icon="home"
+      label={t('player.leave')}
+      wordless={wordless}
+      onPress={onLeave}
+    />
+  );
 
   return (
     <Interlude
@@ -21,27 +40,26 @@ export function PausePanel({ muted, onMute, onResume, onLeave }: Props) {
       title={t('player.paused')}
       note={t('player.saved')}
     >
-      <BigKey
-        icon="play"
-        label={t('player.resume')}
-        wordless={wordless}
-        onPress={onResume}
-      />
-      {band === 'teen' && (
-        <BigKey
-          variant="secondary"
-          icon={muted ? 'volume-high' : 'volume-off'}
-          label={t(muted ? 'player.unmute' : 'player.mute')}
-          onPress={() => onMute(!muted)}
-        />
+      {wordless ? (
+        // Matches the key positions of `BlockIntro`, because a non-reader selects by position.
+        <Row gap="small">
+          {leaveKey}
+          {resumeKey}
+        </Row>
+      ) : (
+        <>
+          {resumeKey}
+          {band === 'teen' && (
+            <BigKey
+              variant="secondary"
+              icon={muted ? 'volume-high' : 'volume-off'}
+              label={t(muted ? 'player.unmute' : 'player.mute')}
+              onPress={() => onMute(!muted)}
+            />
+          )}
+          {leaveKey}
+        </>
       )}
-      <BigKey
-        variant="secondary"
-        icon="home"
-        label={t('player.leave')}
-        wordless={wordless}
-        onPress={onLeave}
-      />
     </Interlude>
   );
 }

@@ -1,5 +1,6 @@
 import type { SkillKey } from '@unaga/core';
 import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
 import { BigKey } from '../../../components/BigKey';
 import { Medallion } from '../../../components/Medallion';
 import { Pop } from '../../../components/Pop';
@@ -53,7 +54,10 @@ export function BlockIntro({
               fill="violet"
             />
           ) : (
-            <SkillTile skill={skill} size={emblemSize} />
+            // The tile resembles an app icon, so it acts like the play key. Assistive technology gets only the key.
+            <Pressable accessible={false} tabIndex={-1} onPress={onStart}>
+              <SkillTile skill={skill} size={emblemSize} />
+            </Pressable>
           )}
         </Pop>
       }
