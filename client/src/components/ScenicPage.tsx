@@ -6,7 +6,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { useIsTablet } from '../hooks/useIsTablet';
-import { radius, space } from '../theme';
+import { colors, radius, space } from '../theme';
 import { AutoSizer } from './AutoSizer';
 import { Column } from './Column';
 import { Row } from './Row';
@@ -55,13 +55,18 @@ export function ScenicPage({
         </View>
         <Column>{children}</Column>
       </ScrollView>
-      {footer && <Column style={styles.footer}>{footer}</Column>}
+      {footer && (
+        <View style={styles.divider}>
+          <Column style={styles.footer}>{footer}</Column>
+        </View>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  divider: { borderTopWidth: 1, borderColor: colors.line },
   footer: { flexGrow: 0, gap: space.small, paddingTop: space.small },
   scenery: {
     // Far above the Column's flexGrow, so the Column grows only once this has reached maxHeight.

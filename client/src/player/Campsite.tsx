@@ -16,7 +16,7 @@ const pictures: { name: PictureName; x: number; y: number; size: number }[] = [
   { name: 'yak', x: 13, y: 15, size: 16 },
   { name: 'camel-calf', x: 88, y: 25, size: 18 },
   { name: 'crane', x: 11, y: 31, size: 15 },
-  { name: 'lamb', x: 12, y: 49, size: 18 },
+  { name: 'lamb', x: 14, y: 49, size: 18 },
 ];
 const plants = [
   { Plant: Tuft, x: 32, y: 6 },
@@ -27,12 +27,12 @@ const plants = [
   { Plant: Flower, x: 92, y: 39 },
   { Plant: Tuft, x: 88, y: 51 },
   { Plant: Flower, x: 82, y: 46 },
-  { Plant: Tuft, x: 93, y: 63 },
+  { Plant: Tuft, x: 90, y: 63 },
   { Plant: Tuft, x: 88, y: 79 },
   { Plant: Flower, x: 10, y: 84 },
   { Plant: Flower, x: 90, y: 88 },
   { Plant: Tuft, x: 13, y: 95 },
-  { Plant: Tuft, x: 86, y: 97 },
+  { Plant: Tuft, x: 84, y: 96 },
 ];
 const palette = moods.day;
 

@@ -4,9 +4,11 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import { Picture } from '../../components/Picture';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useFlourish } from './motion';
 
 export function RisingStar({ picture }: { picture: 'star' | 'sparkles' }) {
+  const size = useIsTablet() ? 60 : 36;
   const progress = useFlourish(true, 320);
   const rising = useAnimatedStyle(() => ({
     transform: [
@@ -18,7 +20,7 @@ export function RisingStar({ picture }: { picture: 'star' | 'sparkles' }) {
 
   return (
     <Animated.View style={[styles.star, rising]}>
-      <Picture name={picture} size={36} />
+      <Picture name={picture} size={size} />
     </Animated.View>
   );
 }

@@ -42,7 +42,7 @@ export function PlacementResultScreen({
       )}
       bar={
         <Fill>
-          <Stars count={3} size={46} />
+          <Stars count={3} size={40} />
         </Fill>
       }
       footer={
