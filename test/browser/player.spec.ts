@@ -221,6 +221,42 @@ test('tapping a wolf in a test leaves the gate closed', async ({ page }) => {
   );
 });
 
+for (const exercise of ['marmot', 'sheep_not_wolf']) {
+  test(`a test of ${exercise} pauses at the second untouched timeout, and does not score it`, async ({
+    page,
+  }) => {
+    let snapshot = await openSettled(page, {
+      exercise,
+      purpose: 'placement',
+      level: 5,
+    });
+    while (snapshot) {
+      await page.clock.fastForward(500);
+      snapshot = await readSnapshot(page);
+    }
+    expect(await scored(page)).toBe('0');
+
+    await button(page, 'Keep going').click();
+    await playTrial(page, true);
+    expect(await scored(page)).toBe('01');
+  });
+}
+
+test('a test scores every timeout of a child who touches the screen', async ({
+  page,
+}) => {
+  await openSettled(page, {
+    exercise: 'marmot',
+    purpose: 'placement',
+    level: 5,
+  });
+  while ((await scored(page)) !== '000') {
+    await page.touchscreen.tap(1, 1);
+    await page.clock.fastForward(5000);
+    expect(await readSnapshot(page)).not.toBeNull();
+  }
+});
+
 test('a pause hides the item, keeps a puzzle as it stands, and deals a memory item afresh', async ({
   page,
 }) => {

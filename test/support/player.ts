@@ -103,6 +103,10 @@ export async function playStep(
       await page.touchscreen.tap(x, y);
     }
   } else {
+    if (trial.purpose === 'placement' && !right && taps.length === 0) {
+      // A touch outside every target distinguishes a miss from an absence.
+      await page.touchscreen.tap(1, 1);
+    }
     await page.clock.fastForward(Math.ceil(phase.ms));
   }
 }

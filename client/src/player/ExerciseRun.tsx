@@ -75,8 +75,15 @@ export function ExerciseRun({
   onScored,
   onDone,
 }: Props) {
-  const { paused, muted, say, hush, resetIdleTimer, setIdleLimit } =
-    usePlayer();
+  const {
+    paused,
+    muted,
+    say,
+    hush,
+    resetIdleTimer,
+    setIdleLimit,
+    reportTimeout,
+  } = usePlayer();
   const { exercise } = scene;
 
   const roundFor = (turn: Turn, seed: number): Round => ({
@@ -157,11 +164,19 @@ export function ExerciseRun({
   }, [paused]);
 
   function takeAnswer({ verdicts, reactionMs }: Answer) {
+    const verdict = verdicts[verdicts.length - 1];
+    const isTimeout = verdict === 'wrong' && reactionMs === null;
+    // A whole timed block can run out before the idle timeout, which would place an absent child at level 1.
+    if (
+      trial.purpose === 'placement' &&
+      isTimeout &&
+      reportTimeout().isAbsent
+    ) {
+      return;
+    }
     setRound({ ...round, verdicts });
     if (turn.kind !== 'demonstration') {
-      setRewards(
-        countAnswer(rewards, trial.purpose, verdicts[verdicts.length - 1]),
-      );
+      setRewards(countAnswer(rewards, trial.purpose, verdict));
     }
     if (turn.kind === 'scored') {
       const decidedBefore = itemResults(trial, verdicts.slice(0, -1)).length;

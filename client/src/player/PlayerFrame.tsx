@@ -54,10 +54,7 @@ export function PlayerFrame({
   const audio = useAudio();
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const { noteTouch, resetIdleTimer, setIdleLimit } = useAutoPause(
-    paused,
-    onPause,
-  );
+  const { noteTouch, autoPause } = useAutoPause(paused, onPause);
   const [isRepeating, setIsRepeating] = useState(false);
 
   // Stops a replayed instruction on pause and on unmount, also over a card that has no line of its own.
@@ -89,21 +86,10 @@ export function PlayerFrame({
       isRepeating,
       guideHeight,
       stage,
-      resetIdleTimer,
-      setIdleLimit,
+      ...autoPause,
       ...sound,
     }),
-    [
-      band,
-      paused,
-      muted,
-      isRepeating,
-      guideHeight,
-      stage,
-      resetIdleTimer,
-      setIdleLimit,
-      sound,
-    ],
+    [band, paused, muted, isRepeating, guideHeight, stage, autoPause, sound],
   );
 
   function repeatInstruction() {

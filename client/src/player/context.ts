@@ -17,6 +17,8 @@ interface Player {
   chime(name: Chime): void;
   setIdleLimit(ms: number): void;
   resetIdleTimer(): void;
+  /** The second timeout without a touch in between pauses play, and returns `isAbsent`. */
+  reportTimeout(): { isAbsent: boolean };
 }
 
 export const [PlayerContext, usePlayer] = requiredContext<Player>('Player');

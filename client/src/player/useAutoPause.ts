@@ -3,6 +3,7 @@ import {
   useCallback,
   useEffect,
   useEffectEvent,
+  useMemo,
   useRef,
   useState,
 } from 'react';
@@ -47,11 +48,32 @@ export function useAutoPause(paused: boolean, onPause: () => void) {
     return () => clearTimeout(timer);
   }, [paused, idleLimit, clock]);
 
+  const hasTimedOutSinceTouch = useRef(false);
+  const [absenceCount, setAbsenceCount] = useState(0);
+  const reportTimeout = useCallback(() => {
+    const isAbsent = hasTimedOutSinceTouch.current;
+    hasTimedOutSinceTouch.current = !isAbsent;
+    if (isAbsent) {
+      setAbsenceCount(count => count + 1);
+    }
+    return { isAbsent };
+  }, []);
+  useEffect(() => {
+    if (absenceCount > 0) {
+      pause();
+    }
+  }, [absenceCount]);
+
   /** Sees each touch on its way down, and claims none. */
   function noteTouch() {
     resetIdleTimer();
+    hasTimedOutSinceTouch.current = false;
     return false;
   }
 
-  return { noteTouch, resetIdleTimer, setIdleLimit };
+  const autoPause = useMemo(
+    () => ({ resetIdleTimer, setIdleLimit, reportTimeout }),
+    [resetIdleTimer, reportTimeout],
+  );
+  return { noteTouch, autoPause };
 }
