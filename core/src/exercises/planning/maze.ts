@@ -68,17 +68,21 @@ export function drawMaze(plan: Plan, random: Random): Maze {
     cells.filter(cell => paths[cell].length === 1),
   );
   let loopsLeft = loops;
-  for (const cell of loops > 0 ? [...deadEnds, ...random.shuffle(cells)] : []) {
-    if (loopsLeft === 0) {
-      break;
+  function addLoopAt(cell: number) {
+    if (loopsLeft === 0 || cell === home) {
+      return;
     }
     const walled = neighbours[cell].filter(
       other => other !== home && !paths[cell].includes(other),
     );
-    if (cell !== home && walled.length > 0) {
+    if (walled.length > 0) {
       join(cell, random.pick(walled));
       loopsLeft--;
     }
+  }
+  deadEnds.forEach(addLoopAt);
+  if (loopsLeft > 0) {
+    random.shuffle(cells).forEach(addLoopAt);
   }
   // In the order of digging, a screen reader would tend to name the way home first.
   paths.forEach(joined => joined.sort((one, other) => one - other));
